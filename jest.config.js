@@ -1,0 +1,38 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  'phosphor-react-native',
+  'standard-navigation',
+];
+
+/** Tests that render (`*.test.tsx`) run once per phone platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    // Metro resolves these packages to their source, so the tests do too.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  // With a cold transform cache, the first route test takes about 20 s.
+  testTimeout: 120_000,
+  projects: [
+    { displayName: 'logic', testEnvironment: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

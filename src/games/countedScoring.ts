@@ -1,0 +1,26 @@
+import { GAME_METADATA } from '../constants/games';
+import { countMatches } from '../utils/arrays';
+import { formatAccuracy } from '../utils/numberFormat';
+import type { Scoring } from './types';
+
+const HIGH_ACCURACY = 0.9;
+const LOW_ACCURACY = 0.5;
+
+/** One point per correct answer. */
+export const countedScoring: Scoring = {
+  summarizeResult(items) {
+    return { score: countMatches(items, (item) => item.isCorrect), extraCounts: [] };
+  },
+  formatScoreSuffix({ answered }) {
+    return `/${answered}`;
+  },
+  formatShareLine({ gameId, level }, totals) {
+    const { name } = GAME_METADATA[gameId];
+    return `${name} L${level} · ${totals.score}/${totals.answered} (${formatAccuracy(totals)})`;
+  },
+  rateResult(_options, { correct, answered }) {
+    const accuracy = correct / answered;
+    if (accuracy >= HIGH_ACCURACY) return 'high';
+    return accuracy < LOW_ACCURACY ? 'low' : 'medium';
+  },
+};

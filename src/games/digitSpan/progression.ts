@@ -1,0 +1,42 @@
+import type { Item } from '../types';
+
+export const MAX_MISSES_PER_LENGTH = 3;
+const CONSECUTIVE_MISSES_PER_DROP = 2;
+const MIN_LENGTH = 2;
+
+interface SpanProgression {
+  /** The length of the next sequence. */
+  length: number;
+  /** Misses at `length` over the whole session. */
+  missCount: number;
+  longestSpan: number;
+}
+
+/** Replays the answers so far. Returns null once one length has been missed three times. */
+export function computeProgression(
+  startLength: number,
+  items: readonly Pick<Item, 'isCorrect'>[],
+): SpanProgression | null {
+  const missCountByLength = new Map<number, number>();
+  let length = startLength;
+  let longestSpan = 0;
+  let consecutiveMissCount = 0;
+
+  for (const { isCorrect } of items) {
+    if (isCorrect) {
+      longestSpan = Math.max(longestSpan, length);
+      length += 1;
+      consecutiveMissCount = 0;
+      continue;
+    }
+    const missCount = (missCountByLength.get(length) ?? 0) + 1;
+    if (missCount === MAX_MISSES_PER_LENGTH) return null;
+    missCountByLength.set(length, missCount);
+    consecutiveMissCount += 1;
+    if (consecutiveMissCount === CONSECUTIVE_MISSES_PER_DROP) {
+      length = Math.max(MIN_LENGTH, length - 1);
+      consecutiveMissCount = 0;
+    }
+  }
+  return { length, missCount: missCountByLength.get(length) ?? 0, longestSpan };
+}

@@ -1,0 +1,80 @@
+import { createRange, getElement } from '../../utils/arrays';
+import { formatCount } from '../../utils/numberFormat';
+import { createBlankFrame, createCharacterFrame } from '../frames';
+import type { Frame, Question, QuestionContext, Stimulus } from '../types';
+import {
+  DEFAULT_STEPS_BACK,
+  DEFAULT_TRIAL_COUNT,
+  MATCH_CHOICE,
+  NO_MATCH_CHOICE,
+} from './constants';
+import { generateSequence } from './sequence';
+
+const LEAD_IN_MS = 1000;
+const DIGIT_MS = 2000;
+const BLANK_MS = 500;
+const UNSCORED_NOTE = 'Nothing to compare yet.';
+
+function createTrialFrames(digit: number): Frame[] {
+  return [createCharacterFrame(String(digit), DIGIT_MS), createBlankFrame(BLANK_MS)];
+}
+
+/** The `stepsBack` trials before `trialIndex`, which take no response. */
+function createUnscoredStimuli(
+  digits: number[],
+  trialIndex: number,
+  stepsBack: number,
+): Stimulus[] {
+  const firstIndex = trialIndex - stepsBack;
+  // The lead-in keeps the screen transition out of the first digit's display time.
+  const leadIn = {
+    instruction: 'Get ready.',
+    note: UNSCORED_NOTE,
+    frames: [createBlankFrame(LEAD_IN_MS)],
+    displayNumber: firstIndex + 1,
+  };
+  const trials = createRange(firstIndex, trialIndex - 1).map((index) => ({
+    instruction: 'Remember this digit.',
+    note: UNSCORED_NOTE,
+    frames: createTrialFrames(getElement(digits, index)),
+    displayNumber: index + 1,
+  }));
+  return [leadIn, ...trials];
+}
+
+/** One question per scored trial; the first question also shows the unscored trials. */
+export function generateTrialQuestion(context: QuestionContext): Question | null {
+  const { seed, level, items, options } = context;
+  const stepsBack = options.stepsBack ?? DEFAULT_STEPS_BACK;
+  const trialCount = context.questionCount ?? DEFAULT_TRIAL_COUNT;
+  const trialIndex = stepsBack + items.length;
+  if (trialIndex >= trialCount) return null;
+
+  const digits = generateSequence({ seed, level, stepsBack, trialCount });
+  const digit = getElement(digits, trialIndex);
+  const earlierDigit = getElement(digits, trialIndex - stepsBack);
+  const distanceText = `${formatCount(stepsBack, 'step')} earlier`;
+  const scoredStimulus = {
+    instruction: `Same as ${distanceText}?`,
+    note: 'No response counts as “No match”.',
+    frames: createTrialFrames(digit),
+    acceptsAnswer: true,
+    displayNumber: trialIndex + 1,
+  };
+  const restoreStimuli = [...createUnscoredStimuli(digits, trialIndex, stepsBack), scoredStimulus];
+
+  return {
+    type: 'trial',
+    templateId: 'digitMatch',
+    stimuli: items.length === 0 ? restoreStimuli : [scoredStimulus],
+    restoreStimuli,
+    prompt: `Trial ${trialIndex + 1}: does ${digit} match the digit shown ${distanceText}?`,
+    answer: {
+      kind: 'choice',
+      value: digit === earlierDigit ? MATCH_CHOICE : NO_MATCH_CHOICE,
+      choices: [NO_MATCH_CHOICE, MATCH_CHOICE],
+    },
+    timeoutAnswer: NO_MATCH_CHOICE,
+    explanation: `This digit was ${digit}, and the one ${distanceText} was ${earlierDigit}.`,
+  };
+}

@@ -1,0 +1,24 @@
+import { countedScoring } from '../countedScoring';
+import { createQuestionCountField } from '../options';
+import { generateTemplateQuestion, type QuestionType } from '../templates';
+import type { GameDefinition } from '../types';
+
+const QUESTION_TYPES: readonly QuestionType[] = [];
+
+export const percentageGame: GameDefinition = {
+  generatorVersion: 1,
+  optionFields: [
+    createQuestionCountField([10, 20, null]),
+    {
+      kind: 'switch',
+      key: 'calculator',
+      label: 'Calculator',
+      defaultValue: false,
+      description: 'A scratch calculator while you answer',
+      summary: 'Calculator on',
+    },
+  ],
+  questionTypes: QUESTION_TYPES,
+  generateQuestion: (context) => generateTemplateQuestion(QUESTION_TYPES, context),
+  scoring: countedScoring,
+};

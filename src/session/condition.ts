@@ -1,0 +1,42 @@
+import type { GameId } from '../constants/games';
+import { GAME_DEFINITIONS } from '../games/definitions';
+import { getDefaultOptions } from '../games/options';
+import type { Condition, GameOptions, OptionField } from '../games/types';
+
+export function getDefaultCondition(gameId: GameId): Condition {
+  return { gameId, level: 1, options: getDefaultOptions(GAME_DEFINITIONS[gameId].optionFields) };
+}
+
+/** Keeps only the game's own options, sorted by key; drops a session's seed and other fields. */
+export function extractCondition({ gameId, level, options }: Condition): Condition {
+  const optionKeys = GAME_DEFINITIONS[gameId].optionFields.map((field) => field.key).sort();
+  return {
+    gameId,
+    level,
+    options: Object.fromEntries(optionKeys.map((key) => [key, options[key]])),
+  };
+}
+
+/** The canonical sorted JSON of game, level and options. */
+export function buildConditionKey(condition: Condition): string {
+  return JSON.stringify(extractCondition(condition));
+}
+
+/** `conditionKey` must come from `buildConditionKey`; stored keys are validated on read. */
+export function parseConditionKey(conditionKey: string): Condition {
+  return JSON.parse(conditionKey) as Condition;
+}
+
+function describeOption(field: OptionField, options: GameOptions): string | undefined {
+  const value = options[field.key];
+  if (field.kind === 'switch') return value ? field.summary : undefined;
+  return field.choices.find((choice) => choice.value === value)?.summary;
+}
+
+/** Gives `L2 · 20 questions · Fraction · Support on`. */
+export function describeCondition({ gameId, level, options }: Condition): string {
+  const summaries = GAME_DEFINITIONS[gameId].optionFields.flatMap(
+    (field) => describeOption(field, options) ?? [],
+  );
+  return [`L${level}`, ...summaries].join(' · ');
+}

@@ -1,0 +1,37 @@
+// The notation is fixed (1,234.5) whatever the device locale, so that prompts, keypad and grading agree.
+
+export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** Groups the integer part of a plain decimal by thousands: `1234.5` gives `1,234.5`. */
+export function formatNumber(value: number | string): string {
+  return String(value).replace(/\d+/, (integerPart) =>
+    integerPart.replace(/\B(?=(\d{3})+$)/g, ','),
+  );
+}
+
+/** `formatPower(10, 6)` gives `10⁶`. `exponent` is non-negative: the font has no superscript minus. */
+export function formatPower(base: number | string, exponent: number): string {
+  const superscript = String(exponent).replace(/\d/g, (digit) =>
+    SUPERSCRIPT_DIGITS.charAt(Number(digit)),
+  );
+  return `${base}${superscript}`;
+}
+
+/** `formatCount(1, 'ball')` gives `1 ball`; `formatCount(3, 'ball')` gives `3 balls`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Rounds to a whole percentage, but gives 100% and 0% only when they are exact. */
+export function formatAccuracy({
+  correct,
+  answered,
+}: {
+  correct: number;
+  answered: number;
+}): string {
+  if (correct === 0) return '0%';
+  if (correct === answered) return '100%';
+  const roundedPercent = Math.round((correct * 100) / answered);
+  return `${Math.min(99, Math.max(1, roundedPercent))}%`;
+}

@@ -1,0 +1,166 @@
+import { generateQuestionSeries } from '../../scripts/questionSeries';
+import { LEVELS } from '../../src/constants/games';
+import { findMistakeMessage, gradeAnswer } from '../../src/games/grading';
+import { getSymbolKeys } from '../../src/games/keypadLayout';
+import { getDefaultOptions } from '../../src/games/options';
+import { buildQuestionSignature } from '../../src/games/questionSignature';
+import { countMatches } from '../../src/utils/arrays';
+import { getCorrectInput, getIncorrectInput } from './answers';
+
+const SEED = 7;
+const MAX_GUESSING_ADVANTAGE = 0.15;
+
+function isTypeable({ answer }) {
+  const { topRow, cornerKey } = getSymbolKeys(answer);
+  const keys = [...'0123456789', ...topRow, cornerKey];
+  return [...getCorrectInput(answer)].every((character) => keys.includes(character));
+}
+
+/** The mean gain over random guessing of a strategy that guesses where `selectChoice` has none. */
+function computeAdvantage(answers, selectChoice) {
+  const gains = answers.map(({ choices, value }) => {
+    const choice = selectChoice(choices);
+    return choice === undefined ? 0 : Number(choice === value) - 1 / choices.length;
+  });
+  return gains.reduce((sum, gain) => sum + gain, 0) / answers.length;
+}
+
+/** Lists each "always this index" and "always this label" strategy that beats the limit. */
+function listWinningStrategies(questions, type) {
+  const answers = questions
+    .filter((question) => question.type === type && question.answer.kind === 'choice')
+    .map((question) => question.answer);
+  const labels = new Set(answers.flatMap((answer) => answer.choices));
+  const strategies = [
+    ...[0, 1, 2, 3, 4, -1].map((index) => [`index ${index}`, (choices) => choices.at(index)]),
+    ...[...labels].map((label) => [label, (choices) => choices.find((choice) => choice === label)]),
+  ];
+  return strategies
+    .filter(([, selectChoice]) => computeAdvantage(answers, selectChoice) > MAX_GUESSING_ADVANTAGE)
+    .map(([name]) => `${type}: ${name}`);
+}
+
+/** Registers the properties that hold for Percentage, Probability, Magnitude and Planning. */
+export function describeQuestionProperties(game, options = {}) {
+  describe.each(LEVELS)(`level %i with options ${JSON.stringify(options)}`, (level) => {
+    const questions = generateQuestionSeries(game, { level, seed: SEED, count: 1000, options });
+    const choiceQuestions = questions.filter(({ answer }) => answer.kind === 'choice');
+    const typedQuestions = questions.filter(({ answer }) => answer.kind !== 'choice');
+
+    test('a seed reproduces its questions', () => {
+      const repeatedSeries = generateQuestionSeries(game, {
+        level,
+        seed: SEED,
+        count: 50,
+        options,
+      });
+
+      expect(repeatedSeries).toEqual(questions.slice(0, 50));
+    });
+
+    test('the first ten questions cover every type of the level', () => {
+      const listTypes = (series) => new Set(series.map((question) => question.type));
+
+      expect(listTypes(questions.slice(0, 10))).toEqual(listTypes(questions));
+    });
+
+    test('every right answer is graded correct', () => {
+      const isMisgraded = ({ answer }) =>
+        gradeAnswer(answer, getCorrectInput(answer)) !== 'correct';
+
+      expect(questions.filter(isMisgraded)).toEqual([]);
+    });
+
+    test('every right answer can be typed on the keypad shown', () => {
+      expect(typedQuestions.filter((question) => !isTypeable(question))).toEqual([]);
+    });
+
+    test('a choice question has exactly one right choice', () => {
+      const countRightChoices = ({ choices, value }) =>
+        countMatches(choices, (choice) => choice === value);
+
+      expect(choiceQuestions.filter(({ answer }) => countRightChoices(answer) !== 1)).toEqual([]);
+    });
+
+    test('no two choices have the same text', () => {
+      const hasDuplicate = ({ answer }) => new Set(answer.choices).size !== answer.choices.length;
+
+      expect(choiceQuestions.filter(hasDuplicate)).toEqual([]);
+    });
+
+    test('no fixed index or label scores more than 15 points above chance', () => {
+      const strategies = game.questionTypes.flatMap(({ id }) =>
+        listWinningStrategies(questions, id),
+      );
+
+      expect(strategies).toEqual([]);
+    });
+
+    test('a prompt has at most 160 characters', () => {
+      expect(questions.filter(({ prompt }) => prompt.length > 160)).toEqual([]);
+    });
+
+    test('an explanation has at most 160 characters', () => {
+      expect(questions.filter(({ explanation }) => explanation.length > 160)).toEqual([]);
+    });
+
+    test('no text has an unformatted value or a glyph that the font lacks', () => {
+      const hasDefect = ({ prompt, explanation, mistake, supportFormula }) =>
+        /undefined|NaN|Infinity|\[object|\d\.\d{7}|\de[+-]\d|[ⁿ⁻⁺✓✗]/.test(
+          [prompt, explanation, mistake?.message, supportFormula].join(' '),
+        );
+
+      expect(questions.filter(hasDefect)).toEqual([]);
+    });
+
+    test('every common wrong answer can be compared with an input', () => {
+      const compareMistakes = () =>
+        questions.map((question) =>
+          findMistakeMessage(question, getIncorrectInput(question.answer)),
+        );
+
+      expect(compareMistakes).not.toThrow();
+    });
+  });
+}
+
+function generatePracticeQuestion(game, level, options, missedQuestion) {
+  return game.generateQuestion({
+    level,
+    options: { ...getDefaultOptions(game.optionFields), ...options },
+    seed: SEED,
+    questionCount: 1,
+    items: [],
+    practiceTargets: [
+      { templateId: missedQuestion.templateId, signature: buildQuestionSignature(missedQuestion) },
+    ],
+  });
+}
+
+/** Registers the properties that hold for the games built on `generateTemplateQuestion`. */
+export function describeTemplateProperties(game, options = {}) {
+  describe.each(LEVELS)(`level %i templates with options ${JSON.stringify(options)}`, (level) => {
+    const questions = generateQuestionSeries(game, { level, seed: SEED, count: 1000, options });
+    const signatures = questions.map(buildQuestionSignature);
+
+    test('1,000 questions include at least 500 with distinct numbers', () => {
+      expect(new Set(signatures).size).toBeGreaterThanOrEqual(500);
+    });
+
+    test('no question repeats within 20', () => {
+      const isRepeat = (signature, index) =>
+        signatures.slice(Math.max(0, index - 20), index).includes(signature);
+
+      expect(signatures.filter(isRepeat)).toEqual([]);
+    });
+
+    test('practice asks the missed template with new numbers', () => {
+      for (const missedQuestion of questions.slice(0, 100)) {
+        const question = generatePracticeQuestion(game, level, options, missedQuestion);
+
+        expect(question.templateId).toBe(missedQuestion.templateId);
+        expect(buildQuestionSignature(question)).not.toBe(buildQuestionSignature(missedQuestion));
+      }
+    });
+  });
+}
