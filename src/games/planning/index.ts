@@ -1,14 +1,13 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { generateTemplateQuestion, type QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
-
-const QUESTION_TYPES: readonly QuestionType[] = [];
+import { generatePlanQuestion } from './questions';
+import { QUESTION_TYPES } from './questionTypes';
 
 export const planningGame: GameDefinition = {
   generatorVersion: 1,
   optionFields: [createQuestionCountField([10, 20])],
   questionTypes: QUESTION_TYPES,
-  generateQuestion: (context) => generateTemplateQuestion(QUESTION_TYPES, context),
+  generateQuestion: generatePlanQuestion,
   scoring: countedScoring,
 };
