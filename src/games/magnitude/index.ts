@@ -2,8 +2,17 @@ import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
 import { generateTemplateQuestion, type QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
+import { estimateCheckType } from './estimateCheck';
+import { powerOfTenType } from './powerOfTen';
+import { readCompareType } from './readCompare';
+import { unitAlignmentType } from './unitAlignment';
 
-const QUESTION_TYPES: readonly QuestionType[] = [];
+const QUESTION_TYPES: readonly QuestionType[] = [
+  readCompareType,
+  powerOfTenType,
+  unitAlignmentType,
+  estimateCheckType,
+];
 
 export const magnitudeGame: GameDefinition = {
   generatorVersion: 1,
