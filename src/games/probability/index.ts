@@ -2,8 +2,19 @@ import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
 import { generateTemplateQuestion, type QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
+import { COMBINATION_TYPE } from './combination';
+import { EXACT_CHANCE_TYPE } from './exactChance';
+import { LIKELIHOOD_TYPE } from './likelihood';
+import { MOST_LIKELY_TYPE } from './mostLikely';
+import { STRATEGY_COMPARISON_TYPE } from './strategyComparison';
 
-const QUESTION_TYPES: readonly QuestionType[] = [];
+const QUESTION_TYPES: readonly QuestionType[] = [
+  EXACT_CHANCE_TYPE,
+  COMBINATION_TYPE,
+  MOST_LIKELY_TYPE,
+  STRATEGY_COMPARISON_TYPE,
+  LIKELIHOOD_TYPE,
+];
 
 export const probabilityGame: GameDefinition = {
   generatorVersion: 1,

@@ -1,0 +1,41 @@
+import Fraction from 'fraction.js';
+
+import { formatPower } from '../../utils/numberFormat';
+import { computeSum, listFallingFactors } from './counting';
+import type { Share } from './parameters';
+
+/** Joins `terms` with equals signs, omitting a term that repeats an earlier one. */
+export function formatEquation(...terms: string[]): string {
+  return [...new Set(terms)].join(' = ');
+}
+
+/** Gives `2/6 = 1/3`, or `3/8` when the fraction is already reduced. */
+export function formatReduction(numerator: number, denominator: number): string {
+  return formatEquation(
+    `${numerator}/${denominator}`,
+    new Fraction(numerator, denominator).toFraction(),
+  );
+}
+
+/** Gives `2/8 = 3/12` for 2 of 8 and a `denominator` of 12. */
+export function formatRescaledShare({ count, totalCount }: Share, denominator: number): string {
+  return formatEquation(
+    `${count}/${totalCount}`,
+    `${(count * denominator) / totalCount}/${denominator}`,
+  );
+}
+
+/** Gives `3 + 2 + 1 = 6`, or `3` for a single term. */
+export function formatSum(terms: readonly number[]): string {
+  return formatEquation(terms.join(' + '), String(computeSum(terms)));
+}
+
+/** `formatFallingProduct(7, 3)` gives `7 × 6 × 5`. */
+export function formatFallingProduct(itemCount: number, pickCount: number): string {
+  return listFallingFactors(itemCount, pickCount).join(' × ');
+}
+
+/** Gives `(2/3)²`, or `2/3` when `exponent` is 1. */
+export function formatFractionPower(base: Fraction, exponent: number): string {
+  return exponent === 1 ? base.toFraction() : formatPower(`(${base.toFraction()})`, exponent);
+}
