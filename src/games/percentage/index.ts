@@ -2,8 +2,19 @@ import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
 import { generateTemplateQuestion, type QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
+import { BASE_AMOUNT_TEMPLATES } from './baseAmountQuestions';
+import { CHANGE_TEMPLATES } from './changeQuestions';
+import { COMPARED_AMOUNT_TEMPLATES } from './comparedAmountQuestions';
+import { DISCOUNT_TEMPLATES } from './discountQuestions';
+import { RATE_TEMPLATES } from './rateQuestions';
 
-const QUESTION_TYPES: readonly QuestionType[] = [];
+const QUESTION_TYPES: readonly QuestionType[] = [
+  { id: 'baseAmount', label: 'Base amount', templates: BASE_AMOUNT_TEMPLATES },
+  { id: 'comparedAmount', label: 'Compared amount', templates: COMPARED_AMOUNT_TEMPLATES },
+  { id: 'rate', label: 'Rate', templates: RATE_TEMPLATES },
+  { id: 'discount', label: 'Discount', templates: DISCOUNT_TEMPLATES },
+  { id: 'change', label: 'Change', templates: CHANGE_TEMPLATES },
+];
 
 export const percentageGame: GameDefinition = {
   generatorVersion: 1,

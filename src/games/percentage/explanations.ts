@@ -1,0 +1,31 @@
+import Fraction from 'fraction.js';
+
+import { computePart } from './parameters';
+
+/** The largest percentage that divides `rate` and 100. That share of a valid base is whole. */
+function computeUnitRate(rate: number): number {
+  return new Fraction(rate).gcd(100).valueOf();
+}
+
+/** The working from a base to its part: `10% of 80 is 8, so 30% is 8 × 3 = 24`. */
+export function describePart(rate: number, base: number): string {
+  const unitRate = computeUnitRate(rate);
+  const unitPart = computePart(unitRate, base);
+  if (unitRate === rate) return `${rate}% of ${base} is ${base} ÷ ${100 / rate} = ${unitPart}`;
+  return `${unitRate}% of ${base} is ${unitPart}, so ${rate}% is ${unitPart} × ${rate / unitRate} = ${computePart(rate, base)}`;
+}
+
+/** The working from a part to its base: `30% is 24, so 10% is 24 ÷ 3 = 8 and 100% is 8 × 10 = 80`. */
+export function describeBase(rate: number, base: number): string {
+  const part = computePart(rate, base);
+  const unitRate = computeUnitRate(rate);
+  const unitPart = computePart(unitRate, base);
+  const unitStep =
+    unitRate === rate ? '' : `${unitRate}% is ${part} ÷ ${rate / unitRate} = ${unitPart} and `;
+  return `${rate}% is ${part}, so ${unitStep}100% is ${unitPart} × ${100 / unitRate} = ${base}`;
+}
+
+/** The working from a part and its base to the rate: `24 ÷ 80 = 3/10 = 30%`. */
+export function describeRate(rate: number, base: number): string {
+  return `${computePart(rate, base)} ÷ ${base} = ${new Fraction(rate, 100).toFraction()} = ${rate}%`;
+}
