@@ -1,0 +1,95 @@
+import type { GenericSchema } from 'valibot';
+import { getElement } from '../../utils/arrays';
+import type { KeyValueStorage } from './keyValueStorage';
+import { parseRecord } from './schemas';
+import type { Write } from './writeOrder';
+
+// `multiGet` is quadratic in its key count, and validating one batch must fit in a frame.
+export const READ_BATCH_SIZE = 200;
+
+/** An `invalid` value is corrupt. An `unreadable` one may be intact: its read rejected. */
+export type ReadResult<T> =
+  | { key: string; status: 'valid'; value: T }
+  | { key: string; status: 'missing' | 'invalid' | 'unreadable'; value?: undefined };
+
+/** No method rejects, and each sees every write that was enqueued before it was called. */
+export interface RecordReader {
+  readRecord<T>(key: string, schema: GenericSchema<T>): Promise<ReadResult<T>>;
+  /** Returns one result per key, in order. Yields to the event loop between batches. */
+  readRecords<T>(keys: readonly string[], schema: GenericSchema<T>): Promise<ReadResult<T>[]>;
+  /** Returns null if the keys cannot be listed. */
+  listKeys(): Promise<string[] | null>;
+}
+
+export function selectValidValues<T>(results: readonly ReadResult<T>[]): T[] {
+  return results.filter((result) => result.status === 'valid').map(({ value }) => value);
+}
+
+export function hasUnreadableResult(results: readonly ReadResult<unknown>[]): boolean {
+  return results.some(({ status }) => status === 'unreadable');
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** The result has no entry for a key whose read rejects. */
+async function readStoredValues(storage: KeyValueStorage, keys: readonly string[]) {
+  try {
+    return new Map(await storage.multiGet(keys));
+  } catch {
+    // One unreadable row rejects the whole `multiGet`.
+    const entries = await Promise.all(
+      keys.map((key) =>
+        storage.getItem(key).then(
+          (value) => [key, value] as const,
+          () => null,
+        ),
+      ),
+    );
+    return new Map(entries.filter((entry) => entry !== null));
+  }
+}
+
+export function createRecordReader(
+  storage: KeyValueStorage,
+  getPendingWrites: () => readonly Write[],
+): RecordReader {
+  async function readBatch<T>(keys: readonly string[], schema: GenericSchema<T>) {
+    // Taken first, because a write may complete and leave the queue during the read.
+    const pendingValues = new Map(getPendingWrites().map(({ key, value }) => [key, value]));
+    const storedValues = await readStoredValues(storage, keys);
+    return keys.map((key): ReadResult<T> => {
+      const json = pendingValues.has(key) ? pendingValues.get(key) : storedValues.get(key);
+      if (json === undefined) return { key, status: 'unreadable' };
+      if (json === null) return { key, status: 'missing' };
+      const value = parseRecord(json, schema);
+      return value === undefined ? { key, status: 'invalid' } : { key, status: 'valid', value };
+    });
+  }
+
+  return {
+    async readRecord(key, schema) {
+      return getElement(await readBatch([key], schema), 0);
+    },
+
+    async readRecords(keys, schema) {
+      const results = [];
+      for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+        results.push(...(await readBatch(keys.slice(index, index + READ_BATCH_SIZE), schema)));
+        if (keys.length > READ_BATCH_SIZE) await yieldToEventLoop();
+      }
+      return results;
+    },
+
+    async listKeys() {
+      const pendingWrites = getPendingWrites();
+      const storedKeys = await storage.getAllKeys().catch(() => null);
+      if (!storedKeys) return null;
+      const pendingKeys = new Set(pendingWrites.map(({ key }) => key));
+      return storedKeys
+        .filter((key) => !pendingKeys.has(key))
+        .concat(pendingWrites.filter(({ value }) => value !== null).map(({ key }) => key));
+    },
+  };
+}
