@@ -5,7 +5,7 @@ import {
   generateScientificProductQuestion,
   generateScientificQuotientQuestion,
   generateScientificSumQuestion,
-} from './exponents';
+} from './scientific';
 import {
   generateDivideByPowerQuestion,
   generateMissingFactorQuestion,
