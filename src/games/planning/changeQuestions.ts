@@ -34,7 +34,8 @@ function generateChangedTimeQuestion(context: PlanContext): QuestionContent {
   return {
     prompt: `What time does ${label} start now?`,
     answer: createTimeAnswer(context, newMinutes, [oldMinutes]),
-    explanation: `${label} moved from ${formatTime(oldMinutes)} to ${formatTime(newMinutes)}.`,
+    // The old time is omitted because the next question can ask for the offset of this move.
+    explanation: `The change moved ${label} to ${formatTime(newMinutes)}.`,
     mistake: createOutdatedMistake(formatTime(oldMinutes)),
   };
 }
@@ -63,7 +64,7 @@ function generateGapAfterChangeQuestion(context: PlanContext): QuestionContent {
   );
   return {
     prompt: `How long is it now from the start of ${earlier.label} to the start of ${later.label}?`,
-    answer: createGapAnswer(context, computeGapMinutes(earlier, later), oldGapMinutes),
+    answer: createGapAnswer(context, computeGapMinutes(earlier, later), [oldGapMinutes]),
     explanation: `Now ${describeGap(earlier, later)}.`,
     mistake: {
       value: formatGap(oldGapMinutes),

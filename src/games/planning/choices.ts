@@ -16,7 +16,7 @@ function takeDistinct<T>(candidates: readonly (T | undefined)[], count = MAX_CHO
 /** Lists the choices in ascending order, so the rank of `value` among them must be random. */
 export function createNumericAnswer(
   value: number,
-  distractors: readonly (number | undefined)[],
+  distractors: readonly number[],
   formatValue: (value: number) => string,
 ): AnswerSpec {
   const values = takeDistinct([value, ...distractors]).sort((left, right) => left - right);
@@ -88,11 +88,11 @@ export function createTimeAnswer(
   return createNumericAnswer(startMinutes, [...distractors, ...otherTimes], formatTime);
 }
 
-/** Draws the number of shorter choices uniformly, as far as the possible gaps allow. */
+/** Of the added choices, the number below `gapMinutes` is uniform as far as such gaps exist. */
 export function createGapAnswer(
   { randomSource, plan }: PlanContext,
   gapMinutes: number,
-  distractor?: number,
+  distractors: readonly number[] = [],
 ): AnswerSpec {
   const nearbyGaps = shuffleElements(
     randomSource,
@@ -100,12 +100,8 @@ export function createGapAnswer(
   );
   const shorterGaps = nearbyGaps.filter((gap) => gap < gapMinutes);
   const longerGaps = nearbyGaps.filter((gap) => gap > gapMinutes);
-  const shorterCount = sampleInteger(randomSource, 0, MAX_CHOICE_COUNT - 1);
-  const distractors = [
-    distractor,
-    ...shorterGaps.slice(0, shorterCount),
-    ...longerGaps,
-    ...shorterGaps,
-  ];
-  return createNumericAnswer(gapMinutes, distractors, formatGap);
+  const addedCount = MAX_CHOICE_COUNT - new Set([gapMinutes, ...distractors]).size;
+  const shorterCount = sampleInteger(randomSource, 0, addedCount);
+  const otherGaps = [...shorterGaps.slice(0, shorterCount), ...longerGaps, ...shorterGaps];
+  return createNumericAnswer(gapMinutes, [...distractors, ...otherGaps], formatGap);
 }

@@ -1,0 +1,93 @@
+import { EVENT_LABELS } from '../../../src/games/planning/eventLabels';
+import { createRange } from '../../../src/utils/arrays';
+import { groupByPlan, parseMinutes, replaySession, sortByStart } from './sessionReplay';
+
+function countDistinct(elements, key) {
+  return new Set(elements.map((element) => element[key])).size;
+}
+
+function listTimes({ originalEvents, changes }) {
+  return [...originalEvents.map((event) => event.time), ...changes.map((change) => change.newTime)];
+}
+
+function listLabels(events) {
+  return events.map((event) => event.label);
+}
+
+test('the label pool has at least 40 distinct labels', () => {
+  expect(new Set(EVENT_LABELS).size).toBeGreaterThanOrEqual(40);
+});
+
+describe.each([
+  { level: 1, eventCount: 3, dayCount: 1, changeCount: 1, stepMinutes: 60 },
+  { level: 2, eventCount: 4, dayCount: 2, changeCount: 1, stepMinutes: 60 },
+  { level: 3, eventCount: 5, dayCount: 2, changeCount: 2, stepMinutes: 30 },
+  { level: 4, eventCount: 7, dayCount: 3, changeCount: 3, stepMinutes: 15 },
+])('a level $level plan', ({ level, eventCount, dayCount, changeCount, stepMinutes }) => {
+  const stepGroups = createRange(1, 50).flatMap((seed) =>
+    groupByPlan(replaySession({ level, seed, questionCount: 20 })),
+  );
+  const plans = stepGroups.map((steps) => steps.at(-1));
+
+  test(`has ${eventCount} events with distinct labels`, () => {
+    for (const { originalEvents } of plans) {
+      expect(originalEvents).toHaveLength(eventCount);
+      expect(countDistinct(originalEvents, 'label')).toBe(eventCount);
+    }
+  });
+
+  test(`has a day count of ${dayCount}`, () => {
+    for (const plan of plans) expect(countDistinct(plan.originalEvents, 'date')).toBe(dayCount);
+  });
+
+  test('lists its events in chronological order', () => {
+    for (const { originalEvents } of plans)
+      expect(originalEvents).toEqual(sortByStart(originalEvents));
+  });
+
+  test(`changes ${changeCount} of its events, once each`, () => {
+    for (const { originalEvents, changes } of plans) {
+      const isChanged = ({ label }) => changes.some((change) => change.eventLabel === label);
+
+      expect(changes).toHaveLength(changeCount);
+      expect(originalEvents.filter(isChanged)).toHaveLength(changeCount);
+    }
+  });
+
+  test(`uses the times from 07:00 to 20:00 in steps of ${stepMinutes} minutes`, () => {
+    const startTimes = plans.flatMap(listTimes).map(parseMinutes);
+
+    expect(new Set(startTimes)).toEqual(new Set(createRange(7 * 60, 20 * 60, stepMinutes)));
+  });
+
+  test('has no two equal times, old or new', () => {
+    for (const plan of plans) expect(new Set(listTimes(plan)).size).toBe(eventCount + changeCount);
+  });
+
+  test('has another order after its changes', () => {
+    for (const { originalEvents, currentEvents } of plans) {
+      expect(listLabels(currentEvents)).not.toEqual(listLabels(originalEvents));
+    }
+  });
+
+  test('differs from every other plan', () => {
+    const serializedPlans = plans.map((plan) => JSON.stringify(plan.originalEvents));
+
+    expect(new Set(serializedPlans).size).toBe(plans.length);
+  });
+
+  test('gets five different templates', () => {
+    for (const steps of stepGroups) expect(countDistinct(steps, 'templateId')).toBe(5);
+  });
+
+  test('gets three sequence and priority questions, then two change questions', () => {
+    const typeOrders = stepGroups.map((steps) => steps.map((step) => step.type).join(' '));
+
+    expect(new Set(typeOrders)).toEqual(
+      new Set([
+        'sequence sequence priority change change',
+        'sequence priority priority change change',
+      ]),
+    );
+  });
+});

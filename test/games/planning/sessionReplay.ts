@@ -1,0 +1,72 @@
+import { planningGame } from '../../../src/games/planning';
+
+export const TEMPLATES = planningGame.questionTypes.flatMap((type) => type.templates);
+
+export function parseMinutes(time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+export function sortByKey(events, buildKey) {
+  return [...events].sort((left, right) => (buildKey(left) < buildKey(right) ? -1 : 1));
+}
+
+export function sortByStart(events) {
+  return sortByKey(events, ({ date, time }) => `${date} ${time}`);
+}
+
+function applyChanges(events, changes) {
+  const newTimes = new Map(changes.map(({ eventLabel, newTime }) => [eventLabel, newTime]));
+  return sortByStart(
+    events.map((event) => ({ ...event, time: newTimes.get(event.label) ?? event.time })),
+  );
+}
+
+export function listStimulusKinds(stimuli) {
+  return stimuli.map(({ frames }) => frames.at(-1).content.kind);
+}
+
+/**
+ * Returns each question of a session with the state that its stimuli have built up: the plan as
+ * first shown (`originalEvents`), the `changes` so far, and the `currentEvents` that result.
+ */
+export function replaySession({ level, seed, questionCount, practiceTargets }) {
+  const steps = [];
+  let shownStimuli = [];
+  let planIndex = -1;
+  const generateNextQuestion = () =>
+    planningGame.generateQuestion({
+      level,
+      seed,
+      options: {},
+      questionCount,
+      practiceTargets,
+      items: steps,
+    });
+
+  for (let question = generateNextQuestion(); question; question = generateNextQuestion()) {
+    if (listStimulusKinds(question.stimuli).includes('plan')) {
+      shownStimuli = [];
+      planIndex += 1;
+    }
+    shownStimuli = [...shownStimuli, ...question.stimuli];
+    const [{ events }, { changes } = { changes: [] }] = shownStimuli.map(
+      ({ frames }) => frames.at(-1).content,
+    );
+    steps.push({
+      ...question,
+      planIndex,
+      shownStimuli,
+      originalEvents: events,
+      changes,
+      currentEvents: applyChanges(events, changes),
+    });
+  }
+  return steps;
+}
+
+export function groupByPlan(steps) {
+  const groups = [];
+  for (const step of steps) (groups[step.planIndex] ??= []).push(step);
+  return groups;
+}
