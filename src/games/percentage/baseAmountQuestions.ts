@@ -1,7 +1,7 @@
 import { sampleInteger } from '../random';
 import type { QuestionTemplate, TemplateContext } from '../templates';
 import type { QuestionContent } from '../types';
-import { describeBase } from './explanations';
+import { ADDED_NESTED_RATES_MESSAGE, describeBase } from './explanations';
 import {
   applyDecrease,
   applyIncrease,
@@ -69,7 +69,7 @@ function generateBaseFromNestedPartQuestion(context: TemplateContext): QuestionC
     explanation: `Undo the ${secondRate}%: ${result} × ${100 / secondRate} = ${intermediate}. Then ${describeBase(firstRate, base)}.`,
     mistake: {
       value: computeBase(firstRate + secondRate, result),
-      message: 'That adds the two rates, but “of” means multiply.',
+      message: ADDED_NESTED_RATES_MESSAGE,
     },
   });
 }
@@ -83,7 +83,7 @@ function generateBaseBeforeTwoCutsQuestion(context: TemplateContext): QuestionCo
     prompt: `You spend ${firstRate}% of your cash, then ${secondRate}% of the rest, leaving $${result}. How much did you start with?`,
     answer: base,
     unit: '$',
-    explanation: `Work back from what you kept each time: ${result} is ${100 - secondRate}% of ${intermediate}, and ${intermediate} is ${100 - firstRate}% of ${base}.`,
+    explanation: `Work backwards, dividing by the share you kept: ${result} ÷ ${100 - secondRate}% = ${intermediate}, then ${intermediate} ÷ ${100 - firstRate}% = ${base}.`,
     mistake: {
       value: computeBase(100 - firstRate - secondRate, result),
       message: 'That adds the two rates, but the second applies only to the rest.',

@@ -81,7 +81,7 @@ function generateRecoveryRateQuestion(context: TemplateContext): QuestionContent
     prompt: `A price of $${base} falls by ${fallRate}%. By what percentage must the new price rise to get back to $${base}?`,
     answer: riseRate,
     unit: '%',
-    explanation: `It falls to ${reducedPrice} and must regain ${loss}: ${describeRate(riseRate, reducedPrice)}.`,
+    explanation: `Divide the $${loss} lost by the new price: ${describeRate(riseRate, reducedPrice)}.`,
     mistake: {
       value: fallRate,
       message: 'That is the rate of the fall, but the rise starts from a lower price.',
@@ -113,7 +113,7 @@ function generateBaseBeforeRiseAndFallQuestion(context: TemplateContext): Questi
     prompt: `A fee rises by ${riseRate}%, then the new fee falls by ${fallRate}% to $${result}. What was it at first?`,
     answer: base,
     unit: '$',
-    explanation: `Undo the fall, then the rise: ${result} is ${100 - fallRate}% of ${peak}, and ${peak} is ${100 + riseRate}% of ${base}.`,
+    explanation: `Undo the fall: ${result} ÷ ${100 - fallRate}% = ${peak}. Then undo the rise: ${peak} ÷ ${100 + riseRate}% = ${base}.`,
     mistake: {
       value: computeBase(100 + riseRate - fallRate, result),
       message: NETTED_RATES_MESSAGE,

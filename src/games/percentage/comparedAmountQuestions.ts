@@ -1,7 +1,7 @@
 import { sampleInteger } from '../random';
 import type { QuestionTemplate, TemplateContext } from '../templates';
 import type { QuestionContent } from '../types';
-import { describePart } from './explanations';
+import { ADDED_NESTED_RATES_MESSAGE, describePart } from './explanations';
 import {
   computePart,
   sampleBase,
@@ -83,7 +83,7 @@ function generateNestedPartQuestion(context: TemplateContext): QuestionContent {
     explanation: `${describePart(firstRate, base)}. Then ${describePart(secondRate, intermediate)}.`,
     mistake: {
       value: computePart(firstRate + secondRate, base),
-      message: 'That adds the two rates, but “of” means multiply.',
+      message: ADDED_NESTED_RATES_MESSAGE,
     },
   });
 }
