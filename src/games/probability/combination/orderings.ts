@@ -38,7 +38,7 @@ export function generateCodeWithRepeatsQuestion(randomSource: RandomSource): Cou
 
 export function generateOrderedSelectionQuestion(randomSource: RandomSource): CountQuestion {
   const pickCount = sampleInteger(randomSource, 2, 3);
-  const runnerCount = sampleInteger(randomSource, 4, 10);
+  const runnerCount = sampleInteger(randomSource, 4, 12);
   const count = countPermutations(runnerCount, pickCount);
   const productText = formatFallingProduct(runnerCount, pickCount);
   return {

@@ -10,6 +10,17 @@ const NOUN_PAIRS = [
   ['cards', 'envelopes'],
 ] as const;
 
+const SMALL_SELECTIONS = [
+  { pickCount: 3, minPersonCount: 5, maxPersonCount: 10 },
+  { pickCount: 4, minPersonCount: 6, maxPersonCount: 10 },
+];
+// maxPersonCount falls as pickCount rises, which keeps the count at most 1,001 for mental work.
+const LARGE_SELECTIONS = [
+  { pickCount: 3, minPersonCount: 11, maxPersonCount: 16 },
+  { pickCount: 4, minPersonCount: 11, maxPersonCount: 14 },
+  { pickCount: 5, minPersonCount: 10, maxPersonCount: 12 },
+];
+
 /** `formatCombination(7, 3)` gives `7 × 6 × 5 ÷ (3 × 2 × 1)`. */
 function formatCombination(itemCount: number, pickCount: number): string {
   const divisorText = pickCount === 2 ? '2' : `(${formatFallingProduct(pickCount, pickCount)})`;
@@ -56,11 +67,11 @@ export function generateUnorderedSelectionQuestion(
   randomSource: RandomSource,
   level: Level,
 ): CountQuestion {
-  const pickCount = sampleInteger(randomSource, 3, level === 4 ? 5 : 4);
-  const personCount =
-    level === 4
-      ? sampleInteger(randomSource, 10, 16)
-      : sampleInteger(randomSource, pickCount + 2, 10);
+  const { pickCount, minPersonCount, maxPersonCount } = sampleElement(
+    randomSource,
+    level === 4 ? LARGE_SELECTIONS : SMALL_SELECTIONS,
+  );
+  const personCount = sampleInteger(randomSource, minPersonCount, maxPersonCount);
   return {
     prompt: `In how many ways can you pick a group of ${pickCount} from ${personCount} people? Order does not matter.`,
     count: countCombinations(personCount, pickCount),
@@ -75,7 +86,7 @@ export function generateUnorderedSelectionQuestion(
 
 export function generateTwoGroupSelectionQuestion(randomSource: RandomSource): CountQuestion {
   const catCount = sampleInteger(randomSource, 3, 7);
-  const dogCount = sampleInteger(randomSource, 3, 7);
+  const dogCount = sampleInteger(randomSource, 3, 9);
   const catPairCount = countCombinations(catCount, 2);
   const dogPairCount = countCombinations(dogCount, 2);
   return {

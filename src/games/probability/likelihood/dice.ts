@@ -26,8 +26,9 @@ export function generateThresholdBandQuestion(randomSource: RandomSource): BandQ
 /** Sums the shorter tail of the distribution of totals. */
 function explainTotalOver(sideCount: number, limit: number, overCounts: readonly number[]): string {
   if (limit === 1) return 'Even the lowest total, 1 + 1 = 2, is over 1.';
-  if (limit === 2 * sideCount)
+  if (limit === 2 * sideCount) {
     return `The highest total is ${sideCount} + ${sideCount} = ${limit}, so no roll goes over it.`;
+  }
   const rollsText = `of the ${sideCount ** 2} rolls`;
   return limit > sideCount
     ? `The total is over ${limit} on ${formatSum(overCounts)} ${rollsText}.`
@@ -52,13 +53,23 @@ export function generateSumBandQuestion(randomSource: RandomSource): BandQuestio
   };
 }
 
-function explainAllDifferent(dieCount: number, sideCount: number, chance: Fraction): string {
-  if (dieCount > sideCount)
-    return `${dieCount} dice share only ${sideCount} numbers, so “all different” has a chance of 0`;
+function explainMatch(
+  dieCount: number,
+  sideCount: number,
+  differentChance: Fraction,
+  isMatchGoal: boolean,
+): string {
+  if (dieCount > sideCount) {
+    return `There are only ${sideCount} numbers for ${dieCount} dice, so at least two dice must match.`;
+  }
   const factors = listFallingFactors(sideCount - 1, dieCount - 1).map(
     (faceCount) => `${faceCount}/${sideCount}`,
   );
-  return `For all to differ, each die must miss the earlier ones: ${formatEquation(factors.join(' × '), chance.toFraction())}`;
+  const equation = formatEquation(factors.join(' × '), differentChance.toFraction());
+  const matchText = isMatchGoal
+    ? `, which leaves ${computeComplement(differentChance).toFraction()} for a match`
+    : '';
+  return `For all to differ, each die must miss the earlier ones: ${equation}${matchText}.`;
 }
 
 export function generateMatchBandQuestion(randomSource: RandomSource): BandQuestion {
@@ -73,13 +84,10 @@ export function generateMatchBandQuestion(randomSource: RandomSource): BandQuest
   const goalText = isMatchGoal
     ? 'some number comes up more than once'
     : 'every die shows a different number';
-  const differentText = explainAllDifferent(dieCount, sideCount, differentChance);
   return {
     prompt: `${describeRoll(dieCount, sideCount)} How likely is it that ${goalText}?`,
     chance,
-    method: isMatchGoal
-      ? `${differentText}, which leaves ${chance.toFraction()} for a match.`
-      : `${differentText}.`,
+    method: explainMatch(dieCount, sideCount, differentChance, isMatchGoal),
     mistake: {
       chance: new Fraction(isMatchGoal ? 1 : sideCount - 1, sideCount),
       message: `That is true of just 2 dice, but any pair of the ${dieCount} can match.`,

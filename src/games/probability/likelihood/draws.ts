@@ -52,8 +52,9 @@ function explainAnyRed(
   chance: Fraction,
 ): string {
   if (redCount === 0) return `All ${blueCount} balls are blue, so there is no red to draw.`;
-  if (blueCount < drawCount)
+  if (blueCount < drawCount) {
     return `With only ${blueCount} blue, ${drawCount} draws must include a red.`;
+  }
   const factors = createRange(0, drawCount - 1).map(
     (index) => `${blueCount - index}/${redCount + blueCount - index}`,
   );
@@ -63,7 +64,7 @@ function explainAnyRed(
 export function generateAnyRedBandQuestion(randomSource: RandomSource): BandQuestion {
   const drawCount = sampleInteger(randomSource, 2, 3);
   const redCount = sampleInteger(randomSource, 0, 4);
-  const blueCount = sampleBallCount(randomSource, Math.max(1, 4 - redCount));
+  const blueCount = sampleInteger(randomSource, Math.max(1, 4 - redCount), 12);
   const ballCount = redCount + blueCount;
   const chance = computeComplement(
     new Fraction(countPermutations(blueCount, drawCount), countPermutations(ballCount, drawCount)),

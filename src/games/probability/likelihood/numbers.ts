@@ -16,7 +16,7 @@ export function generateConditionalBandQuestion(randomSource: RandomSource): Ban
   return {
     prompt: `${describeNumberPick(maxNumber)} Given that it is a multiple of ${givenDivisor}, how likely is it to be a multiple of ${askedDivisor} too?`,
     chance: new Fraction(overlapCount, givenCount),
-    method: `It would have to be a multiple of ${commonMultiple}, which is true for ${overlapCount} of the ${givenCount} multiples of ${givenDivisor} up to ${maxNumber}.`,
+    method: `A multiple of both is a multiple of ${commonMultiple}, which fits ${overlapCount} of the ${givenCount} multiples of ${givenDivisor} up to ${maxNumber}.`,
     mistake: {
       chance: new Fraction(countMultiples(maxNumber, askedDivisor), maxNumber),
       message: `That is true across all ${maxNumber} numbers, but only the multiples of ${givenDivisor} count.`,

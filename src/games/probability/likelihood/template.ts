@@ -10,11 +10,11 @@ const BANDS = ['impossible', 'unlikely', 'even', 'likely', 'certain'] as const;
 type Band = (typeof BANDS)[number];
 
 const BAND_TEXTS: Record<Band, { label: string; conclusion: string }> = {
-  impossible: { label: 'Impossible (0%)', conclusion: 'It cannot happen.' },
+  impossible: { label: 'Impossible (0%)', conclusion: 'The chance is 0%.' },
   unlikely: { label: 'Unlikely (under 50%)', conclusion: 'That is under half.' },
   even: { label: 'Even (exactly 50%)', conclusion: 'That is exactly half.' },
   likely: { label: 'Likely (over 50%)', conclusion: 'That is over half.' },
-  certain: { label: 'Certain (100%)', conclusion: 'It happens every time.' },
+  certain: { label: 'Certain (100%)', conclusion: 'The chance is 100%.' },
 };
 const BAND_LABELS = BANDS.map((band) => BAND_TEXTS[band].label);
 

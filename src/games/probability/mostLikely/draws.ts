@@ -46,8 +46,8 @@ export function generateBestShareQuestion(randomSource: RandomSource): RankingQu
 }
 
 export function generateLikeliestPairQuestion(randomSource: RandomSource): RankingQuestion {
-  const redCount = sampleBallCount(randomSource, 2);
-  const blueCount = sampleBallCount(randomSource, 2);
+  const redCount = sampleInteger(randomSource, 2, 12);
+  const blueCount = sampleInteger(randomSource, 2, 12);
   const redPairCount = countCombinations(redCount, 2);
   const bluePairCount = countCombinations(blueCount, 2);
   const mixedPairCount = redCount * blueCount;

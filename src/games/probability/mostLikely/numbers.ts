@@ -5,10 +5,12 @@ import { sampleSideCount } from '../parameters';
 import { describeNumberPick, describeRoll, formatList } from '../wording';
 import type { RankingQuestion } from './template';
 
-function sampleAscendingTriple(randomSource: RandomSource, min: number, max: number): number[] {
-  return sampleElements(randomSource, createRange(min, max), 3).sort(
-    (first, second) => first - second,
-  );
+function sampleSortedValues(
+  randomSource: RandomSource,
+  values: readonly number[],
+  count: number,
+): number[] {
+  return sampleElements(randomSource, values, count).sort((first, second) => first - second);
 }
 
 export function generateNumberPropertyQuestion(randomSource: RandomSource): RankingQuestion {
@@ -28,7 +30,7 @@ export function generateNumberPropertyQuestion(randomSource: RandomSource): Rank
 
 export function generateLikeliestSumQuestion(randomSource: RandomSource): RankingQuestion {
   const sideCount = sampleSideCount(randomSource);
-  const totals = sampleAscendingTriple(randomSource, 2, 2 * sideCount);
+  const totals = sampleSortedValues(randomSource, createRange(2, 2 * sideCount), 3);
   const weights = totals.map((total) => countRollsWithTotal(sideCount, total));
   return {
     prompt: `${describeRoll(2, sideCount)} Which of these totals is most likely: ${formatList(totals, 'or')}?`,
@@ -44,7 +46,8 @@ export function generateLikeliestSumQuestion(randomSource: RandomSource): Rankin
 
 export function generateLikeliestGapQuestion(randomSource: RandomSource): RankingQuestion {
   const sideCount = sampleSideCount(randomSource, { min: 6 });
-  const gaps = sampleAscendingTriple(randomSource, 0, 5);
+  // Without 0 among the choices, the smallest gap would always be the likeliest.
+  const gaps = [0, ...sampleSortedValues(randomSource, createRange(1, sideCount - 1), 2)];
   const countRolls = (gap: number) => (gap === 0 ? sideCount : 2 * (sideCount - gap));
   const countTexts = gaps.map((gap) =>
     gap === 0
@@ -56,11 +59,9 @@ export function generateLikeliestGapQuestion(randomSource: RandomSource): Rankin
     choices: gaps.map(String),
     weights: gaps.map(countRolls),
     explanation: `Two different numbers can fall either way round. A gap of ${formatList(countTexts, 'and')}.`,
-    mistake: gaps.includes(0)
-      ? {
-          value: '0',
-          message: 'A double falls only one way, while every other pair falls two ways.',
-        }
-      : undefined,
+    mistake: {
+      value: '0',
+      message: 'A double falls only one way, while every other pair falls two ways.',
+    },
   };
 }

@@ -6,7 +6,6 @@ import { computeLeastCommonMultiple } from '../counting';
 import { formatRescaledShare } from '../notation';
 import {
   listProperFractions,
-  sampleBallCount,
   sampleDistinctPair,
   sampleSimpleChance,
   scaleShare,
@@ -55,8 +54,8 @@ export function generateReplaceOrKeepQuestion(
   randomSource: RandomSource,
   targetChoice: StrategyChoice,
 ): StrategyQuestion {
-  const redCount = sampleBallCount(randomSource, 2);
-  const blueCount = sampleBallCount(randomSource, 2);
+  const redCount = sampleInteger(randomSource, 2, 12);
+  const blueCount = sampleInteger(randomSource, 2, 12);
   const ballCount = redCount + blueCount;
   const mixedCount = 2 * redCount * blueCount;
   const mixedText = `There are 2 × ${redCount} × ${blueCount} = ${mixedCount} mixed draws, out of ${ballCount} × ${ballCount} = ${ballCount ** 2} with A but only ${ballCount} × ${ballCount - 1} = ${ballCount * (ballCount - 1)} with B.`;
