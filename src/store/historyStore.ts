@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import {
   findOrphanedBlockKeys,
   readDerivedRecords,

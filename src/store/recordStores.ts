@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+
 import { FORMAT_VERSION_KEY } from '../services/storage/keys';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createRecordReader } from '../services/storage/recordReader';

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { DEFAULT_SETTINGS, type PlayerSettings } from '../constants/settings';
 import { SETTINGS_KEY } from '../services/storage/keys';
 import type { RecordReader } from '../services/storage/recordReader';

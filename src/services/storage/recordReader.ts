@@ -1,11 +1,12 @@
 import type { GenericSchema } from 'valibot';
+
 import { getElement } from '../../utils/arrays';
 import type { KeyValueStorage } from './keyValueStorage';
 import { parseRecord } from './schemas';
 import type { Write } from './writeOrder';
 
 // `multiGet` is quadratic in its key count, and validating one batch must fit in a frame.
-export const READ_BATCH_SIZE = 200;
+const READ_BATCH_SIZE = 200;
 
 /** An `invalid` value is corrupt. An `unreadable` one may be intact: its read rejected. */
 export type ReadResult<T> =

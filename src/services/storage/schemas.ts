@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+
 import { GAME_IDS, LEVELS } from '../../constants/games';
 import {
   DIGIT_SPEEDS_SEC,
@@ -67,7 +68,11 @@ function isConditionKey(conditionKey: string): boolean {
   return condition !== undefined && matchesConditionKey(condition, conditionKey);
 }
 
-const conditionKeySchema = v.pipe(v.string(), v.check(isConditionKey));
+/** Launch finds the bests through these keys, so a corrupt `{}` or `[]` would hide them all. */
+function isKeyedByCondition(value: unknown): boolean {
+  const keys = Object.keys(value ?? {});
+  return keys.length > 0 && keys.every(isConditionKey);
+}
 
 const scoreTotalsEntries = { score: countSchema, answered: countSchema, correct: countSchema };
 
@@ -135,7 +140,7 @@ export const activeSessionSchema: v.GenericSchema<ActiveSessionRecord> = v.pipe(
 );
 
 export const bestSchema: v.GenericSchema<Best> = v.object({
-  conditionKey: conditionKeySchema,
+  conditionKey: v.pipe(v.string(), v.check(isConditionKey)),
   gameId: v.picklist(GAME_IDS),
   bestScore: countSchema,
   bestAccuracy: v.number(),
@@ -145,8 +150,9 @@ export const bestSchema: v.GenericSchema<Best> = v.object({
 });
 
 export const summariesSchema: v.GenericSchema<ConditionSummaries> = v.pipe(
+  v.custom<ConditionSummaries>(isKeyedByCondition),
   v.record(
-    conditionKeySchema,
+    v.string(),
     v.object({
       sessionCount: countSchema,
       lastStandardAt: v.nullable(timestampSchema),
@@ -154,8 +160,6 @@ export const summariesSchema: v.GenericSchema<ConditionSummaries> = v.pipe(
       recentResults: v.array(v.object({ ...scoreTotalsEntries, isFullSession: v.boolean() })),
     }),
   ),
-  // Launch finds the bests through these keys, so a corrupt `{}` or `[]` would hide them all.
-  v.minEntries(1),
 );
 
 export const settingsSchema: v.GenericSchema<PlayerSettings> = v.object({

@@ -1,0 +1,85 @@
+import { finishSession } from '../../src/session/completion';
+import { createMemoryStorage } from '../support/memoryStorage';
+import {
+  createActiveRecord,
+  isWrite,
+  launchStores,
+  loadAllRecords,
+  recordCalls,
+  storeActiveRecord,
+} from './harness';
+
+/** Saves a session at each of `answerCounts`, and returns the writes of the last save. */
+async function recordLastSave(...answerCounts) {
+  const storage = recordCalls(createMemoryStorage());
+  const stores = await launchStores(storage);
+  for (const answered of answerCounts) {
+    storage.calls.length = 0;
+    stores.saveActiveSession(createActiveRecord('active', answered));
+    await stores.flushWrites();
+  }
+  return storage.calls.filter(isWrite);
+}
+
+test.each([0, 1, 49, 50, 51, 100, 120])('restores a session with %i answers', async (answered) => {
+  const record = createActiveRecord('active', answered);
+
+  const stores = await launchStores(await storeActiveRecord(record));
+
+  expect(stores.activeRecord).toEqual(record);
+});
+
+test.each([1, 49, 51, 1999])('answer %i makes one write of at most 40 KB', async (answered) => {
+  const writes = await recordLastSave(answered - 1, answered);
+
+  expect(writes).toMatchObject([{ keys: ['activeSession'] }]);
+  expect(Buffer.byteLength(writes[0].value)).toBeLessThanOrEqual(40_000);
+});
+
+test('an answer that fills a block writes the block first', async () => {
+  expect(await recordLastSave(1999, 2000)).toMatchObject([
+    { keys: ['item:active:1950'] },
+    { keys: ['activeSession'] },
+  ]);
+});
+
+test('a pause does not write a full block again', async () => {
+  expect(await recordLastSave(50, 50)).toMatchObject([{ keys: ['activeSession'] }]);
+});
+
+test('pads a short record to 1,025 characters', async () => {
+  const storage = await storeActiveRecord(createActiveRecord('active', 0));
+
+  expect(storage.entries.get('activeSession')).toHaveLength(1025);
+});
+
+test('a restored session continues past the next block boundary', async () => {
+  const storage = await storeActiveRecord(createActiveRecord('active', 70));
+  const laterRecord = createActiveRecord('active', 101);
+
+  await storeActiveRecord(laterRecord, storage);
+
+  expect((await launchStores(storage)).activeRecord).toEqual(laterRecord);
+});
+
+test('discarding removes the record and its item blocks', async () => {
+  const storage = await storeActiveRecord(createActiveRecord('active', 120));
+  const stores = await launchStores(storage);
+
+  stores.discardActiveSession(stores.activeRecord.session);
+  await stores.flushWrites();
+
+  expect([...storage.entries.keys()]).toEqual(['formatVersion']);
+});
+
+test('launch drops an active record whose session is already finished', async () => {
+  const record = createActiveRecord('active', 3);
+  const storage = await storeActiveRecord(record);
+  const finishedSession = finishSession(record.session, '2027-01-02T10:00:00.000Z');
+  storage.entries.set('session:active', JSON.stringify(finishedSession));
+
+  const records = await loadAllRecords(storage);
+
+  expect(records).toMatchObject({ activeRecord: null, sessions: [finishedSession] });
+  expect(storage.entries.has('activeSession')).toBe(false);
+});

@@ -1,0 +1,124 @@
+import { computeBests } from '../../src/session/bests';
+import { computeConditionSummaries } from '../../src/session/conditionSummaries';
+import { createRecordStores } from '../../src/store/recordStores';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { createItemFixtures, createSessionFixture } from '../support/recordFixtures';
+
+const STORAGE_METHODS = ['getItem', 'setItem', 'multiGet', 'multiRemove', 'getAllKeys'];
+
+let recordCount = 0;
+
+/** A finished session with its items. Each ends a minute after the one created before it. */
+export function createFinishedRecord(overrides = {}) {
+  recordCount += 1;
+  const endedAt = new Date(Date.UTC(2027, 0, 2, 0, recordCount)).toISOString();
+  const session = createSessionFixture({ endedAt, ...overrides });
+  return { session, items: createItemFixtures(session) };
+}
+
+/** An Unlimited session after `answered` correct answers. */
+export function createActiveRecord(id, answered) {
+  return createFinishedRecord({
+    id,
+    answered,
+    score: answered,
+    status: 'inProgress',
+    endedAt: null,
+    isFullSet: false,
+    options: { questionCount: null },
+  });
+}
+
+/** Awaits `beforeCall({ method, keys, value })` before each call to `storage`. */
+export function interceptCalls(storage, beforeCall) {
+  const createMethod = (method) => async (keyOrKeys, value) => {
+    await beforeCall({ method, keys: [keyOrKeys ?? []].flat(), value });
+    return storage[method](keyOrKeys, value);
+  };
+  return Object.fromEntries(STORAGE_METHODS.map((method) => [method, createMethod(method)]));
+}
+
+export function recordCalls(storage) {
+  const calls = [];
+  return { ...interceptCalls(storage, (call) => calls.push(call)), calls };
+}
+
+/** Rejects each call that `isMatch` accepts, until `stopRejecting` is called. */
+export function rejectCalls(storage, isMatch) {
+  let isRejecting = true;
+  const methods = interceptCalls(storage, (call) => {
+    if (isRejecting && isMatch(call)) throw new Error(`${call.method} rejected`);
+  });
+  return { ...methods, stopRejecting: () => (isRejecting = false) };
+}
+
+/** `blockedCall` resolves at the first call that `isMatch` accepts, which awaits `releaseCalls`. */
+export function blockCalls(storage, isMatch) {
+  let releaseCalls;
+  let reportBlockedCall;
+  const release = new Promise((resolve) => (releaseCalls = resolve));
+  const blockedCall = new Promise((resolve) => (reportBlockedCall = resolve));
+  const methods = interceptCalls(storage, async (call) => {
+    if (!isMatch(call)) return;
+    reportBlockedCall();
+    await release;
+  });
+  return { ...methods, blockedCall, releaseCalls };
+}
+
+export function isWrite({ method }) {
+  return method === 'setItem' || method === 'multiRemove';
+}
+
+export function matchReadOf(key) {
+  return (call) => !isWrite(call) && call.keys.includes(key);
+}
+
+export function isKeyListing({ method }) {
+  return method === 'getAllKeys';
+}
+
+export function copyEntries(storage) {
+  return Object.fromEntries(storage.entries);
+}
+
+export async function launchStores(storage) {
+  const stores = createRecordStores(storage);
+  const activeRecord = await stores.loadRecords();
+  await stores.flushWrites();
+  return {
+    ...stores,
+    activeRecord,
+    getHistory: stores.historyStore.getState,
+    getSettings: () => stores.settingsStore.getState().settings,
+    updateSettings: stores.settingsStore.getState().updateSettings,
+    hasSaveFailed: () => stores.saveStatusStore.getState().hasSaveFailed,
+  };
+}
+
+/** Launches on `storage` and returns everything that the player can see. */
+export async function loadAllRecords(storage) {
+  const stores = await launchStores(storage);
+  await stores.getHistory().loadSessions();
+  const { sessions, bests, conditionSummaries, loadSessionDetail } = stores.getHistory();
+  return {
+    settings: stores.getSettings(),
+    activeRecord: stores.activeRecord,
+    finishedRecords: await Promise.all(sessions.map(({ id }) => loadSessionDetail(id))),
+    sessions,
+    bests,
+    conditionSummaries,
+  };
+}
+
+export function expectConsistentDerivedRecords({ sessions, bests, conditionSummaries }) {
+  expect(bests).toEqual(computeBests(sessions));
+  expect(conditionSummaries).toEqual(computeConditionSummaries(sessions));
+}
+
+export async function storeActiveRecord(activeRecord, storage = createMemoryStorage()) {
+  const stores = await launchStores(storage);
+  stores.saveActiveSession(activeRecord);
+  await stores.flushWrites();
+  return storage;
+}
