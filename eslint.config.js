@@ -51,7 +51,7 @@ module.exports = defineConfig([
   {
     files: ['src/{session,games,utils,constants}/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo)' }] }],
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Take a RandomSource parameter.' },

@@ -41,7 +41,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       4: 'One digit at a time, then 3 seconds of letters to ignore.',
     },
     scoringDescription:
-      'The longest run you get right. Three misses at one length end the session.',
+      'Your score is the longest run you get right. Three misses at one length end the session.',
   },
   nback: {
     name: 'N-back',
@@ -56,7 +56,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       3: 'About 2 in 10 non-matches are near misses, one step off.',
       4: 'About 3 in 10 non-matches are near misses, one step off.',
     },
-    scoringDescription: 'One point for each match you catch, minus one for each false alarm.',
+    scoringDescription: 'Each match you catch scores a point, and each false alarm loses one.',
   },
   percentage: {
     name: 'Percentage',
@@ -70,7 +70,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       3: 'Any multiple of 5%, in two or three steps.',
       4: 'Reverse problems: find the amount before a change.',
     },
-    scoringDescription: 'One point for each right answer.',
+    scoringDescription: 'Each right answer scores a point.',
   },
   planning: {
     name: 'Planning',
@@ -85,7 +85,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       3: '5 events over two days, and 2 changes.',
       4: '7 events over three days, and 3 changes.',
     },
-    scoringDescription: 'One point for each right answer.',
+    scoringDescription: 'Each right answer scores a point.',
   },
   probability: {
     name: 'Probability',
@@ -99,7 +99,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       3: 'Events that overlap or depend on each other.',
       4: 'Given facts and repeated tries.',
     },
-    scoringDescription: 'One point for each right answer.',
+    scoringDescription: 'Each right answer scores a point.',
   },
   magnitude: {
     name: 'Magnitude',
@@ -114,6 +114,6 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
       3: 'Mixed scales, up to trillions.',
       4: 'Large powers, squared units and several steps.',
     },
-    scoringDescription: 'One point for each right answer.',
+    scoringDescription: 'Each right answer scores a point.',
   },
 };

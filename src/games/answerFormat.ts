@@ -3,9 +3,18 @@ import Fraction from 'fraction.js';
 import { formatNumber } from '../utils/numberFormat';
 import { parseAnswer } from './answerParsing';
 import { roundToPercent } from './grading';
-import type { ProbabilityFormat, QuestionContent } from './types';
+import type { ProbabilityFormat, QuestionContent, TypedAnswerSpec } from './types';
 
 const MAX_EXPANDED_LENGTH = 24;
+
+const ANSWER_FORMAT_HINTS = {
+  digits: '',
+  integer: 'Enter a whole number.',
+  decimal: 'Digits or scientific form, such as 3.2e6.',
+  fraction: 'Enter a fraction. You do not need to reduce it.',
+  percent: 'Enter a percentage, to 1 decimal place.',
+  either: 'A fraction, or a percentage to 1 decimal place.',
+};
 
 /** The text shown before and after a typed `input`. */
 export function getUnitAffixes(
@@ -46,4 +55,9 @@ export function formatCorrectAnswer(question: QuestionContent): string {
   return answer.kind === 'probability'
     ? formatProbability(answer.value, answer.format)
     : formatGivenAnswer(question, answer.value);
+}
+
+/** Says how to type the answer; empty where the field makes it evident. */
+export function describeAnswerFormat(answer: TypedAnswerSpec): string {
+  return ANSWER_FORMAT_HINTS[answer.kind === 'probability' ? answer.format : answer.kind];
 }

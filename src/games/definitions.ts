@@ -15,3 +15,8 @@ export const GAME_DEFINITIONS: Record<GameId, GameDefinition> = {
   probability: probabilityGame,
   magnitude: magnitudeGame,
 };
+
+/** Undefined for a game with one kind of question. */
+export function findTypeLabel(gameId: GameId, type: string): string | undefined {
+  return GAME_DEFINITIONS[gameId].questionTypes.find(({ id }) => id === type)?.label;
+}

@@ -4,7 +4,7 @@ export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** Groups the integer part of a plain decimal by thousands: `1234.5` gives `1,234.5`. */
 export function formatNumber(value: number | string): string {
-  return String(value).replace(/\d+/, (integerPart) =>
+  return String(value).replace(/^-?[1-9]\d*/, (integerPart) =>
     integerPart.replace(/\B(?=(\d{3})+$)/g, ','),
   );
 }

@@ -15,8 +15,12 @@ const DIGIT_MS = 2000;
 const BLANK_MS = 500;
 const UNSCORED_NOTE = 'Nothing to compare yet.';
 
-function createTrialFrames(digit: number): Frame[] {
-  return [createCharacterFrame(String(digit), DIGIT_MS), createBlankFrame(BLANK_MS)];
+function createTrialFrames(digit: number, announcementPrefix = ''): Frame[] {
+  const digitFrame = createCharacterFrame(String(digit), DIGIT_MS);
+  return [
+    { ...digitFrame, announcement: `${announcementPrefix}${digit}` },
+    createBlankFrame(BLANK_MS),
+  ];
 }
 
 /** The `stepsBack` trials before `trialIndex`, which take no response. */
@@ -36,7 +40,7 @@ function createUnscoredStimuli(
   const trials = createRange(firstIndex, trialIndex - 1).map((index) => ({
     instruction: 'Remember this digit.',
     note: UNSCORED_NOTE,
-    frames: createTrialFrames(getElement(digits, index)),
+    frames: createTrialFrames(getElement(digits, index), 'Remember '),
     displayNumber: index + 1,
   }));
   return [leadIn, ...trials];

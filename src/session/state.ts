@@ -1,0 +1,85 @@
+import type { Frame, Item, Question, Stimulus } from '../games/types';
+import type { Session } from './records';
+
+/** Durations use `monotonicMs`; `isoTime` only labels records, because the wall clock can jump. */
+export interface Instant {
+  monotonicMs: number;
+  isoTime: string;
+}
+
+export interface StimulusPhase {
+  kind: 'stimulus';
+  stimulusIndex: number;
+  frameIndex: number;
+  /** In play time. Null while the frame waits for Ready. */
+  deadlineMs: number | null;
+}
+
+export type Phase =
+  StimulusPhase | { kind: 'answer' } | { kind: 'feedback' } | { kind: 'finished' };
+
+/** Play time is `session.durationMs`. It stops during a pause, so a pause adjusts no other field. */
+export interface SessionState {
+  session: Session;
+  items: readonly Item[];
+  question: Question;
+  questionIndex: number;
+  /** Generated when `question` is answered. Null before that, and when the stop rule is met. */
+  nextQuestion: Question | null;
+  phase: Phase;
+  /** The characters typed so far, or the selected choice. */
+  input: string;
+  /** True if the last key was ignored because `input` is at its length limit. */
+  isInputOverLimit: boolean;
+  /** The play time from which `responseMs` is measured. */
+  responseStartMs: number;
+  /** The play time before which Next, Ready and a choice count as the second tap of a double tap. */
+  debounceEndMs: number;
+  lastEventAt: Instant;
+}
+
+export function isUnfinished(state: SessionState | null): state is SessionState {
+  return state !== null && state.phase.kind !== 'finished';
+}
+
+export function isPaused(state: SessionState): boolean {
+  return state.session.status === 'paused';
+}
+
+/** The current question's item, once it is answered. */
+export function selectCurrentItem(state: SessionState): Item | undefined {
+  return state.items[state.questionIndex];
+}
+
+export function selectStimulus({ phase, question }: SessionState): Stimulus | undefined {
+  return phase.kind === 'stimulus' ? question.stimuli[phase.stimulusIndex] : undefined;
+}
+
+export function selectFrame(state: SessionState): Frame | undefined {
+  const { phase } = state;
+  return phase.kind === 'stimulus' ? selectStimulus(state)?.frames[phase.frameIndex] : undefined;
+}
+
+/** The 7 in `7/20`. */
+export function selectDisplayNumber(state: SessionState): number {
+  return selectStimulus(state)?.displayNumber ?? state.questionIndex + 1;
+}
+
+/** The `monotonicMs` at which a `timeout` event is due; null if no timer runs. */
+export function selectTimeoutMs(state: SessionState): number | null {
+  const { phase, session, lastEventAt } = state;
+  if (phase.kind !== 'stimulus' || phase.deadlineMs === null || isPaused(state)) return null;
+  return lastEventAt.monotonicMs + phase.deadlineMs - session.durationMs;
+}
+
+export function sumFrameDurations(frames: readonly Frame[]): number {
+  return frames.reduce((totalMs, frame) => totalMs + (frame.durationMs ?? 0), 0);
+}
+
+/** The time left in the current stimulus, as of the last event. */
+export function selectStimulusRemainingMs(state: SessionState): number {
+  const { phase, session } = state;
+  if (phase.kind !== 'stimulus' || phase.deadlineMs === null) return 0;
+  const laterFrames = selectStimulus(state)?.frames.slice(phase.frameIndex + 1) ?? [];
+  return Math.max(0, phase.deadlineMs - session.durationMs) + sumFrameDurations(laterFrames);
+}
