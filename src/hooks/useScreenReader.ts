@@ -1,0 +1,37 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type { HostInstance } from 'react-native';
+
+import { toSpokenMath } from '../utils/speech';
+import { useServices } from './useStores';
+
+// A view takes focus only after it is mounted natively, which follows React's commit.
+const FOCUS_DELAY_MS = 100;
+
+/** Moves the screen reader's focus to the element that holds the returned ref, once, on mount. */
+export function useInitialFocus<Element extends HostInstance>(): RefObject<Element | null> {
+  const { accessibilityService } = useServices();
+  const elementRef = useRef<Element>(null);
+
+  useEffect(() => {
+    const timerId = setTimeout(() => {
+      if (elementRef.current) accessibilityService.moveFocus(elementRef.current);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [accessibilityService]);
+
+  return elementRef;
+}
+
+/** Speaks `text` whenever it changes, after any focus move, which would interrupt it. */
+export function useAnnouncement(text: string | undefined): void {
+  const { accessibilityService } = useServices();
+
+  useEffect(() => {
+    if (!text) return undefined;
+    const timerId = setTimeout(
+      () => accessibilityService.announceText(toSpokenMath(text), { queue: true }),
+      2 * FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [accessibilityService, text]);
+}

@@ -1,0 +1,14 @@
+import { deviceAccessibilityService } from './accessibility';
+import type { AppServices } from './appServices';
+import { deviceHapticsService } from './haptics';
+import { deviceIdService } from './ids';
+import { deviceShareService } from './share';
+import { deviceStorage } from './storage/deviceStorage';
+
+export const deviceServices: Omit<AppServices, 'adService'> = {
+  storage: deviceStorage,
+  accessibilityService: deviceAccessibilityService,
+  hapticsService: deviceHapticsService,
+  idService: deviceIdService,
+  shareService: deviceShareService,
+};
