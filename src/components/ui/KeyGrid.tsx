@@ -1,0 +1,123 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  BackspaceIcon,
+  DivideIcon,
+  EqualsIcon,
+  MinusIcon,
+  PlusIcon,
+  XIcon,
+  type Icon,
+} from './icons';
+import { layoutStyles } from './layoutStyles';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface KeyAppearance {
+  name: string;
+  text?: string;
+  icon?: Icon;
+  isOperator?: boolean;
+}
+
+/** A key that is not listed is named and drawn as its own character. */
+const KEY_APPEARANCES: Record<string, KeyAppearance> = {
+  backspace: { name: 'Backspace', icon: BackspaceIcon },
+  '.': { name: 'Decimal point' },
+  '/': { name: 'Fraction bar' },
+  '%': { name: 'Percent' },
+  e: { name: 'e, times ten to the power of' },
+  '-': { name: 'Negative exponent', text: '−' },
+  C: { name: 'Clear' },
+  '+': { name: 'Plus', icon: PlusIcon, isOperator: true },
+  '−': { name: 'Minus', icon: MinusIcon, isOperator: true },
+  '×': { name: 'Times', icon: XIcon, isOperator: true },
+  '÷': { name: 'Divided by', icon: DivideIcon, isOperator: true },
+  '=': { name: 'Equals', icon: EqualsIcon, isOperator: true },
+};
+
+const KEY_COLORS = {
+  default: { fill: 'surface', border: 'border', content: 'text' },
+  muted: { fill: 'surfaceMuted', border: 'mutedBorder', content: 'text' },
+  operator: { fill: 'accentPlate', border: 'accentBorder', content: 'accent' },
+} as const;
+
+interface KeyProps {
+  isShort?: boolean;
+  /** For keys on a surface, such as a sheet. */
+  isMuted?: boolean;
+  onKeyPress(key: string): void;
+}
+
+function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string }) {
+  const { colors } = useTheme();
+  const triggerHaptic = useHaptics();
+  const {
+    name,
+    text = value,
+    icon: KeyIcon,
+    isOperator,
+  } = KEY_APPEARANCES[value] ?? { name: value };
+  const baseColors = isMuted ? KEY_COLORS.muted : KEY_COLORS.default;
+  const { fill, border, content } = isOperator ? KEY_COLORS.operator : baseColors;
+
+  return (
+    <Touchable
+      aria-label={name}
+      style={[
+        styles.key,
+        !isShort && styles.tall,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
+      onPress={() => {
+        onKeyPress(value);
+        triggerHaptic('selection');
+      }}
+    >
+      {KeyIcon ? (
+        <KeyIcon size={SIZE.iconLarge} color={colors[content]} />
+      ) : (
+        <ThemedText variant="prompt">{text}</ThemedText>
+      )}
+    </Touchable>
+  );
+}
+
+interface KeyGridProps extends KeyProps {
+  /** Null leaves a cell empty. */
+  rows: readonly (readonly (string | null)[])[];
+}
+
+export const KeyGrid = memo(function KeyGrid({ rows, ...keyProps }: KeyGridProps) {
+  return (
+    <View style={layoutStyles.stack}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((value, columnIndex) =>
+            value === null ? (
+              <View key={columnIndex} style={[styles.key, styles.emptyCell]} />
+            ) : (
+              <Key key={columnIndex} value={value} {...keyProps} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: RADIUS.key,
+    borderWidth: BORDER_WIDTH.hairline,
+  },
+  tall: { minHeight: SIZE.control },
+  emptyCell: { opacity: 0 },
+});

@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useInitialFocus } from '../../hooks/useScreenReader';
+import { useTheme } from '../../hooks/useTheme';
+import { IconButton } from './ActionButton';
+import { CaretDownIcon } from './icons';
+import { layoutStyles } from './layoutStyles';
+import { ThemedText } from './ThemedText';
+
+const HEIGHT_RATIO = 0.64;
+const FULL_HEIGHT_RATIO = 0.82;
+
+interface SheetProps {
+  title: string;
+  /** Covers the screen's content. Otherwise that content shrinks to stay above the sheet. */
+  isFullHeight?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. It is not a Modal, which would pause play on Android. */
+export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
+  const { colors, isReducedMotion } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const titleRef = useInitialFocus<Text>();
+  const reservedHeight = Math.min(SIZE.sheetMaxHeight, windowHeight * HEIGHT_RATIO);
+  const sheetHeight = isFullHeight
+    ? windowHeight * FULL_HEIGHT_RATIO
+    : reservedHeight + insets.bottom;
+
+  return (
+    <>
+      <View style={{ height: reservedHeight }} />
+      <BottomSheet
+        index={0}
+        snapPoints={[sheetHeight]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        animateOnMount={!isReducedMotion}
+        overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
+        backgroundStyle={[
+          styles.background,
+          { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+        ]}
+        handleIndicatorStyle={{ backgroundColor: colors.controlBorder }}
+        handleStyle={styles.handle}
+        onClose={onClose}
+      >
+        <View style={layoutStyles.contentColumn}>
+          <View style={layoutStyles.row}>
+            <ThemedText ref={titleRef} role="heading" variant="button" style={layoutStyles.fill}>
+              {title}
+            </ThemedText>
+            <IconButton label="Close" icon={CaretDownIcon} onPress={onClose} />
+          </View>
+        </View>
+        <BottomSheetScrollView
+          contentContainerStyle={[
+            layoutStyles.contentColumn,
+            styles.content,
+            { paddingBottom: insets.bottom + SPACE.md },
+          ]}
+        >
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: BORDER_WIDTH.hairline,
+    margin: -BORDER_WIDTH.hairline,
+  },
+  handle: { paddingBottom: 0 },
+  content: { flexGrow: 1, gap: SPACE.sm },
+});
