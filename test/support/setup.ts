@@ -2,3 +2,20 @@ import 'react-native-gesture-handler/jestSetup';
 
 // expo-router's testing library replaces Reanimated with this module; the sheet needs the real one.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+// Any console error or warning fails its test. A test that expects one clears the spy.
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});

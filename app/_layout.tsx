@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ResumePrompt } from '../src/components/shell/ResumePrompt';
+import { useAppReady } from '../src/hooks/useAppReady';
+import { useAppStateChange } from '../src/hooks/useAppStateChange';
+import { useAnnouncement } from '../src/hooks/useScreenReader';
+import { useHasSaveFailed, useStores } from '../src/hooks/useStores';
+import { useTheme } from '../src/hooks/useTheme';
+
+export { ErrorScreen as ErrorBoundary } from '../src/components/shell/ErrorScreen';
+
+// Puts Home under any screen that a link opens.
+export const unstable_settings = { anchor: 'index' };
+
+export default function LayoutRoute() {
+  const { colors, colorScheme, isReducedMotion } = useTheme();
+  const isReady = useAppReady();
+
+  useAppStateChange(useStores().flushWrites);
+  useAnnouncement(useHasSaveFailed() ? 'Could not save' : undefined);
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isReducedMotion ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <Stack.Screen name="index" />
+        <Stack.Screen name="play" dangerouslySingular />
+      </Stack>
+      <ResumePrompt />
+    </GestureHandlerRootView>
+  );
+}

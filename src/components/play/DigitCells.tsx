@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { toSpokenDigits } from '../../utils/speech';
+import { ThemedText } from '../ui/ThemedText';
+
+interface DigitCellProps {
+  digit: string;
+  isNext: boolean;
+  isEditable: boolean;
+}
+
+const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCellProps) {
+  const { colors } = useTheme();
+  const colorStyle = isNext
+    ? {
+        backgroundColor: colors.accentPlate,
+        borderColor: colors.accent,
+        outlineColor: colors.accent,
+      }
+    : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
+
+  return (
+    <ThemedText
+      variant="title"
+      isCentered
+      isTabular
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT[isEditable ? 'default' : 'timed']}
+      style={[styles.cell, isNext && styles.nextCell, colorStyle]}
+    >
+      {/* A no-break space gives an empty cell the line height of a digit. */}
+      {digit || '\u00A0'}
+    </ThemedText>
+  );
+});
+
+interface DigitCellsProps {
+  digits: string;
+  cellCount: number;
+  isEditable?: boolean;
+}
+
+export function DigitCells({ digits, cellCount, isEditable = false }: DigitCellsProps) {
+  const label = `${isEditable ? 'Your answer' : 'Digits'}: ${toSpokenDigits(digits) || 'empty'}`;
+  return (
+    <View accessible aria-label={label} style={styles.cells}>
+      {Array.from({ length: cellCount }, (_, index) => (
+        <DigitCell
+          key={index}
+          digit={digits.charAt(index)}
+          isNext={isEditable && index === digits.length}
+          isEditable={isEditable}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm },
+  cell: {
+    width: SIZE.digitCell,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.plate,
+    borderWidth: BORDER_WIDTH.hairline,
+  },
+  nextCell: { outlineStyle: 'solid', outlineWidth: BORDER_WIDTH.hairline },
+});

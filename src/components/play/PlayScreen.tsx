@@ -1,0 +1,47 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { usePauseOnInterruption } from '../../hooks/usePauseOnInterruption';
+import { useSessionTimer } from '../../hooks/useSessionTimer';
+import { useDispatchEvent, useSessionState } from '../../hooks/useStores';
+import { isPaused } from '../../session/state';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { EndDialog } from './EndDialog';
+import { FeedbackView } from './FeedbackView';
+import { PausedView } from './PausedView';
+import { PlayHeader } from './PlayHeader';
+import { QuestionView } from './question/QuestionView';
+import { StimulusView } from './stimulus/StimulusView';
+
+const PHASE_VIEWS = { stimulus: StimulusView, answer: QuestionView, feedback: FeedbackView };
+
+function CurrentPhaseView() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const phaseKind = useSessionState((state) => state.phase.kind);
+  if (phaseKind === 'finished') return null;
+  const PhaseView = PHASE_VIEWS[phaseKind];
+  return <PhaseView />;
+}
+
+export function PlayScreen() {
+  const dispatchEvent = useDispatchEvent();
+  const isSessionPaused = useSessionState(isPaused);
+  const [isEndRequested, setIsEndRequested] = useState(false);
+
+  function requestEnd() {
+    dispatchEvent({ type: 'pause' });
+    setIsEndRequested(true);
+  }
+
+  useSessionTimer();
+  usePauseOnInterruption();
+  usePreventRemove(true, requestEnd);
+
+  return (
+    <ScreenFrame header={<PlayHeader hasButtons={!isSessionPaused} onEnd={requestEnd} />}>
+      {isSessionPaused ? <PausedView onEnd={requestEnd} /> : <CurrentPhaseView />}
+      {isEndRequested && <EndDialog onCancel={() => setIsEndRequested(false)} />}
+    </ScreenFrame>
+  );
+}

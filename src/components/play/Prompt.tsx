@@ -1,0 +1,35 @@
+import type { Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { useSessionState } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { MathText } from '../ui/MathText';
+import { SessionOverline } from './SessionOverline';
+
+const LONG_PROMPT_LENGTH = 90;
+
+export function Prompt({ textRef }: { textRef?: Ref<Text> }) {
+  const { isCompact } = useTheme();
+  const prompt = useSessionState(({ question }) => question.prompt);
+  const [shortVariant, longVariant] = isCompact
+    ? (['heading', 'button'] as const)
+    : (['prompt', 'heading'] as const);
+
+  return (
+    <View style={styles.prompt}>
+      <SessionOverline />
+      <MathText
+        ref={textRef}
+        role="heading"
+        variant={prompt.length > LONG_PROMPT_LENGTH ? longVariant : shortVariant}
+      >
+        {prompt}
+      </MathText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: SPACE.sm, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../../constants/theme';
+import { gradeAnswer } from '../../../games/grading';
+import { getSymbolKeys } from '../../../games/keypadLayout';
+import type { TypedAnswerSpec } from '../../../games/types';
+import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
+import { ActionButton } from '../../ui/ActionButton';
+import { KeyGrid } from '../../ui/KeyGrid';
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+function SubmitButton() {
+  const dispatchEvent = useDispatchEvent();
+  const isInvalid = useSessionState(
+    ({ question, input }) => gradeAnswer(question.answer, input) === 'invalid',
+  );
+  return (
+    <ActionButton
+      label="Submit"
+      disabled={isInvalid}
+      style={styles.submit}
+      onPress={() => dispatchEvent({ type: 'submit' })}
+    />
+  );
+}
+
+export function AnswerKeypad({ answer }: { answer: TypedAnswerSpec }) {
+  const { isCompact } = useTheme();
+  const dispatchEvent = useDispatchEvent();
+  const { topRow, cornerKey } = getSymbolKeys(answer);
+
+  function handleKeyPress(key: string) {
+    dispatchEvent(
+      key === 'backspace' ? { type: 'deleteCharacter' } : { type: 'typeCharacter', character: key },
+    );
+  }
+
+  return (
+    <>
+      {topRow.length > 0 && <KeyGrid rows={[topRow]} isShort onKeyPress={handleKeyPress} />}
+      <KeyGrid
+        rows={[...DIGIT_ROWS, [cornerKey, '0', 'backspace']]}
+        isShort={isCompact}
+        onKeyPress={handleKeyPress}
+      />
+      <SubmitButton />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  submit: { marginTop: SPACE.xs },
+});

@@ -1,0 +1,67 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { SPACE } from '../../../constants/theme';
+import type { TypedAnswerSpec } from '../../../games/types';
+import { useStores } from '../../../hooks/useStores';
+import { ToolButtons, type Tool } from '../../tools/ToolButtons';
+import { ToolSheet } from '../../tools/ToolSheet';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { Touchable } from '../../ui/Touchable';
+import { useTheme } from '../../../hooks/useTheme';
+import { AnswerField } from './AnswerField';
+import { AnswerHint } from './AnswerHint';
+import { AnswerKeypad } from './AnswerKeypad';
+import { DigitField } from './DigitField';
+
+/** A long prompt can push the field behind a pinned keypad; typing scrolls it into view. */
+function useScrollOnInput() {
+  const { canPinTallFooter } = useTheme();
+  const { sessionStore } = useStores();
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (!canPinTallFooter) return undefined;
+    return sessionStore.subscribe(() => scrollRef.current?.scrollToEnd({ animated: false }));
+  }, [canPinTallFooter, sessionStore]);
+
+  return scrollRef;
+}
+
+export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: TypedAnswerSpec }) {
+  const [openTool, setOpenTool] = useState<Tool | null>(null);
+  const scrollRef = useScrollOnInput();
+  const closeTool = () => setOpenTool(null);
+
+  if (openTool) {
+    return (
+      <>
+        <ScrollBody>
+          {prompt}
+          <Touchable aria-label="Enter your answer" onPress={closeTool}>
+            <AnswerField isActive={false} />
+          </Touchable>
+        </ScrollBody>
+        <ToolSheet tool={openTool} onClose={closeTool} />
+      </>
+    );
+  }
+  return (
+    <ScrollBody ref={scrollRef} isFooterTall footer={<AnswerKeypad answer={answer} />}>
+      {prompt}
+      <View style={styles.answer}>
+        <ToolButtons onOpen={setOpenTool} />
+        {answer.kind === 'digits' ? (
+          <DigitField cellCount={answer.value.length} />
+        ) : (
+          <AnswerField isActive />
+        )}
+        <AnswerHint answer={answer} />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { flexGrow: 1, gap: SPACE.sm },
+});

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { Easing } from 'react-native';
+
+import { SIZE } from '../../../constants/theme';
+import { useStores } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
+import { selectStimulusRemainingMs } from '../../../session/state';
+import { ProgressBar } from '../../ui/ProgressBar';
+
+const REDUCED_MOTION_STEP_MS = 500;
+
+/** Mounted once per stimulus and again on Resume. Runs one native animation to zero. */
+export function CountdownBar({ totalMs }: { totalMs: number }) {
+  const { isReducedMotion } = useTheme();
+  const { sessionStore } = useStores();
+  const [initialRemainingMs] = useState(() => {
+    const { sessionState } = sessionStore.getState();
+    return sessionState ? selectStimulusRemainingMs(sessionState) : 0;
+  });
+  const [targetRemainingMs, setTargetRemainingMs] = useState(initialRemainingMs);
+
+  useEffect(() => {
+    if (!isReducedMotion) {
+      // eslint-disable-next-line react-hooks/set-state-in-effect -- The bar animates only when `progress` changes after mount.
+      setTargetRemainingMs(0);
+      return undefined;
+    }
+    const intervalId = setInterval(
+      () =>
+        setTargetRemainingMs((remainingMs) => Math.max(0, remainingMs - REDUCED_MOTION_STEP_MS)),
+      REDUCED_MOTION_STEP_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, [isReducedMotion]);
+
+  return (
+    <ProgressBar
+      label="Timer"
+      valueText={`${totalMs / 1000} seconds in all`}
+      progress={targetRemainingMs / totalMs}
+      height={SIZE.timerBar}
+      animationType="timing"
+      animationConfig={{ duration: initialRemainingMs, easing: Easing.linear }}
+    />
+  );
+}

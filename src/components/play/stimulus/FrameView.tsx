@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { FONT_SCALE_LIMIT } from '../../../constants/theme';
+import type { FrameContent } from '../../../games/types';
+import { Panel } from '../../ui/Panel';
+import { ThemedText } from '../../ui/ThemedText';
+import { DigitCells } from '../DigitCells';
+import { PlanChangeList } from './PlanChangeList';
+import { PlanEventList } from './PlanEventList';
+
+export function FrameView({ content }: { content: FrameContent }) {
+  switch (content.kind) {
+    case 'character':
+      return (
+        <Panel isTinted style={styles.characterPanel}>
+          <ThemedText
+            testID="stimulus-character"
+            variant="stimulus"
+            color="accent"
+            maxFontSizeMultiplier={FONT_SCALE_LIMIT.stimulus}
+          >
+            {content.character}
+          </ThemedText>
+        </Panel>
+      );
+    case 'digitCells':
+      return <DigitCells digits={content.digits} cellCount={content.cellCount} />;
+    case 'plan':
+      return <PlanEventList events={content.events} />;
+    case 'planChanges':
+      return <PlanChangeList changes={content.changes} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  characterPanel: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 0 },
+});

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { PRIORITY_LABELS } from '../../../games/planning/priorities';
+import type { PlanEvent, Priority } from '../../../games/types';
+import { useTheme } from '../../../hooks/useTheme';
+import { formatLongDate } from '../../../utils/dateFormat';
+import { Badge, type BadgeVariant } from '../../ui/Badge';
+import { layoutStyles } from '../../ui/layoutStyles';
+import { RowPanel } from '../../ui/Panel';
+import { Section } from '../../ui/Section';
+import { ThemedText } from '../../ui/ThemedText';
+
+const PRIORITY_VARIANTS: Record<Priority, BadgeVariant> = { 1: 'solid', 2: 'outline', 3: 'muted' };
+
+function PlanEventRow({ event: { label, time, priority } }: { event: PlanEvent }) {
+  const { isLargeText } = useTheme();
+  return (
+    <View
+      accessible
+      aria-label={`${time}, ${label}, ${PRIORITY_LABELS[priority]} priority`}
+      style={layoutStyles.splitRow}
+    >
+      <View style={isLargeText ? layoutStyles.fitContent : layoutStyles.splitRow}>
+        <ThemedText variant="button" color="accent" isTabular>
+          {time}
+        </ThemedText>
+        <ThemedText variant="button">{label}</ThemedText>
+      </View>
+      <Badge label={PRIORITY_LABELS[priority]} variant={PRIORITY_VARIANTS[priority]} />
+    </View>
+  );
+}
+
+export function PlanEventList({ events }: { events: readonly PlanEvent[] }) {
+  const dates = [...new Set(events.map((event) => event.date))];
+  return dates.map((date) => (
+    <Section key={date} title={formatLongDate(date)}>
+      <RowPanel>
+        {events
+          .filter((event) => event.date === date)
+          .map((event) => (
+            <PlanEventRow key={event.label} event={event} />
+          ))}
+      </RowPanel>
+    </Section>
+  ));
+}

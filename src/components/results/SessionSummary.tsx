@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { GAME_DEFINITIONS } from '../../games/definitions';
+import type { SessionWithItems } from '../../session/records';
+import { describeSessionCondition, listSessionLabels } from '../../session/sessionText';
+import { formatDuration } from '../../utils/dateFormat';
+import { formatAccuracy, formatNumber } from '../../utils/numberFormat';
+import { Badge } from '../ui/Badge';
+import { MetricPanel } from '../ui/MetricPanel';
+import { ThemedText } from '../ui/ThemedText';
+import { ScoreHeadline } from './ScoreHeadline';
+import { TypeBreakdown } from './TypeBreakdown';
+
+interface SessionSummaryProps {
+  title: string;
+  record: SessionWithItems;
+  /** Shown under the score, beside the session's labels. */
+  children?: ReactNode;
+}
+
+/** The figures that Results and Session detail share. */
+export function SessionSummary({
+  title,
+  record: { session, items },
+  children,
+}: SessionSummaryProps) {
+  const { extraCounts } = GAME_DEFINITIONS[session.gameId].scoring.summarizeResult(items);
+
+  return (
+    <View style={styles.summary}>
+      <View>
+        <ThemedText role="heading" variant="button" isCentered>
+          {title}
+        </ThemedText>
+        <ThemedText variant="caption" color="textSecondary" isCentered>
+          {describeSessionCondition(session)}
+        </ThemedText>
+      </View>
+      <View>
+        <ScoreHeadline session={session} />
+        <View style={styles.labels}>
+          {listSessionLabels(session).map((label) => (
+            <Badge key={label} label={label} />
+          ))}
+          {children}
+        </View>
+      </View>
+      <MetricPanel
+        metrics={[
+          { label: 'Accuracy', value: formatAccuracy(session) },
+          { label: 'Answered', value: formatNumber(session.answered) },
+          { label: 'Duration', value: formatDuration(session.durationMs) },
+        ]}
+      />
+      {extraCounts.length > 0 && (
+        <MetricPanel
+          metrics={extraCounts.map(({ label, count }) => ({ label, value: String(count) }))}
+        />
+      )}
+      <TypeBreakdown gameId={session.gameId} totalsByType={session.totalsByType} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.lg },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
+});

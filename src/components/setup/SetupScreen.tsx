@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { GAME_METADATA, LEVELS, type GameId, type Level } from '../../constants/games';
+import { GAME_DEFINITIONS } from '../../games/definitions';
+import type { OptionField, OptionValue } from '../../games/types';
+import { useStartSession } from '../../hooks/useStartSession';
+import { useHistoryStore } from '../../hooks/useStores';
+import { buildConditionKey, getDefaultCondition, parseConditionKey } from '../../session/condition';
+import { selectLastPlayedConditionKey } from '../../session/conditionSummaries';
+import { BackHeader } from '../ui/BackHeader';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Section } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { ThemedText } from '../ui/ThemedText';
+import { ConditionBest } from './ConditionBest';
+import { LevelSuggestion } from './LevelSuggestion';
+import { OptionControl } from './OptionControl';
+import { SetupActions } from './SetupActions';
+import { SetupIntroduction } from './SetupIntroduction';
+
+const LEVEL_SEGMENTS = LEVELS.map((level) => ({ value: level, label: String(level) }));
+
+export function SetupScreen({ gameId }: { gameId: GameId }) {
+  const startSession = useStartSession();
+  const lastConditionKey = useHistoryStore((state) =>
+    selectLastPlayedConditionKey(state.conditionSummaries, gameId),
+  );
+  const [condition, setCondition] = useState(() =>
+    lastConditionKey ? parseConditionKey(lastConditionKey) : getDefaultCondition(gameId),
+  );
+
+  function setLevel(level: Level) {
+    setCondition({ ...condition, level });
+  }
+
+  function setOption({ key }: OptionField, value: OptionValue) {
+    setCondition({ ...condition, options: { ...condition.options, [key]: value } });
+  }
+
+  return (
+    <ScreenFrame header={<BackHeader />}>
+      <ScrollBody
+        isFooterTall
+        footer={
+          <SetupActions
+            gameId={gameId}
+            onStart={() => startSession({ condition, mode: 'standard' })}
+          />
+        }
+      >
+        <SetupIntroduction gameId={gameId} />
+        <Section title="Level">
+          <SegmentedControl
+            label="Level"
+            segments={LEVEL_SEGMENTS}
+            value={condition.level}
+            onChange={setLevel}
+          />
+          <ThemedText variant="caption" color="textSecondary">
+            {GAME_METADATA[gameId].levelDescriptions[condition.level]}
+          </ThemedText>
+          <LevelSuggestion condition={condition} onAccept={setLevel} />
+        </Section>
+        {GAME_DEFINITIONS[gameId].optionFields.map((field) => (
+          <OptionControl
+            key={field.key}
+            field={field}
+            value={condition.options[field.key]}
+            onChange={(value) => setOption(field, value)}
+          />
+        ))}
+        <ConditionBest conditionKey={buildConditionKey(condition)} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

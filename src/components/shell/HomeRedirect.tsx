@@ -1,0 +1,11 @@
+import { router, useFocusEffect } from 'expo-router';
+
+/** Pops back to Home; `Redirect` would put a second Home on the stack. */
+export function navigateHome() {
+  router.dismissTo('/');
+}
+
+export function HomeRedirect() {
+  useFocusEffect(navigateHome);
+  return null;
+}

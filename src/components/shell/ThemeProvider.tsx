@@ -1,0 +1,40 @@
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { useSettingsStore } from '../../hooks/useStores';
+import { useSystemPreferences } from '../../hooks/useSystemPreferences';
+import { ThemeContext, type Theme } from '../../hooks/useTheme';
+import { SIZE } from '../../constants/theme';
+import { buildColorSet } from '../../utils/colors';
+
+// Breakpoints, in points divided by the font scale.
+const LARGE_TEXT_WIDTH = 300;
+const COMPACT_HEIGHT = 800;
+const PINNED_FOOTER_HEIGHT = 660;
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { width, height } = useWindowDimensions();
+  const system = useSystemPreferences();
+  const isHighContrast =
+    useSettingsStore(({ settings }) => settings.highContrast) || system.isHighContrast;
+  const isReducedMotion =
+    useSettingsStore(({ settings }) => settings.reduceMotion === 'on') || system.isReducedMotion;
+  const isLargeText = Math.min(width, SIZE.contentMaxWidth) / system.fontScale < LARGE_TEXT_WIDTH;
+  const isCompact = height / system.fontScale < COMPACT_HEIGHT;
+  const canPinTallFooter = height / system.fontScale >= PINNED_FOOTER_HEIGHT;
+
+  const theme = useMemo(
+    (): Theme => ({
+      colors: buildColorSet(colorScheme, isHighContrast),
+      colorScheme,
+      isHighContrast,
+      isReducedMotion,
+      isLargeText,
+      isCompact,
+      canPinTallFooter,
+    }),
+    [colorScheme, isHighContrast, isReducedMotion, isLargeText, isCompact, canPinTallFooter],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE } from '../../constants/theme';
+import { formatExpression } from '../../games/calculator';
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useCalculatorStore } from '../../hooks/useStores';
+import { KeyGrid } from '../ui/KeyGrid';
+import { layoutStyles } from '../ui/layoutStyles';
+import { MathText } from '../ui/MathText';
+import { ThemedText } from '../ui/ThemedText';
+
+const KEY_ROWS = [
+  ['1', '2', '3', '÷'],
+  ['4', '5', '6', '×'],
+  ['7', '8', '9', '−'],
+  ['.', '0', 'backspace', '+'],
+  ['C', '='],
+];
+
+function CalculatorDisplay() {
+  const calculator = useCalculatorStore((state) => state.calculator);
+  const { result, errorMessage } = calculator;
+  const expression = formatExpression(calculator);
+  useAnnouncement(errorMessage ?? result?.text);
+
+  if (result) {
+    return (
+      <>
+        <MathText color="textSecondary">{`${expression} =`}</MathText>
+        <MathText variant="prompt" isTabular>
+          {result.text}
+        </MathText>
+      </>
+    );
+  }
+  return (
+    <>
+      {expression !== '' && (
+        <MathText variant="heading" isTabular>
+          {expression}
+        </MathText>
+      )}
+      {errorMessage !== undefined && (
+        <ThemedText variant="caption" color="danger">
+          {errorMessage}
+        </ThemedText>
+      )}
+      {expression === '' && errorMessage === undefined && (
+        <ThemedText variant="caption" color="textSecondary">
+          It never fills in your answer.
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+export function Calculator() {
+  const pressKey = useCalculatorStore((state) => state.pressKey);
+  return (
+    <>
+      <View style={[layoutStyles.splitRow, styles.display]}>
+        <CalculatorDisplay />
+      </View>
+      <KeyGrid rows={KEY_ROWS} isShort isMuted onKeyPress={pressKey} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { flexGrow: 1, alignContent: 'center', minHeight: SIZE.touchTarget },
+});

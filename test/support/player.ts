@@ -1,0 +1,97 @@
+import { screen } from 'expo-router/testing-library';
+
+import { GAME_METADATA } from '../../src/constants/games';
+import { DEBOUNCE_MS } from '../../src/session/phases';
+import { selectStimulus, selectTimeoutMs } from '../../src/session/state';
+import { getCorrectInput, getIncorrectInput } from './answers';
+import { advanceClock, getAppContext, pressButton, pressControl } from './app';
+
+const KEY_NAMES = {
+  '.': 'Decimal point',
+  '/': 'Fraction bar',
+  '%': 'Percent',
+  e: 'e, times ten to the power of',
+  '-': 'Negative exponent',
+  '+': 'Plus',
+  '−': 'Minus',
+  '×': 'Times',
+  '÷': 'Divided by',
+  '=': 'Equals',
+};
+
+/** For reading the right answer and the next deadline. All input goes through the screen. */
+export function getSessionState() {
+  return getAppContext().stores.sessionStore.getState().sessionState;
+}
+
+/** From Home. `choices` are radio names, such as `Level: 2`; `switches` are toggled. */
+export async function openSetup(gameId, { choices = [], switches = [] } = {}) {
+  await pressButton(new RegExp(`^${GAME_METADATA[gameId].name},`));
+  for (const name of choices) await pressControl('radio', name);
+  for (const name of switches) await pressControl('switch', name);
+}
+
+export async function startGame(gameId, setup = {}) {
+  await openSetup(gameId, setup);
+  await pressButton('Start');
+}
+
+export async function typeCharacters(text) {
+  for (const character of text) await pressButton(KEY_NAMES[character] ?? character);
+}
+
+/** Waits out the current frame, or taps Ready. */
+export async function advanceFrame() {
+  const timeoutMs = selectTimeoutMs(getSessionState());
+  await advanceClock(timeoutMs === null ? DEBOUNCE_MS : timeoutMs - performance.now());
+  if (timeoutMs === null) await pressButton('Ready');
+}
+
+export async function waitUntilAnswerable() {
+  while (selectStimulus(getSessionState()) && !selectStimulus(getSessionState()).acceptsAnswer) {
+    await advanceFrame();
+  }
+}
+
+/** Answers the current question, and stops at its feedback or in its N-back trial. */
+export async function submitAnswer({ isCorrect = true } = {}) {
+  await waitUntilAnswerable();
+  await advanceClock(DEBOUNCE_MS);
+  const { answer } = getSessionState().question;
+  const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
+  if (answer.kind === 'choice') {
+    await pressButton(input);
+  } else {
+    await typeCharacters(input);
+    await pressButton('Submit');
+  }
+}
+
+/** Taps Next, or waits out the rest of an N-back trial. */
+export async function advanceQuestion() {
+  const stimulus = selectStimulus(getSessionState());
+  if (stimulus) {
+    while (selectStimulus(getSessionState()) === stimulus) await advanceFrame();
+  } else {
+    await advanceClock(DEBOUNCE_MS);
+    await pressButton('Next');
+  }
+}
+
+export async function answerQuestions(count, { isCorrect = true } = {}) {
+  for (let index = 0; index < count; index++) {
+    await submitAnswer({ isCorrect });
+    await advanceQuestion();
+  }
+}
+
+/** Answers `correctCount` questions correctly, then misses until the session ends. */
+export async function playToResults({ correctCount }) {
+  await answerQuestions(correctCount);
+  while (screen.getPathname() === '/play') await answerQuestions(1, { isCorrect: false });
+}
+
+export async function endSession() {
+  await pressButton('End');
+  await pressButton('End now');
+}
