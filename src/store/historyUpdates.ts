@@ -1,4 +1,5 @@
-import { compareNewestFirst, type DerivedRecords } from '../services/storage/historyReads';
+import type { DerivedRecords } from '../services/storage/historyReads';
+import { insertNewestFirst } from '../services/storage/sessionOrder';
 import { computeBests, updateBest } from '../session/bests';
 import { computeConditionSummaries, updateConditionSummary } from '../session/conditionSummaries';
 import type { FinishedSession } from '../session/records';
@@ -20,7 +21,9 @@ export function insertSession(
   sessions: readonly FinishedSession[],
   session: FinishedSession,
 ): readonly FinishedSession[] {
-  return [session, ...sessions.filter(({ id }) => id !== session.id)].sort(compareNewestFirst);
+  const nextSessions = sessions.filter(({ id }) => id !== session.id);
+  insertNewestFirst(nextSessions, session);
+  return nextSessions;
 }
 
 export function computeDerivedRecords(sessions: readonly FinishedSession[]): DerivedRecords {

@@ -67,6 +67,17 @@ describe('saveFinishedSession', () => {
 });
 
 describe('reading', () => {
+  test('sessions load newest first, whatever the order of the keys', async () => {
+    const records = Array.from({ length: 9 }, () => createFinishedRecord()).reverse();
+    const orderArbitrary = fc.shuffledSubarray(records, { minLength: records.length });
+    const property = fc.asyncProperty(orderArbitrary, async (shuffledRecords) => {
+      const storage = await createStorageWithHistory(shuffledRecords);
+      expect((await loadAllRecords(storage)).finishedRecords).toEqual(records);
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 20 });
+  });
+
   test('launch leaves sessions unloaded, also after a rebuild', async () => {
     const storage = await createStorageWithHistory([LOW_RECORD]);
     storage.entries.delete('conditionSummaries');

@@ -4,6 +4,7 @@ import type {
   FinishedSession,
   SessionWithItems,
 } from '../../session/records';
+import { processInBatches } from './batches';
 import { readItems } from './itemBlocks';
 import {
   ACTIVE_SESSION_KEY,
@@ -16,6 +17,7 @@ import {
 } from './keys';
 import { hasUnreadableResult, selectValidValues, type RecordReader } from './recordReader';
 import { activeSessionSchema, bestSchema, finishedSessionSchema, summariesSchema } from './schemas';
+import { insertNewestFirst } from './sessionOrder';
 
 /** The records that can be computed again from the finished sessions. */
 export interface DerivedRecords {
@@ -32,20 +34,19 @@ interface SessionScan {
   isComplete: boolean;
 }
 
-export function compareNewestFirst(first: FinishedSession, second: FinishedSession): number {
-  if (first.endedAt !== second.endedAt) return first.endedAt > second.endedAt ? -1 : 1;
-  return first.id > second.id ? -1 : 1;
-}
-
 export async function scanSessions(reader: RecordReader): Promise<SessionScan> {
   const keys = await reader.listKeys();
   if (!keys) return { keys: [], sessions: [], isComplete: false };
-  const results = await reader.readRecords(keys.filter(isSessionKey), finishedSessionSchema);
-  return {
-    keys,
-    sessions: selectValidValues(results).sort(compareNewestFirst),
-    isComplete: !hasUnreadableResult(results),
-  };
+
+  const sessions: FinishedSession[] = [];
+  let isComplete = true;
+  await processInBatches(keys.filter(isSessionKey), async (batchKeys) => {
+    const results = await reader.readRecords(batchKeys, finishedSessionSchema);
+    if (hasUnreadableResult(results)) isComplete = false;
+    // Sorting 10,000 sessions at the end would block the thread for a frame.
+    for (const session of selectValidValues(results)) insertNewestFirst(sessions, session);
+  });
+  return { keys, sessions, isComplete };
 }
 
 export async function readSessionDetail(

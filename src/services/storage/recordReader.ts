@@ -1,12 +1,10 @@
 import type { GenericSchema } from 'valibot';
 
 import { getElement } from '../../utils/arrays';
+import { processInBatches } from './batches';
 import type { KeyValueStorage } from './keyValueStorage';
 import { parseRecord } from './schemas';
 import type { Write } from './writeOrder';
-
-// `multiGet` is quadratic in its key count, and validating one batch must fit in a frame.
-const READ_BATCH_SIZE = 200;
 
 /** An `invalid` value is corrupt. An `unreadable` one may be intact: its read rejected. */
 export type ReadResult<T> =
@@ -28,10 +26,6 @@ export function selectValidValues<T>(results: readonly ReadResult<T>[]): T[] {
 
 export function hasUnreadableResult(results: readonly ReadResult<unknown>[]): boolean {
   return results.some(({ status }) => status === 'unreadable');
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** The result has no entry for a key whose read rejects. */
@@ -74,12 +68,11 @@ export function createRecordReader(
       return getElement(await readBatch([key], schema), 0);
     },
 
-    async readRecords(keys, schema) {
-      const results = [];
-      for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-        results.push(...(await readBatch(keys.slice(index, index + READ_BATCH_SIZE), schema)));
-        if (keys.length > READ_BATCH_SIZE) await yieldToEventLoop();
-      }
+    async readRecords<T>(keys: readonly string[], schema: GenericSchema<T>) {
+      const results: ReadResult<T>[] = [];
+      await processInBatches(keys, async (batchKeys) => {
+        results.push(...(await readBatch(batchKeys, schema)));
+      });
       return results;
     },
 

@@ -1,0 +1,21 @@
+import type { FinishedSession } from '../../session/records';
+import { getElement } from '../../utils/arrays';
+
+/** The id breaks a tie, so the order does not depend on the order of the keys in storage. */
+function isNewer(session: FinishedSession, other: FinishedSession): boolean {
+  return session.endedAt === other.endedAt
+    ? session.id > other.id
+    : session.endedAt > other.endedAt;
+}
+
+/** Mutates `sessions`, which must be ordered newest first. */
+export function insertNewestFirst(sessions: FinishedSession[], session: FinishedSession): void {
+  let lowIndex = 0;
+  let highIndex = sessions.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isNewer(session, getElement(sessions, middleIndex))) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  sessions.splice(lowIndex, 0, session);
+}
