@@ -4,15 +4,22 @@ import { registerApp } from '../src/registerApp';
 import { deviceServices } from '../src/services/deviceServices';
 import { BANNER_SCENARIOS, CONSENT_SCENARIOS, createFakeAdService } from './fakeAdService';
 import { previewAccessibilityService } from './previewAccessibilityService';
+import { createSampleStorage } from './sampleStorage';
 
 const adService = createFakeAdService({
   consent: v.parse(v.picklist(CONSENT_SCENARIOS), process.env.EXPO_PUBLIC_AD_CONSENT ?? 'refused'),
   banner: v.parse(v.picklist(BANNER_SCENARIOS), process.env.EXPO_PUBLIC_AD_BANNER ?? 'banner'),
 });
 const isPreview = process.env.EXPO_PUBLIC_PREVIEW === '1';
+const sampleSessionCount = Number(
+  v.parse(v.pipe(v.string(), v.digits()), process.env.EXPO_PUBLIC_SAMPLE_SESSIONS ?? '0'),
+);
 
 registerApp({
   ...deviceServices,
   adService,
+  ...(sampleSessionCount > 0 && {
+    storage: createSampleStorage(deviceServices.storage, sampleSessionCount),
+  }),
   ...(isPreview && { accessibilityService: previewAccessibilityService }),
 });
