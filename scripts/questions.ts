@@ -73,7 +73,7 @@ function formatQuestionLine(question: Question, index: number): string {
     answer,
     unit,
     explanation,
-    mistake,
+    mistake: mistake?.value === answer.value ? undefined : mistake,
     supportFormula,
     ...(shownBefore.length > 0 && { shownBefore }),
   });

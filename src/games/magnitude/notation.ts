@@ -48,11 +48,6 @@ export function formatQuantity(value: Fraction | number, unit: string): string {
   return [formatValue(value), unit].join(NO_BREAK_SPACE);
 }
 
-/** Gives `a, b or c`. */
-export function formatList(texts: readonly string[], conjunction: 'and' | 'or'): string {
-  return `${texts.slice(0, -1).join(', ')} ${conjunction} ${texts[texts.length - 1]}`;
-}
-
 /** Gives `1 km is 1,000 m`. */
 export function describeUnitPair({ largeUnit, smallUnit, exponent }: UnitPair): string {
   return `${formatQuantity(1, largeUnit)} is ${formatQuantity(shiftPoint(1, exponent), smallUnit)}`;

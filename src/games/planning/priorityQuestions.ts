@@ -1,3 +1,4 @@
+import { formatList } from '../../utils/listFormat';
 import { getElement } from '../../utils/arrays';
 import { sampleElement, sampleInteger } from '../random';
 import type { QuestionContent } from '../types';
@@ -15,7 +16,6 @@ import {
   describeIgnoredDay,
   formatEventWithPriority,
   formatEventWithStart,
-  formatList,
   formatOrdinal,
 } from './textFormat';
 import type { PlanContext, PlanTemplate } from './types';
@@ -64,7 +64,7 @@ function generatePriorityExtremeQuestion(context: PlanContext): QuestionContent 
   const isHighest = event.priority < getElement(otherEvents, 0).priority;
   const [extreme, oppositeExtreme] = isHighest ? ['highest', 'lowest'] : ['lowest', 'highest'];
   const mistakenEvent = getBoundaryEvent(otherEvents, isHighest ? 'last' : 'first');
-  const otherEventsText = formatList(otherEvents.map(formatEventWithPriority));
+  const otherEventsText = formatList(otherEvents.map(formatEventWithPriority), 'and');
   return {
     prompt: `Which ${event.weekday} event has the ${extreme} priority?`,
     answer: createEventAnswer(context, event, [mistakenEvent, ...otherEvents]),
@@ -88,7 +88,7 @@ function generateFirstWithPriorityQuestion(context: PlanContext): QuestionConten
   return {
     prompt: `Which ${PRIORITY_LABELS[priority]} priority event comes first in the plan?`,
     answer: createEventAnswer(context, getElement(events, 0), events),
-    explanation: `In order, the ${PRIORITY_LABELS[priority]} priority events are ${formatList(events.map(formatEventWithStart))}.`,
+    explanation: `In order, the ${PRIORITY_LABELS[priority]} priority events are ${formatList(events.map(formatEventWithStart), 'and')}.`,
     mistake: {
       value: mistakenEvent.label,
       message: describeIgnoredDay(mistakenEvent, 'the first of them'),

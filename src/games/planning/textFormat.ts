@@ -1,3 +1,4 @@
+import { formatList } from '../../utils/listFormat';
 import { computeGapMinutes, getBoundaryEvent, type Boundary, type Direction } from './eventQueries';
 import { PRIORITY_LABELS } from './priorities';
 import type { ScheduledEvent } from './types';
@@ -24,14 +25,11 @@ export function formatOrdinal(position: number): string {
   return `${position}${ORDINAL_SUFFIXES[position] ?? 'th'}`;
 }
 
-/** Gives `Gym`, `Gym and Bank` or `Gym, Bank and Cafe`. */
-export function formatList(texts: readonly string[]): string {
-  if (texts.length <= 2) return texts.join(' and ');
-  return `${texts[0]}, ${formatList(texts.slice(1))}`;
-}
-
 export function formatLabels(events: readonly ScheduledEvent[]): string {
-  return formatList(events.map((event) => event.label));
+  return formatList(
+    events.map((event) => event.label),
+    'and',
+  );
 }
 
 /** Gives `Gym (Monday 09:00)`. */

@@ -1,11 +1,7 @@
 import type Fraction from 'fraction.js';
 
+import { formatList } from '../../utils/listFormat';
 import { formatCount } from '../../utils/numberFormat';
-
-/** Gives `a, b or c`. `items` has at least two elements. */
-export function formatList(items: readonly (string | number)[], conjunction: 'and' | 'or'): string {
-  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
-}
 
 export function describeBag(redCount: number, blueCount: number, greenCount?: number): string {
   const groups = [formatCount(redCount, 'red ball'), `${blueCount} blue`];

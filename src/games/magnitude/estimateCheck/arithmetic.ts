@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
 
+import { formatList } from '../../../utils/listFormat';
 import { sampleUntil } from '../../random';
 import type { TemplateContext } from '../../templates';
 import type { QuestionContent } from '../../types';
 import { shiftPoint } from '../decimals';
-import { formatList, formatProse, formatReported, formatValue } from '../notation';
+import { formatProse, formatReported, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
 import { SCALE_EXPONENT_STEP, sampleScale, sampleSmallScale } from '../scales';
 import { buildEstimateQuestion, MIN_TRUE_VALUE, type EstimateChoice } from './claims';

@@ -1,17 +1,12 @@
 import type Fraction from 'fraction.js';
 
+import { formatList } from '../../../utils/listFormat';
 import { createRange, getElement } from '../../../utils/arrays';
 import { sampleElements, sampleInteger, sampleUntil } from '../../random';
 import type { TemplateContext } from '../../templates';
 import type { QuestionContent } from '../../types';
 import { shiftPoint } from '../decimals';
-import {
-  formatList,
-  formatNormalized,
-  formatScaled,
-  formatScientific,
-  formatValue,
-} from '../notation';
+import { formatNormalized, formatScaled, formatScientific, formatValue } from '../notation';
 import { sampleExponent, sampleMantissa } from '../parameters';
 import { sampleScale } from '../scales';
 

@@ -1,9 +1,10 @@
+import { formatList } from '../../../utils/listFormat';
 import { getElement } from '../../../utils/arrays';
 import { sampleElements, sampleInteger, type RandomSource } from '../../random';
 import { computeLeastCommonMultiple, computeSum, countCombinations } from '../counting';
 import { formatRescaledShare } from '../notation';
 import { sampleBallCount, scaleShare, SIMPLE_CHANCES } from '../parameters';
-import { describeBag, describeDraw, formatList } from '../wording';
+import { describeBag, describeDraw } from '../wording';
 import { findUniqueMaxIndex, type RankingQuestion } from './template';
 
 export function generateLargestCountQuestion(randomSource: RandomSource): RankingQuestion {

@@ -1,8 +1,9 @@
+import { formatList } from '../../../utils/listFormat';
 import { createRange } from '../../../utils/arrays';
 import { sampleElements, sampleInteger, type RandomSource } from '../../random';
 import { countMultiples, countRollsWithTotal } from '../counting';
 import { sampleSideCount } from '../parameters';
-import { describeNumberPick, describeRoll, formatList } from '../wording';
+import { describeNumberPick, describeRoll } from '../wording';
 import type { RankingQuestion } from './template';
 
 function sampleSortedValues(

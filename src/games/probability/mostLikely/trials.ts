@@ -1,10 +1,11 @@
+import { formatList } from '../../../utils/listFormat';
 import { createRange } from '../../../utils/arrays';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
 import { sampleInteger, type RandomSource } from '../../random';
 import { EVEN_CHANCE } from '../chances';
 import { computeSum, countCombinations } from '../counting';
 import { sampleSimpleChance } from '../parameters';
-import { describeTries, formatList } from '../wording';
+import { describeTries } from '../wording';
 import type { RankingQuestion } from './template';
 
 export function generateLikeliestWinCountQuestion(randomSource: RandomSource): RankingQuestion {
