@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { GAME_METADATA } from '../../constants/games';
+import { useIsBest } from '../../hooks/useIsBest';
+import { useToday } from '../../hooks/useToday';
+import type { FinishedSession, SessionWithItems } from '../../session/records';
+import { formatDateTime } from '../../utils/dateFormat';
+import { PracticeButton } from '../results/PracticeButton';
+import { SessionSummary } from '../results/SessionSummary';
+import { Badge } from '../ui/Badge';
+import { TrophyIcon } from '../ui/icons';
+import { layoutStyles } from '../ui/layoutStyles';
+import { ThemedText } from '../ui/ThemedText';
+import { ReplayButton } from './ReplayButton';
+
+export function SessionOverview({ record }: { record: SessionWithItems<FinishedSession> }) {
+  const { session } = record;
+  const isBest = useIsBest(session);
+  const today = useToday();
+
+  return (
+    <>
+      <SessionSummary title={GAME_METADATA[session.gameId].name} record={record}>
+        {isBest && <Badge label="Best" variant="solid" icon={TrophyIcon} />}
+        <ThemedText variant="caption" color="textSecondary">
+          {formatDateTime(session.endedAt, today)}
+        </ThemedText>
+      </SessionSummary>
+      <View style={layoutStyles.stack}>
+        <PracticeButton record={record} />
+        <ReplayButton session={session} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { GAME_METADATA } from '../../constants/games';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useIsBest } from '../../hooks/useIsBest';
+import { useTheme } from '../../hooks/useTheme';
+import type { FinishedSession } from '../../session/records';
+import {
+  describeSessionCondition,
+  formatScore,
+  listSessionLabels,
+} from '../../session/sessionText';
+import { formatDateTime } from '../../utils/dateFormat';
+import { formatAccuracy } from '../../utils/numberFormat';
+import { toSpokenScore } from '../../utils/speech';
+import { Badge } from '../ui/Badge';
+import { CaretRightIcon, TrophyIcon } from '../ui/icons';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Overline } from '../ui/Overline';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+
+const DELETE_ACTION = { name: 'delete', label: 'Delete session' };
+
+export interface SessionButtonProps {
+  session: FinishedSession;
+  today: Date;
+  isGameShown: boolean;
+  onRequestDelete(session: FinishedSession): void;
+}
+
+/** Describes a session in one control, which opens its detail. */
+export function SessionButton({
+  session,
+  today,
+  isGameShown,
+  onRequestDelete,
+}: SessionButtonProps) {
+  const { colors, isLargeText } = useTheme();
+  const isBest = useIsBest(session);
+  const gameName = GAME_METADATA[session.gameId].name;
+  const dateText = formatDateTime(session.endedAt, today);
+  const conditionText = describeSessionCondition(session);
+  const scoreText = formatScore(session);
+  const accuracyText = formatAccuracy(session);
+  const labels = listSessionLabels(session);
+  const spokenParts = [
+    gameName,
+    dateText,
+    conditionText,
+    toSpokenScore(scoreText),
+    accuracyText,
+    ...(isBest ? ['Best'] : []),
+    ...labels,
+  ];
+
+  return (
+    <Touchable
+      aria-label={spokenParts.join(', ')}
+      accessibilityActions={[DELETE_ACTION]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === DELETE_ACTION.name) onRequestDelete(session);
+      }}
+      style={[layoutStyles.row, styles.button]}
+      onPress={() => router.navigate(`/session/${session.id}`)}
+    >
+      <View style={[layoutStyles.fill, !isLargeText && layoutStyles.row]}>
+        <View style={!isLargeText && layoutStyles.fill}>
+          {isGameShown && <Overline color={session.gameId}>{gameName}</Overline>}
+          <View style={styles.wrappingRow}>
+            <ThemedText variant="label">{dateText}</ThemedText>
+            {isBest && <Badge label="Best" variant="outline" icon={TrophyIcon} />}
+            {labels.map((label) => (
+              <Badge key={label} label={label} />
+            ))}
+          </View>
+          <ThemedText variant="caption" color="textSecondary">
+            {conditionText}
+          </ThemedText>
+        </View>
+        <View style={isLargeText ? styles.wrappingRow : styles.scoreColumn}>
+          <ThemedText variant="label" isTabular>
+            {scoreText}
+          </ThemedText>
+          <ThemedText variant="caption" color="textSecondary" isTabular>
+            {accuracyText}
+          </ThemedText>
+        </View>
+      </View>
+      <CaretRightIcon size={SIZE.iconSmall} color={colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingLeft: SPACE.lg, paddingRight: SPACE.md, paddingVertical: SPACE.md },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  scoreColumn: { alignItems: 'flex-end' },
+});
