@@ -1,0 +1,90 @@
+import { expect, test, type JSHandle, type Locator, type Page } from '@playwright/test';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createRange } from '../../src/utils/arrays';
+import { findScrollViews } from './browser/findScrollViews';
+import { findSmallControls } from './browser/findSmallControls';
+import { findTextDefects } from './browser/findTextDefects';
+import { advanceClock } from './clock';
+import { locateText, locateTopLayer } from './locators';
+import { ROOT_DIRECTORY } from './paths';
+
+const MAX_PAGE_COUNT = 6;
+// Consecutive pages overlap, so that a line on the boundary is whole in one of them.
+const PAGE_STEP_RATIO = 0.85;
+
+export interface CaptureOptions {
+  /** An element that is partly off screen by design, such as a swiped row. */
+  displacedElement?: Locator;
+}
+
+function buildFilePath(name: string, pageNumber: number): string {
+  const fileName = pageNumber === 1 ? `${name}.png` : `${name}.page-${pageNumber}.png`;
+  return path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, fileName);
+}
+
+async function setScrollOffset(page: Page, scrollView: JSHandle<Element>, offset: number) {
+  await scrollView.evaluate((element, scrollTop) => (element.scrollTop = scrollTop), offset);
+  await advanceClock(page);
+}
+
+/** Yields at each page of `scrollView` but the current one, then restores the scroll offset. */
+async function* visitOtherPages(page: Page, scrollView: JSHandle<Element>) {
+  const { initialOffset, maxOffset, height } = await scrollView.evaluate((element) => ({
+    initialOffset: element.scrollTop,
+    maxOffset: element.scrollHeight - element.clientHeight,
+    height: element.clientHeight,
+  }));
+  const offsets = [...createRange(0, maxOffset - 1, height * PAGE_STEP_RATIO), maxOffset];
+  try {
+    for (const offset of offsets.filter((candidate) => Math.abs(candidate - initialOffset) > 1)) {
+      yield await setScrollOffset(page, scrollView, offset);
+    }
+  } finally {
+    await setScrollOffset(page, scrollView, initialOffset);
+  }
+}
+
+/** Yields at the screen as the player finds it, then at the other pages of each scroll view. */
+async function* visitPages(layer: Locator) {
+  yield;
+  const scrollViews = await layer.evaluateHandle(findScrollViews);
+  for (const scrollView of (await scrollViews.getProperties()).values()) {
+    yield* visitOtherPages(layer.page(), scrollView);
+  }
+}
+
+async function findLayoutDefects(layer: Locator, { displacedElement }: CaptureOptions) {
+  const displacedElements = (await displacedElement?.elementHandles()) ?? [];
+  return [
+    ...(await layer.evaluate(findTextDefects, displacedElements)),
+    ...(await layer.evaluate(findSmallControls)),
+  ];
+}
+
+/**
+ * Saves and checks the pages of the screen that shows `expectedText`. A layout defect fails the
+ * test without stopping it, so that its later screenshots are still taken.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+  options: CaptureOptions = {},
+): Promise<void> {
+  await expect(locateText(page, expectedText)).toBeVisible();
+  for (const pageNumber of createRange(2, MAX_PAGE_COUNT)) {
+    await rm(buildFilePath(name, pageNumber), { force: true });
+  }
+
+  const layer = locateTopLayer(page);
+  const defects: string[] = [];
+  let pageCount = 0;
+  for await (const _ of visitPages(layer)) {
+    await page.screenshot({ path: buildFilePath(name, ++pageCount) });
+    defects.push(...(await findLayoutDefects(layer, options)));
+    if (pageCount === MAX_PAGE_COUNT) break;
+  }
+  expect.soft([...new Set(defects)], `layout defects in ${name}`).toEqual([]);
+}

@@ -1,0 +1,23 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { emulateDevice, freezeClockAndSeed, type DeviceOptions } from './device';
+import { collectPageErrors } from './pageErrors';
+import { Player } from './player';
+
+/** Also runs a test on the small phone and the tablet. */
+export const ALL_SIZES = { tag: '@all-sizes' };
+
+export const test = baseTest.extend<DeviceOptions & { player: Player }>({
+  fontScale: [1, { option: true }],
+  isHighContrast: [false, { option: true }],
+  safeAreaInsets: [{ top: 20, bottom: 0 }, { option: true }],
+
+  async player({ page, baseURL, fontScale, isHighContrast, safeAreaInsets }, provideFixture) {
+    if (!baseURL) throw new Error('baseURL is undefined; globalSetup must set PREVIEW_URL');
+    const pageErrors = await collectPageErrors(page, baseURL);
+    await emulateDevice(page, { fontScale, isHighContrast, safeAreaInsets });
+    await freezeClockAndSeed(page);
+    await provideFixture(new Player(page));
+    expect(pageErrors, 'errors and external requests').toEqual([]);
+  },
+});

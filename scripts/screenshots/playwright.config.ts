@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromiumPath } from '../chromium';
+import type { DeviceOptions } from './device';
+
+const PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } };
+
+export default defineConfig<DeviceOptions>({
+  testDir: 'specs',
+  globalSetup: './globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    // Set by globalSetup.ts before the workers load this file.
+    baseURL: process.env.PREVIEW_URL,
+    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
+    actionTimeout: 20_000,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['screen-wake-lock'],
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: [
+    { name: 'light', use: { ...PHONE, deviceScaleFactor: 2 } },
+    { name: 'dark', use: { ...PHONE, deviceScaleFactor: 2, colorScheme: 'dark' } },
+    { name: 'high-contrast-light', use: { ...PHONE, isHighContrast: true } },
+    { name: 'high-contrast-dark', use: { ...PHONE, isHighContrast: true, colorScheme: 'dark' } },
+    { name: 'large-text', use: { viewport: { width: 320, height: 568 }, fontScale: 2 } },
+    { name: 'small-phone', grep: /@all-sizes/, use: { viewport: { width: 375, height: 667 } } },
+    { name: 'tablet', grep: /@all-sizes/, use: { viewport: { width: 820, height: 1180 } } },
+  ],
+});

@@ -1,0 +1,62 @@
+import { createInstant } from '../../dev/samplePlayer';
+import type { GameId, Level } from '../../src/constants/games';
+import { DEFAULT_SETTINGS } from '../../src/constants/settings';
+import type { Condition, GameOptions, Question } from '../../src/games/types';
+import { recordAnswer } from '../../src/session/answers';
+import { getDefaultCondition } from '../../src/session/condition';
+import { createSessionState } from '../../src/session/initialState';
+import { enterNextQuestion } from '../../src/session/phases';
+import type { SessionState } from '../../src/session/state';
+import { createRange } from '../../src/utils/arrays';
+import { START_TIME } from './device';
+
+const RESPONSE_MS = 7400;
+const SEARCH_SEED_COUNT = 300;
+
+export function createCondition(gameId: GameId, level: Level, options?: GameOptions): Condition {
+  return { gameId, level, options: { ...getDefaultCondition(gameId).options, ...options } };
+}
+
+export function createSession(condition: Condition, seed = 1): SessionState {
+  const { digitSpeedSec } = DEFAULT_SETTINGS;
+  return createSessionState(
+    { id: `${condition.gameId}-${seed}`, condition, mode: 'standard', seed, digitSpeedSec },
+    createInstant(START_TIME.getTime()),
+  );
+}
+
+/** Searches seeds for the longest first prompt whose question satisfies `isMatch`. */
+export function findLongestPromptSession(
+  condition: Condition,
+  isMatch: (question: Question) => boolean,
+): SessionState {
+  const [state] = createRange(1, SEARCH_SEED_COUNT)
+    .map((seed) => createSession(condition, seed))
+    .filter(({ question }) => isMatch(question))
+    .sort((first, second) => second.question.prompt.length - first.question.prompt.length);
+  if (!state) throw new Error(`no seed from 1 to ${SEARCH_SEED_COUNT} satisfies isMatch`);
+  return state;
+}
+
+/** Prefers the question's common mistake, which has the longest feedback. */
+export function getMistakenInput({ answer, mistake }: Question): string {
+  const otherChoice =
+    answer.kind === 'choice' ? answer.choices.find((choice) => choice !== answer.value) : undefined;
+  const otherDigit = answer.value.endsWith('7') ? '8' : '7';
+  return mistake?.value ?? otherChoice ?? `${answer.value.slice(0, -1)}${otherDigit}`;
+}
+
+/** Answers `answerCount` questions, correctly except at `missIndexes`. */
+export function answerQuestions(
+  initialState: SessionState,
+  answerCount: number,
+  missIndexes: readonly number[] = [],
+): SessionState {
+  return createRange(0, answerCount - 1).reduce((state, index) => {
+    const { question, session } = state;
+    const input = missIndexes.includes(index) ? getMistakenInput(question) : question.answer.value;
+    const durationMs = session.durationMs + RESPONSE_MS;
+    const answeredState = recordAnswer({ ...state, session: { ...session, durationMs } }, input);
+    return enterNextQuestion(answeredState, durationMs);
+  }, initialState);
+}

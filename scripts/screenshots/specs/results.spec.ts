@@ -1,0 +1,32 @@
+import { ALL_SIZES, test } from '../fixtures';
+import type { Player } from '../player';
+import { answerQuestions, createCondition, createSession } from '../sessions';
+
+async function playToNewBest(player: Player): Promise<void> {
+  const condition = createCondition('magnitude', 3, { questionCount: 20 });
+  const previousState = answerQuestions(createSession(condition, 1), 20, [0, 5, 10, 15]);
+  const state = answerQuestions(createSession(condition, 2), 19, [3, 12]);
+  await player.resumeSession(state, { finishedSessions: [previousState] });
+  await player.answerCorrectly(state.question);
+  await player.pressButton('Next');
+}
+
+test('Results with a new best, then practice', ALL_SIZES, async ({ player }) => {
+  await playToNewBest(player);
+  await player.captureScreen('results-new-best', 'New best');
+  await player.pressButton(/^Practise misses/);
+  await player.captureScreen('practice-question', /^Practice/);
+});
+
+test('Results with confetti', async ({ page, player }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await playToNewBest(player);
+  await player.captureScreen('results-confetti', 'New best');
+});
+
+test('Results of N-back', async ({ player }) => {
+  const condition = createCondition('nback', 2, { stepsBack: 2, questionCount: 20 });
+  await player.resumeSession(answerQuestions(createSession(condition), 17, [4, 9]));
+  await player.waitForText('N-back results');
+  await player.captureScreen('results-nback', 'False alarms');
+});
