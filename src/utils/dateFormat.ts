@@ -39,5 +39,5 @@ export function formatDuration(durationMs: number): string {
 
 /** Gives seconds to one decimal place: `4.2 s`. */
 export function formatSeconds(durationMs: number): string {
-  return `${(durationMs / 1000).toFixed(1)} s`;
+  return `${(Math.round(durationMs / 100) / 10).toFixed(1)} s`;
 }

@@ -1,0 +1,132 @@
+import { LEVELS } from '../../src/constants/games';
+import { isUnfinished } from '../../src/session/state';
+import {
+  answerQuestions,
+  dispatchEvent,
+  getSessionState,
+  getSessionStore,
+  launchStores,
+  startSession,
+  typeCharacters,
+  waitUntilAnswerable,
+} from '../session/harness';
+
+beforeEach(() => launchStores());
+
+function getDigits() {
+  return getSessionState().question.answer.value;
+}
+
+/** `outcomes` has + for a correct answer and - for a miss. Returns the length of each sequence. */
+function playRounds(startLength, outcomes) {
+  startSession('digitSpan', { options: { startLength } });
+  return [...outcomes].map((outcome) => {
+    const { length } = getDigits();
+    answerQuestions(1, { isCorrect: outcome === '+' });
+    return length;
+  });
+}
+
+function startWithDigits(pattern, level = 1) {
+  do {
+    getSessionStore().discardSession();
+    startSession('digitSpan', { level });
+  } while (!pattern.test(getDigits()));
+}
+
+describe('length', () => {
+  test.each([
+    ['grows after a correct answer', 3, '+++', [3, 4, 5]],
+    ['drops after two consecutive misses', 5, '--+', [5, 5, 4]],
+    ['counts consecutive misses again after a correct answer', 4, '-+-+', [4, 4, 5, 5]],
+    ['counts consecutive misses again after a drop', 5, '-----', [5, 5, 4, 4, 3]],
+    ['is at least 2', 3, '----+', [3, 3, 2, 2, 2]],
+  ])('%s', (_rule, startLength, outcomes, expectedLengths) => {
+    expect(playRounds(startLength, outcomes)).toEqual(expectedLengths);
+    expect(isUnfinished(getSessionState())).toBe(true);
+  });
+});
+
+describe('stop rule and score', () => {
+  test.each([
+    ['misses at one length add up over the session', 5, '--+-', 4],
+    ['the third miss is checked before the drop', 4, '-+----', 4],
+    ['the score is the longest correct span, not the last', 3, '+++------+-', 5],
+    ['no correct answer scores 0', 3, '-----', 0],
+  ])('%s', (_rule, startLength, outcomes, score) => {
+    playRounds(startLength, outcomes);
+
+    expect(getSessionStore().result.session).toMatchObject({ answered: outcomes.length, score });
+  });
+});
+
+describe('answers', () => {
+  test('a leading 0 matters', () => {
+    startWithDigits(/^0/);
+    waitUntilAnswerable();
+    typeCharacters(getDigits().slice(1));
+    dispatchEvent('submit');
+
+    expect(getSessionState().items).toMatchObject([
+      { isCorrect: false, correctAnswer: getDigits() },
+    ]);
+  });
+
+  test('a leading 0 counts toward the span', () => {
+    startWithDigits(/^0/);
+    answerQuestions(1);
+
+    expect(getSessionState().session.score).toBe(3);
+  });
+
+  test.each(LEVELS)('the Level %i answer is the digits in the order shown', (level) => {
+    startSession('digitSpan', { level, options: { startLength: 5 } });
+    const characters = waitUntilAnswerable().map((frame) => frame.character ?? frame.digits.at(-1));
+
+    expect(characters.join('').replace(/\D/g, '')).toBe(getDigits());
+  });
+
+  test('the reason lists every digit in order', () => {
+    playRounds(3, '+'.repeat(10));
+    const { items } = getSessionState();
+
+    expect(items.map((item) => item.explanation.replace(/\D/g, ''))).toEqual(
+      items.map((item) => item.correctAnswer),
+    );
+  });
+});
+
+describe('display', () => {
+  /** The frames after the last digit and its blank. */
+  function listDelayFrames(level) {
+    startSession('digitSpan', { level });
+    const frames = waitUntilAnswerable();
+    return frames.slice(frames.findLastIndex(({ character }) => /\d/.test(character)) + 2);
+  }
+
+  test('Level 1 digits appear one by one and stay', () => {
+    startSession('digitSpan');
+
+    expect(waitUntilAnswerable().map(({ digits }) => digits)).toEqual(
+      [0, 1, 2, 3].map((length) => getDigits().slice(0, length)),
+    );
+  });
+
+  test('Level 2 shows one digit at a time, with a blank between equal digits', () => {
+    startWithDigits(/^44/, 2);
+
+    const characters = waitUntilAnswerable().map(({ character }) => character);
+    expect(characters).toEqual(['', '4', '', '4', '', getDigits()[2], '']);
+  });
+
+  test('Level 3 adds a blank delay of 3 s', () => {
+    expect(listDelayFrames(3)).toMatchObject([{ character: '', durationMs: 3000 }]);
+  });
+
+  test('Level 4 fills the 3 s delay with letters', () => {
+    const frames = listDelayFrames(4);
+
+    expect(frames.map(({ character }) => character).join('')).toMatch(/^[A-Z]{2,}$/);
+    expect(frames.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0)).toBe(3000);
+  });
+});

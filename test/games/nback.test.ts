@@ -1,0 +1,157 @@
+import { nbackGame } from '../../src/games/nback';
+import { generateSequence } from '../../src/games/nback/sequence';
+import { isUnfinished, selectDisplayNumber, selectFrame } from '../../src/session/state';
+import { createRange } from '../../src/utils/arrays';
+import {
+  advanceFrame,
+  advanceQuestion,
+  answerQuestions,
+  dispatchEvent,
+  getRemainingMs,
+  getSessionState,
+  getSessionStore,
+  launchStores,
+  startSession,
+  waitUntilAnswerable,
+} from '../session/harness';
+import { listConditions } from '../support/conditions';
+
+const TARGET_COUNTS = { 20: 6, 30: 9 };
+const LURE_SHARES = { 1: 0, 2: 0.1, 3: 0.2, 4: 0.3 };
+
+beforeEach(() => launchStores());
+
+function selectChoice(choice, delayMs = 0) {
+  dispatchEvent('selectChoice', { choice, delayMs });
+}
+
+test.each(listConditions('nback'))(
+  'Level $level with $options has the exact target and lure counts for every seed',
+  ({ level, options: { stepsBack, questionCount: trialCount } }) => {
+    const lureDistances = stepsBack === 1 ? [2] : [stepsBack - 1, stepsBack + 1];
+    for (const seed of createRange(1, 200)) {
+      const digits = generateSequence({ seed, level, stepsBack, trialCount });
+      const isRepeat = (index, distance) => digits[index] === digits[index - distance];
+      const scoredIndexes = createRange(stepsBack, trialCount - 1);
+      const nonTargets = scoredIndexes.filter((index) => !isRepeat(index, stepsBack));
+      const lures = nonTargets.filter((index) =>
+        lureDistances.some((distance) => isRepeat(index, distance)),
+      );
+
+      expect(digits.join('')).toHaveLength(trialCount);
+      expect(scoredIndexes.length - nonTargets.length).toBe(TARGET_COUNTS[trialCount]);
+      expect(lures).toHaveLength(Math.round(nonTargets.length * LURE_SHARES[level]));
+    }
+  },
+);
+
+describe.each([
+  [1, 20],
+  [2, 30],
+  [3, 20],
+])('%i-back with %i trials', (stepsBack, questionCount) => {
+  beforeEach(() => {
+    startSession('nback', { level: 4, options: { stepsBack, questionCount } });
+  });
+
+  /** Gives no response. Returns every frame after the lead-in. */
+  function watchSession() {
+    const frames = [];
+    for (advanceFrame(); isUnfinished(getSessionState()); advanceFrame()) {
+      frames.push({
+        character: selectFrame(getSessionState()).content.character,
+        trialNumber: selectDisplayNumber(getSessionState()),
+        durationMs: getRemainingMs(),
+      });
+    }
+    return frames;
+  }
+
+  test('each trial is 2.0 s of digit and 0.5 s of blank', () => {
+    expect(watchSession()).toEqual(
+      createRange(1, questionCount).flatMap((trialNumber) => [
+        { trialNumber, character: expect.stringMatching(/^\d$/), durationMs: 2000 },
+        { trialNumber, character: '', durationMs: 500 },
+      ]),
+    );
+  });
+
+  test('no response is graded as No match against the digit shown N steps earlier', () => {
+    const digits = watchSession().flatMap(({ character }) => character || []);
+
+    expect(getSessionStore().result.items).toMatchObject(
+      digits
+        .slice(stepsBack)
+        .map((digit, index) => ({ givenAnswer: null, isCorrect: digit !== digits[index] })),
+    );
+  });
+
+  test('the first N trials take no response', () => {
+    while (selectDisplayNumber(getSessionState()) <= stepsBack) {
+      selectChoice('Match', 400);
+      advanceFrame();
+    }
+
+    expect(getSessionState().items).toEqual([]);
+  });
+
+  test('a full set is trials − N answered', () => {
+    answerQuestions(questionCount);
+
+    expect(getSessionStore().result.session).toMatchObject({
+      status: 'completed',
+      answered: questionCount - stepsBack,
+    });
+  });
+});
+
+describe('responses', () => {
+  beforeEach(() => {
+    startSession('nback');
+    waitUntilAnswerable();
+  });
+
+  test('the first response in a trial stands', () => {
+    selectChoice('Match');
+    selectChoice('No match', 600);
+
+    expect(getSessionState().items).toMatchObject([{ givenAnswer: 'Match' }]);
+  });
+
+  test('the pace stays fixed after a response', () => {
+    selectChoice('Match', 600);
+
+    expect(getRemainingMs()).toBe(1400);
+  });
+
+  test('a response during the blank answers that trial', () => {
+    advanceFrame();
+    selectChoice('Match', 499);
+    advanceQuestion();
+
+    expect(getSessionState().items).toMatchObject([{ givenAnswer: 'Match', responseMs: 2499 }]);
+  });
+
+  test.each([
+    [6, 0, 6],
+    [5, 2, 3],
+    [0, 0, 0],
+    [6, 12, 0],
+  ])('%i hits and %i false alarms score %i', (hitCount, falseAlarmCount, score) => {
+    const remainingPressCounts = { Match: hitCount, 'No match': falseAlarmCount };
+    while (isUnfinished(getSessionState())) {
+      if (remainingPressCounts[getSessionState().question.answer.value]-- > 0) {
+        selectChoice('Match');
+      }
+      advanceQuestion();
+    }
+
+    const { session, items } = getSessionStore().result;
+    expect(session).toMatchObject({ score, correct: hitCount + 12 - falseAlarmCount });
+    expect(nbackGame.scoring.summarizeResult(items).extraCounts).toEqual([
+      { label: 'Hits', count: hitCount },
+      { label: 'Misses', count: 6 - hitCount },
+      { label: 'False alarms', count: falseAlarmCount },
+    ]);
+  });
+});

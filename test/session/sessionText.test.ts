@@ -1,0 +1,50 @@
+import {
+  describeSessionCondition,
+  formatBestAccuracy,
+  formatScore,
+  formatShareLine,
+  listSessionLabels,
+} from '../../src/session/sessionText';
+import { createSessionFixture } from '../support/recordFixtures';
+
+test.each([
+  ['Magnitude L3 · 18/20 (90%)', { gameId: 'magnitude', level: 3, score: 18, answered: 20 }],
+  ['Percentage L1 · 2/3 (67%)', { gameId: 'percentage', score: 2, answered: 3 }],
+  ['Planning L4 · 0/10 (0%)', { gameId: 'planning', level: 4, score: 0 }],
+  ['Probability L2 · 10/10 (100%)', { gameId: 'probability', level: 2, score: 10 }],
+  ['Digit Span L1 · span 7', { gameId: 'digitSpan', score: 7 }],
+  ['2-back L1 · score 5 (89%)', { gameId: 'nback', score: 5, correct: 16, answered: 18 }],
+  ['Percentage L1 · 7/10 (70%) · Replay', { mode: 'replay' }],
+  ['Percentage L1 · 7/10 (70%) · Practice', { mode: 'practice' }],
+])('the share line reads %j', (expectedLine, overrides) => {
+  expect(formatShareLine(createSessionFixture(overrides))).toBe(expectedLine);
+});
+
+test.each([
+  ['magnitude', 18, '18/20'],
+  ['digitSpan', 7, '7 digits'],
+  ['nback', 1, '1 point'],
+  ['nback', 0, '0 points'],
+])('a %s score of %i reads %j', (gameId, score, expectedText) => {
+  expect(formatScore({ gameId, score, answered: 20 })).toBe(expectedText);
+});
+
+test("a best's accuracy rounds as its session's does", () => {
+  // In binary floating point, 23 / 40 × 100 is just under 57.5.
+  expect(formatBestAccuracy({ bestAccuracy: 23 / 40, answered: 40 })).toBe('58%');
+});
+
+test.each([
+  [{}, []],
+  [{ status: 'abandoned' }, ['Ended early']],
+  [{ mode: 'practice', status: 'abandoned' }, ['Practice', 'Ended early']],
+])('a session with %j has the labels %j', (overrides, expectedLabels) => {
+  expect(listSessionLabels(createSessionFixture(overrides))).toEqual(expectedLabels);
+});
+
+test('a practice session is described by its own question count', () => {
+  const practiceTargets = [{ templateId: 'salePrice', signature: '' }];
+  const session = createSessionFixture({ mode: 'practice', options: { practiceTargets } });
+
+  expect(describeSessionCondition(session)).toBe('L1 · 1 question');
+});
