@@ -13,7 +13,7 @@ interface DigitCellProps {
 }
 
 const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCellProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const colorStyle = isNext
     ? {
         backgroundColor: colors.accentPlate,
@@ -24,7 +24,7 @@ const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCe
 
   return (
     <ThemedText
-      variant="title"
+      variant={isLargeText ? 'prompt' : 'title'}
       isCentered
       isTabular
       maxFontSizeMultiplier={FONT_SCALE_LIMIT[isEditable ? 'default' : 'timed']}

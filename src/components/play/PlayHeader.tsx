@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, SIZE, SPACE } from '../../constants/theme';
 import { useProgress } from '../../hooks/useProgress';
 import { useDispatchEvent } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
@@ -26,10 +26,10 @@ function ProgressText() {
 }
 
 function SessionProgressBar() {
+  const { colors } = useTheme();
   const { ratio, spokenText } = useProgress();
-  return ratio === null ? null : (
-    <ProgressBar label="Progress" progress={ratio} valueText={spokenText} />
-  );
+  if (ratio === null) return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+  return <ProgressBar label="Progress" progress={ratio} valueText={spokenText} />;
 }
 
 export function PlayHeader({ hasButtons, onEnd }: { hasButtons: boolean; onEnd(): void }) {
@@ -63,6 +63,7 @@ export function PlayHeader({ hasButtons, onEnd }: { hasButtons: boolean; onEnd()
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md },
+  divider: { height: BORDER_WIDTH.hairline },
   row: { minHeight: SIZE.touchTarget },
   button: { minWidth: '27%' },
 });

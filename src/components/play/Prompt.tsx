@@ -10,7 +10,7 @@ import { SessionOverline } from './SessionOverline';
 const LONG_PROMPT_LENGTH = 90;
 
 export function Prompt({ textRef }: { textRef?: Ref<Text> }) {
-  const { isCompact } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const prompt = useSessionState(({ question }) => question.prompt);
   const [shortVariant, longVariant] = isCompact
     ? (['heading', 'button'] as const)
@@ -18,7 +18,7 @@ export function Prompt({ textRef }: { textRef?: Ref<Text> }) {
 
   return (
     <View style={styles.prompt}>
-      <SessionOverline />
+      {!isLargeText && <SessionOverline />}
       <MathText
         ref={textRef}
         role="heading"

@@ -4,6 +4,7 @@ import { SIZE } from '../../constants/theme';
 import { formatExpression } from '../../games/calculator';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useCalculatorStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { KeyGrid } from '../ui/KeyGrid';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MathText } from '../ui/MathText';
@@ -15,6 +16,13 @@ const KEY_ROWS = [
   ['7', '8', '9', '−'],
   ['.', '0', 'backspace', '+'],
   ['C', '='],
+];
+
+const COMPACT_KEY_ROWS = [
+  ['1', '2', '3', '×', '÷'],
+  ['4', '5', '6', '+', '−'],
+  ['7', '8', '9', 'C', 'backspace'],
+  ['.', '0', '='],
 ];
 
 function CalculatorDisplay() {
@@ -55,13 +63,19 @@ function CalculatorDisplay() {
 }
 
 export function Calculator() {
+  const { isCompact } = useTheme();
   const pressKey = useCalculatorStore((state) => state.pressKey);
   return (
     <>
       <View style={[layoutStyles.splitRow, styles.display]}>
         <CalculatorDisplay />
       </View>
-      <KeyGrid rows={KEY_ROWS} isShort isMuted onKeyPress={pressKey} />
+      <KeyGrid
+        rows={isCompact ? COMPACT_KEY_ROWS : KEY_ROWS}
+        isShort
+        isMuted
+        onKeyPress={pressKey}
+      />
     </>
   );
 }

@@ -54,7 +54,7 @@ interface KeyProps {
 }
 
 function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string }) {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const triggerHaptic = useHaptics();
   const {
     name,
@@ -79,9 +79,13 @@ function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string
       }}
     >
       {KeyIcon ? (
-        <KeyIcon size={SIZE.iconLarge} color={colors[content]} />
+        <KeyIcon
+          size={isOperator ? SIZE.icon : SIZE.iconLarge}
+          weight={isOperator ? 'bold' : 'regular'}
+          color={colors[content]}
+        />
       ) : (
-        <ThemedText variant="prompt">{text}</ThemedText>
+        <ThemedText variant={isCompact ? 'heading' : 'prompt'}>{text}</ThemedText>
       )}
     </Touchable>
   );

@@ -12,7 +12,7 @@ import { CaretDownIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
-const HEIGHT_RATIO = 0.64;
+const HEIGHT_RATIO = 0.6;
 const FULL_HEIGHT_RATIO = 0.82;
 
 interface SheetProps {
@@ -25,7 +25,7 @@ interface SheetProps {
 
 /** Open for as long as it is mounted. It is not a Modal, which would pause play on Android. */
 export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
-  const { colors, isReducedMotion } = useTheme();
+  const { colors, isReducedMotion, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const titleRef = useInitialFocus<Text>();
@@ -42,6 +42,7 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
         snapPoints={[sheetHeight]}
         enableDynamicSizing={false}
         enablePanDownToClose
+        enableOverDrag={false}
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
         animateOnMount={!isReducedMotion}
@@ -56,20 +57,27 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
       >
         <View style={layoutStyles.contentColumn}>
           <View style={layoutStyles.row}>
-            <ThemedText ref={titleRef} role="heading" variant="button" style={layoutStyles.fill}>
+            <ThemedText
+              ref={titleRef}
+              role="heading"
+              variant={isLargeText ? 'caption' : 'button'}
+              style={layoutStyles.fill}
+            >
               {title}
             </ThemedText>
             <IconButton label="Close" icon={CaretDownIcon} onPress={onClose} />
           </View>
         </View>
-        <BottomSheetScrollView
-          contentContainerStyle={[
-            layoutStyles.contentColumn,
-            styles.content,
-            { paddingBottom: insets.bottom + SPACE.md },
-          ]}
-        >
-          {children}
+        <BottomSheetScrollView contentContainerStyle={styles.container}>
+          <View
+            style={[
+              layoutStyles.contentColumn,
+              styles.content,
+              { paddingBottom: insets.bottom + SPACE.md },
+            ]}
+          >
+            {children}
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </>
@@ -85,5 +93,6 @@ const styles = StyleSheet.create({
     margin: -BORDER_WIDTH.hairline,
   },
   handle: { paddingBottom: 0 },
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.sm },
 });

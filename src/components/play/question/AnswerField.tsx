@@ -15,11 +15,18 @@ function selectInputText({ question, input }: SessionState): string {
   return question.answer.kind === 'probability' ? input : formatNumber(input).replace('-', '−');
 }
 
-function InputText() {
+function InputText({ isActive }: { isActive: boolean }) {
+  const { isCompact } = useTheme();
   const text = useSessionState(selectInputText);
+  if (text === '' && !isActive)
+    return (
+      <ThemedText color="textSecondary" style={styles.placeholder}>
+        Tap to enter your answer
+      </ThemedText>
+    );
   return (
     <ThemedText
-      variant="title"
+      variant={isCompact ? 'prompt' : 'title'}
       isTabular
       aria-label={`Your answer: ${toSpokenMath(text) || 'empty'}`}
     >
@@ -48,7 +55,7 @@ export function AnswerField({ isActive }: { isActive: boolean }) {
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <View style={styles.value}>
         <UnitText side="prefix" />
-        <InputText />
+        <InputText isActive={isActive} />
         {isActive && <View style={[styles.caret, { backgroundColor: colors.accent }]} />}
       </View>
       <UnitText side="suffix" />
@@ -73,5 +80,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: BORDER_WIDTH.emphasis,
   },
+  placeholder: { padding: SPACE.xs },
   caret: { width: BORDER_WIDTH.emphasis, alignSelf: 'stretch', marginVertical: SPACE.xs },
 });

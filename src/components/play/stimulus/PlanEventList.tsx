@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PRIORITY_LABELS } from '../../../games/planning/priorities';
 import type { PlanEvent, Priority } from '../../../games/types';
@@ -20,13 +20,18 @@ function PlanEventRow({ event: { label, time, priority } }: { event: PlanEvent }
       aria-label={`${time}, ${label}, ${PRIORITY_LABELS[priority]} priority`}
       style={layoutStyles.splitRow}
     >
-      <View style={isLargeText ? layoutStyles.fitContent : layoutStyles.splitRow}>
+      <View style={layoutStyles.splitRow}>
         <ThemedText variant="button" color="accent" isTabular>
           {time}
         </ThemedText>
-        <ThemedText variant="button">{label}</ThemedText>
+        {!isLargeText && <ThemedText variant="button">{label}</ThemedText>}
       </View>
       <Badge label={PRIORITY_LABELS[priority]} variant={PRIORITY_VARIANTS[priority]} />
+      {isLargeText && (
+        <ThemedText variant="button" style={styles.fullWidth}>
+          {label}
+        </ThemedText>
+      )}
     </View>
   );
 }
@@ -45,3 +50,7 @@ export function PlanEventList({ events }: { events: readonly PlanEvent[] }) {
     </Section>
   ));
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});
