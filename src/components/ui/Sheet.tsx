@@ -43,56 +43,66 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
         enableDynamicSizing={false}
         enablePanDownToClose
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
         animateOnMount={!isReducedMotion}
         overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
-        backgroundStyle={[
-          styles.background,
-          { backgroundColor: colors.surface, borderColor: colors.controlBorder },
-        ]}
-        handleIndicatorStyle={{ backgroundColor: colors.controlBorder }}
-        handleStyle={styles.handle}
+        // The default background and handle are announced as sliders that do nothing.
+        backgroundComponent={null}
+        handleComponent={null}
         onClose={onClose}
       >
-        <View style={layoutStyles.contentColumn}>
-          <View style={layoutStyles.row}>
-            <ThemedText
-              ref={titleRef}
-              role="heading"
-              variant={isLargeText ? 'caption' : 'button'}
-              style={layoutStyles.fill}
-            >
-              {title}
-            </ThemedText>
-            <IconButton label="Close" icon={CaretDownIcon} onPress={onClose} />
+        <View
+          style={[
+            styles.surface,
+            { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+          ]}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
+          <View style={layoutStyles.contentColumn}>
+            <View style={layoutStyles.row}>
+              <ThemedText
+                ref={titleRef}
+                role="heading"
+                variant={isLargeText ? 'caption' : 'button'}
+                style={layoutStyles.fill}
+              >
+                {title}
+              </ThemedText>
+              <IconButton label="Close" icon={CaretDownIcon} onPress={onClose} />
+            </View>
           </View>
-        </View>
-        <BottomSheetScrollView contentContainerStyle={styles.container}>
-          <View
-            style={[
+          <BottomSheetScrollView
+            contentContainerStyle={[
               layoutStyles.contentColumn,
               styles.content,
               { paddingBottom: insets.bottom + SPACE.md },
             ]}
           >
             {children}
-          </View>
-        </BottomSheetScrollView>
+          </BottomSheetScrollView>
+        </View>
       </BottomSheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: 0,
+  surface: {
+    flex: 1,
+    marginHorizontal: -BORDER_WIDTH.hairline,
+    borderWidth: BORDER_WIDTH.hairline,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    borderWidth: BORDER_WIDTH.hairline,
-    margin: -BORDER_WIDTH.hairline,
   },
-  handle: { paddingBottom: 0 },
-  container: { flexGrow: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: SPACE.xxl,
+    height: SPACE.xs,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
   content: { flexGrow: 1, gap: SPACE.sm },
 });
