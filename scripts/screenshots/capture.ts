@@ -29,17 +29,23 @@ async function setScrollOffset(page: Page, scrollView: JSHandle<Element>, offset
   await advanceClock(page);
 }
 
-/** Yields at each page of `scrollView` but the current one, then restores the scroll offset. */
+/** Yields at the pages below the current one, then at those above; restores the scroll offset. */
 async function* visitOtherPages(page: Page, scrollView: JSHandle<Element>) {
   const { initialOffset, maxOffset, height } = await scrollView.evaluate((element) => ({
     initialOffset: element.scrollTop,
     maxOffset: element.scrollHeight - element.clientHeight,
     height: element.clientHeight,
   }));
-  const offsets = [...createRange(0, maxOffset - 1, height * PAGE_STEP_RATIO), maxOffset];
+  const step = height * PAGE_STEP_RATIO;
+  const offsets = [
+    ...createRange(initialOffset, maxOffset - 1, step),
+    maxOffset,
+    ...createRange(0, initialOffset, step),
+  ];
   try {
     for (const offset of offsets.filter((candidate) => Math.abs(candidate - initialOffset) > 1)) {
-      yield await setScrollOffset(page, scrollView, offset);
+      await setScrollOffset(page, scrollView, offset);
+      yield;
     }
   } finally {
     await setScrollOffset(page, scrollView, initialOffset);

@@ -32,9 +32,13 @@ export class Player {
     await this.pressButton('Resume');
   }
 
-  async pressControl(role: ControlRole, name: string | RegExp): Promise<void> {
-    await locateControl(this.page, role, name).click();
+  async pressElement(locator: Locator): Promise<void> {
+    await locator.click();
     await settlePage(this.page);
+  }
+
+  pressControl(role: ControlRole, name: string | RegExp): Promise<void> {
+    return this.pressElement(locateControl(this.page, role, name));
   }
 
   pressButton(name: string | RegExp): Promise<void> {

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_ARGUMENTS, findChromiumPath } from '../chromium';
 import type { DeviceOptions } from './device';
+import { launchOptions } from './launchOptions';
 
 const PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } };
 
@@ -17,7 +17,7 @@ export default defineConfig<DeviceOptions>({
   use: {
     // Set by globalSetup.ts before the workers load this file.
     baseURL: process.env.PREVIEW_URL,
-    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
+    launchOptions,
     actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -1,6 +1,7 @@
 import { createInstant } from '../../dev/samplePlayer';
 import type { GameId, Level } from '../../src/constants/games';
 import { DEFAULT_SETTINGS } from '../../src/constants/settings';
+import { gradeAnswer } from '../../src/games/grading';
 import type { Condition, GameOptions, Question } from '../../src/games/types';
 import { recordAnswer } from '../../src/session/answers';
 import { getDefaultCondition } from '../../src/session/condition';
@@ -40,10 +41,11 @@ export function findLongestPromptSession(
 
 /** Prefers the question's common mistake, which has the longest feedback. */
 export function getMistakenInput({ answer, mistake }: Question): string {
+  if (mistake && gradeAnswer(answer, mistake.value) === 'incorrect') return mistake.value;
   const otherChoice =
     answer.kind === 'choice' ? answer.choices.find((choice) => choice !== answer.value) : undefined;
   const otherDigit = answer.value.endsWith('7') ? '8' : '7';
-  return mistake?.value ?? otherChoice ?? `${answer.value.slice(0, -1)}${otherDigit}`;
+  return otherChoice ?? `${answer.value.slice(0, -1)}${otherDigit}`;
 }
 
 /** Answers `answerCount` questions, correctly except at `missIndexes`. */

@@ -30,17 +30,36 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
     box: Box;
   }
 
+  interface Ancestor {
+    element: Element;
+    bounds: Box;
+    overflowX: string;
+    overflowY: string;
+    hasVisibleEdge: boolean;
+  }
+
   function quoteText(element: Element): string {
     return JSON.stringify(element.textContent.slice(0, 50));
   }
 
+  const ancestorsByElement = new Map<Element, Ancestor[]>();
+
   /** Starts with `element` itself, and omits elements that generate no box. */
-  function listAncestors(element: Element | null): Element[] {
+  function listAncestors(element: Element | null): Ancestor[] {
     if (!element) return [];
-    const { display, position } = getComputedStyle(element);
-    // Only the viewport bounds a fixed element.
-    const ancestors = position === 'fixed' ? [] : listAncestors(element.parentElement);
-    return display === 'contents' ? ancestors : [element, ...ancestors];
+    const cachedAncestors = ancestorsByElement.get(element);
+    if (cachedAncestors) return cachedAncestors;
+
+    const { display, position, overflowX, overflowY, borderWidth } = getComputedStyle(element);
+    if (display === 'contents') return listAncestors(element.parentElement);
+    const hasVisibleEdge = isOpaque(element) || borderWidth !== '0px';
+    const ancestors = [
+      { element, bounds: element.getBoundingClientRect(), overflowX, overflowY, hasVisibleEdge },
+      // Only the viewport bounds a fixed element.
+      ...(position === 'fixed' ? [] : listAncestors(element.parentElement)),
+    ];
+    ancestorsByElement.set(element, ancestors);
+    return ancestors;
   }
 
   function measureTokens(node: Text, textElement: Element): Token[] {
@@ -96,10 +115,6 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
     return getComputedStyle(element).backgroundColor.startsWith('rgb(');
   }
 
-  function hasVisibleEdge(element: Element): boolean {
-    return isOpaque(element) || getComputedStyle(element).borderWidth !== '0px';
-  }
-
   function findBrokenWord({ text, textElement, boxes }: Token): string[] {
     const isLongNumber = /^\d/.test(text) && text.length > MAX_UNBROKEN_NUMBER_LENGTH;
     if (isLongNumber || new Set(boxes.map((box) => box.top)).size <= 1) return [];
@@ -110,8 +125,7 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
     const describeDefect = (defect: string) => [`${quoteText(textElement)} ${defect} ${axis.name}`];
     let box = textBox;
     for (const ancestor of listAncestors(textElement)) {
-      const bounds = ancestor.getBoundingClientRect();
-      const overflow = getComputedStyle(ancestor)[axis.overflow];
+      const { element, bounds, hasVisibleEdge, [axis.overflow]: overflow } = ancestor;
       if (overflow === 'auto' || overflow === 'scroll') {
         if (measureLength(bounds, axis) < measureLength(box, axis)) {
           return describeDefect('has a line larger than its scroll view');
@@ -121,19 +135,20 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
         if (measureLength(box, axis) <= 0) return [];
       } else if (exceedsBounds(box, bounds, axis)) {
         if (overflow !== 'visible') return describeDefect('is cut off');
-        if (ancestor === textElement || hasVisibleEdge(ancestor) || axis.name === 'horizontally') {
+        // A negative vertical margin moves text out of an invisible wrapper by design.
+        if (element === textElement || hasVisibleEdge || axis.name === 'horizontally') {
           return describeDefect('overflows its box');
         }
       }
-      if (displacedElements.includes(ancestor)) return [];
+      if (displacedElements.includes(element)) return [];
     }
     return exceedsBounds(box, VIEWPORT, axis) ? describeDefect('overflows the viewport') : [];
   }
 
   function clipFragment({ textElement, box }: Fragment): Fragment {
-    const clipBoxes: Box[] = listAncestors(textElement)
-      .filter((ancestor) => getComputedStyle(ancestor).overflow !== 'visible')
-      .map((ancestor) => ancestor.getBoundingClientRect());
+    const clipBoxes = listAncestors(textElement)
+      .filter(({ overflowX }) => overflowX !== 'visible')
+      .map(({ bounds }) => bounds);
     return { textElement, box: clipBoxes.reduce(intersectBoxes, box) };
   }
 
@@ -160,11 +175,18 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
     .filter(({ box }) => hasArea(intersectBoxes(box, VIEWPORT)))
     .map(clipFragment);
 
+  // elementsFromPoint omits layers that ignore pointer events, such as a sheet's background.
+  const hitTestStyleSheet = new CSSStyleSheet();
+  hitTestStyleSheet.replaceSync('@layer { * { pointer-events: auto !important; } }');
+  document.adoptedStyleSheets.push(hitTestStyleSheet);
+  const overlaps = visibleFragments.flatMap((first, index) =>
+    visibleFragments.slice(index + 1).flatMap((second) => findOverlap(first, second)),
+  );
+  document.adoptedStyleSheets.pop();
+
   return [
     ...tokens.flatMap(findBrokenWord),
     ...fragments.flatMap((fragment) => AXES.flatMap((axis) => findOverflow(fragment, axis))),
-    ...visibleFragments.flatMap((first, index) =>
-      visibleFragments.slice(index + 1).flatMap((second) => findOverlap(first, second)),
-    ),
+    ...overlaps,
   ];
 }
