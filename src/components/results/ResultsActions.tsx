@@ -1,21 +1,20 @@
-import { View } from 'react-native';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../constants/theme';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import type { SessionWithItems } from '../../session/records';
 import { formatShareLine } from '../../session/sessionText';
 import { navigateHome } from '../shell/HomeRedirect';
 import { ActionButton } from '../ui/ActionButton';
-import { ArrowClockwiseIcon, ExportIcon, HouseIcon } from '../ui/icons';
-import { layoutStyles } from '../ui/layoutStyles';
+import { ArrowClockwiseIcon, CheckCircleIcon, ExportIcon, HouseIcon } from '../ui/icons';
 import { PracticeButton } from './PracticeButton';
 
 export function ResultsActions({ record }: { record: SessionWithItems }) {
-  const { isLargeText } = useTheme();
   const { shareService } = useServices();
   const startSession = useStartSession();
-  const pairProps = { variant: 'secondary', style: !isLargeText && layoutStyles.fill } as const;
+  const rowButtonProps = { variant: 'secondary', isSmall: true, style: styles.rowButton } as const;
 
   return (
     <>
@@ -25,15 +24,27 @@ export function ResultsActions({ record }: { record: SessionWithItems }) {
         onPress={() => startSession({ condition: record.session, mode: 'standard' })}
       />
       <PracticeButton record={record} />
-      <View style={isLargeText ? layoutStyles.stack : layoutStyles.row}>
+      <View style={styles.row}>
+        <ActionButton
+          label="Review"
+          aria-label="Review answers"
+          icon={CheckCircleIcon}
+          onPress={() => router.navigate(`/session/${record.session.id}`)}
+          {...rowButtonProps}
+        />
         <ActionButton
           label="Share"
           icon={ExportIcon}
           onPress={() => shareService.shareText(formatShareLine(record.session))}
-          {...pairProps}
+          {...rowButtonProps}
         />
-        <ActionButton label="Home" icon={HouseIcon} onPress={navigateHome} {...pairProps} />
+        <ActionButton label="Home" icon={HouseIcon} onPress={navigateHome} {...rowButtonProps} />
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  rowButton: { flexGrow: 1 },
+});

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
-
 import { GAME_METADATA } from '../../constants/games';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
 import { formatBestScore } from '../../session/sessionText';
 import type { SessionResult } from '../../store/sessionStore';
 import { toSpokenScore } from '../../utils/speech';
-import { ActionButton } from '../ui/ActionButton';
 import { Badge } from '../ui/Badge';
 import { TrophyIcon } from '../ui/icons';
 import { ScreenFrame } from '../ui/ScreenFrame';
@@ -47,12 +44,6 @@ export function ResultsScreen({ result }: { result: SessionResult }) {
           )}
           {isNewBest && !isReducedMotion && <Confetti />}
         </SessionSummary>
-        <ActionButton
-          label="Review answers"
-          variant="plain"
-          isSmall
-          onPress={() => router.navigate(`/session/${session.id}`)}
-        />
       </ScrollBody>
     </ScreenFrame>
   );

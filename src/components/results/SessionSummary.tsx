@@ -38,7 +38,7 @@ export function SessionSummary({
           {describeSessionCondition(session)}
         </ThemedText>
       </View>
-      <View>
+      <View style={styles.score}>
         <ScoreHeadline session={session} />
         <View style={styles.labels}>
           {listSessionLabels(session).map((label) => (
@@ -66,6 +66,8 @@ export function SessionSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.lg },
+  // Confetti overflows this view and must cover the panels that follow.
+  score: { zIndex: 1, gap: SPACE.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

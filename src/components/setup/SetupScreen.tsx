@@ -14,14 +14,15 @@ import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ThemedText } from '../ui/ThemedText';
 import { ConditionBest } from './ConditionBest';
+import { GameTitle } from './GameTitle';
 import { LevelSuggestion } from './LevelSuggestion';
 import { OptionControl } from './OptionControl';
 import { SetupActions } from './SetupActions';
-import { SetupIntroduction } from './SetupIntroduction';
 
 const LEVEL_SEGMENTS = LEVELS.map((level) => ({ value: level, label: String(level) }));
 
 export function SetupScreen({ gameId }: { gameId: GameId }) {
+  const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
   const startSession = useStartSession();
   const lastConditionKey = useHistoryStore((state) =>
     selectLastPlayedConditionKey(state.conditionSummaries, gameId),
@@ -49,7 +50,7 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
           />
         }
       >
-        <SetupIntroduction gameId={gameId} />
+        <GameTitle gameId={gameId} />
         <Section title="Level">
           <SegmentedControl
             label="Level"
@@ -58,7 +59,7 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
             onChange={setLevel}
           />
           <ThemedText variant="caption" color="textSecondary">
-            {GAME_METADATA[gameId].levelDescriptions[condition.level]}
+            {levelDescriptions[condition.level]}
           </ThemedText>
           <LevelSuggestion condition={condition} onAccept={setLevel} />
         </Section>
@@ -71,6 +72,10 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
           />
         ))}
         <ConditionBest conditionKey={buildConditionKey(condition)} />
+        <Section title="How to play">
+          <ThemedText>{instructions}</ThemedText>
+          <ThemedText>{scoringDescription}</ThemedText>
+        </Section>
       </ScrollBody>
     </ScreenFrame>
   );

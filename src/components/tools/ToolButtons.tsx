@@ -44,5 +44,5 @@ export function ToolButtons({ onOpen }: { onOpen(tool: Tool): void }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACE.sm },
 });

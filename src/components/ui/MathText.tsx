@@ -1,7 +1,20 @@
+import { useTheme } from '../../hooks/useTheme';
 import { toSpokenMath } from '../../utils/speech';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
 
+// The spaces around an operator, except before a parenthesis.
+const OPERATOR_SPACING_PATTERN = / ([×÷+−]) (?!\()/g;
+
 /** Text whose fractions, powers and operators a screen reader speaks as words. */
-export function MathText(props: ThemedTextProps & { children: string }) {
-  return <ThemedText aria-label={toSpokenMath(props.children)} {...props} />;
+export function MathText({ children, ...textProps }: ThemedTextProps & { children: string }) {
+  const { isLargeText } = useTheme();
+  // No-break spaces keep an expression on one line, unless large text needs it to wrap.
+  const text = isLargeText
+    ? children
+    : children.replace(OPERATOR_SPACING_PATTERN, '\u00A0$1\u00A0');
+  return (
+    <ThemedText aria-label={toSpokenMath(children)} {...textProps}>
+      {text}
+    </ThemedText>
+  );
 }

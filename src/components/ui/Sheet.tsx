@@ -13,7 +13,7 @@ import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
 const HEIGHT_RATIO = 0.6;
-const FULL_HEIGHT_RATIO = 0.82;
+const FULL_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {
   title: string;
@@ -74,11 +74,12 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
             </View>
           </View>
           <BottomSheetScrollView
-            contentContainerStyle={[
+            // The library drops every element of a style array after the second.
+            contentContainerStyle={StyleSheet.flatten([
               layoutStyles.contentColumn,
               styles.content,
               { paddingBottom: insets.bottom + SPACE.md },
-            ]}
+            ])}
           >
             {children}
           </BottomSheetScrollView>
@@ -104,5 +105,5 @@ const styles = StyleSheet.create({
     marginTop: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
-  content: { flexGrow: 1, gap: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.xs, paddingTop: SPACE.xs },
 });

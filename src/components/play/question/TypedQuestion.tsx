@@ -6,6 +6,7 @@ import type { TypedAnswerSpec } from '../../../games/types';
 import { useStores } from '../../../hooks/useStores';
 import { ToolButtons, type Tool } from '../../tools/ToolButtons';
 import { ToolSheet } from '../../tools/ToolSheet';
+import { Overline } from '../../ui/Overline';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../../hooks/useTheme';
@@ -29,6 +30,7 @@ function useScrollOnInput() {
 }
 
 export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: TypedAnswerSpec }) {
+  const { isCompact } = useTheme();
   const [openTool, setOpenTool] = useState<Tool | null>(null);
   const scrollRef = useScrollOnInput();
   const closeTool = () => setOpenTool(null);
@@ -50,11 +52,16 @@ export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: T
     <ScrollBody ref={scrollRef} isFooterTall footer={<AnswerKeypad answer={answer} />}>
       {prompt}
       <View style={styles.answer}>
-        <ToolButtons onOpen={setOpenTool} />
         {answer.kind === 'digits' ? (
           <DigitField cellCount={answer.value.length} />
         ) : (
-          <AnswerField isActive />
+          <>
+            <View style={styles.labelRow}>
+              {!isCompact && <Overline aria-hidden>Your answer</Overline>}
+              <ToolButtons onOpen={setOpenTool} />
+            </View>
+            <AnswerField isActive />
+          </>
         )}
         <AnswerHint answer={answer} />
       </View>
@@ -64,4 +71,12 @@ export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: T
 
 const styles = StyleSheet.create({
   answer: { flexGrow: 1, gap: SPACE.sm },
+  // If the tools do not fit beside the label, they wrap above it.
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
 });
