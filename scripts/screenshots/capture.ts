@@ -29,35 +29,34 @@ async function setScrollOffset(page: Page, scrollView: JSHandle<Element>, offset
   await advanceClock(page);
 }
 
-/** Yields at the pages below the current one, then at those above; restores the scroll offset. */
-async function* visitOtherPages(page: Page, scrollView: JSHandle<Element>) {
+/** `pageOffsets` has the pages below the current one, then those above it. */
+async function measurePages(scrollView: JSHandle<Element>) {
   const { initialOffset, maxOffset, height } = await scrollView.evaluate((element) => ({
     initialOffset: element.scrollTop,
     maxOffset: element.scrollHeight - element.clientHeight,
     height: element.clientHeight,
   }));
   const step = height * PAGE_STEP_RATIO;
-  const offsets = [
+  const pageOffsets = [
     ...createRange(initialOffset, maxOffset - 1, step),
     maxOffset,
     ...createRange(0, initialOffset, step),
-  ];
-  try {
-    for (const offset of offsets.filter((candidate) => Math.abs(candidate - initialOffset) > 1)) {
-      await setScrollOffset(page, scrollView, offset);
-      yield;
-    }
-  } finally {
-    await setScrollOffset(page, scrollView, initialOffset);
-  }
+  ].filter((offset) => Math.abs(offset - initialOffset) > 1);
+  return { initialOffset, pageOffsets };
 }
 
-/** Yields at the screen as the player finds it, then at the other pages of each scroll view. */
-async function* visitPages(layer: Locator) {
-  yield;
+/** Visits the screen as the player finds it, then the other pages of each scroll view. */
+async function visitPages(layer: Locator, onPage: (pageNumber: number) => Promise<void>) {
+  let pageNumber = 1;
+  await onPage(pageNumber);
   const scrollViews = await layer.evaluateHandle(findScrollViews);
   for (const scrollView of (await scrollViews.getProperties()).values()) {
-    yield* visitOtherPages(layer.page(), scrollView);
+    const { initialOffset, pageOffsets } = await measurePages(scrollView);
+    for (const offset of pageOffsets.slice(0, MAX_PAGE_COUNT - pageNumber)) {
+      await setScrollOffset(layer.page(), scrollView, offset);
+      await onPage(++pageNumber);
+    }
+    await setScrollOffset(layer.page(), scrollView, initialOffset);
   }
 }
 
@@ -86,11 +85,9 @@ export async function captureScreen(
 
   const layer = locateTopLayer(page);
   const defects: string[] = [];
-  let pageCount = 0;
-  for await (const _ of visitPages(layer)) {
-    await page.screenshot({ path: buildFilePath(name, ++pageCount) });
+  await visitPages(layer, async (pageNumber) => {
+    await page.screenshot({ path: buildFilePath(name, pageNumber) });
     defects.push(...(await findLayoutDefects(layer, options)));
-    if (pageCount === MAX_PAGE_COUNT) break;
-  }
+  });
   expect.soft([...new Set(defects)], `layout defects in ${name}`).toEqual([]);
 }
