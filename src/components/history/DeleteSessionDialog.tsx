@@ -16,7 +16,7 @@ interface DeleteSessionDialogProps {
 export function DeleteSessionDialog({ session, onDelete, onCancel }: DeleteSessionDialogProps) {
   const deleteSession = useHistoryStore((state) => state.deleteSession);
   const dateText = formatDateTime(session.endedAt, useToday());
-  const bestWarning = useIsBest(session) ? 'It holds a best score, which goes with it. ' : '';
+  const bestWarning = useIsBest(session) ? 'It holds a best score. ' : '';
 
   return (
     <ConfirmDialog

@@ -1,15 +1,40 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GAME_IDS, GAME_METADATA, type GameId } from '../../constants/games';
-import { GUTTER, SPACE } from '../../constants/theme';
+import { GUTTER, SIZE, SPACE } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useTheme } from '../../hooks/useTheme';
 import { ActionButton } from '../ui/ActionButton';
 import { layoutStyles } from '../ui/layoutStyles';
 
-const FILTERS = [
-  { gameId: undefined, label: 'All' },
-  ...GAME_IDS.map((gameId) => ({ gameId, label: GAME_METADATA[gameId].name })),
-];
+const FILTER_VALUES = [undefined, ...GAME_IDS];
+
+interface FilterChipProps {
+  label: string;
+  isSelected: boolean;
+  /** `centerX` is the chip's centre, measured from the start of its row. */
+  onSelect(centerX: number): void;
+}
+
+function FilterChip({ label, isSelected, onSelect }: FilterChipProps) {
+  const centerXRef = useRef(0);
+  return (
+    <ActionButton
+      role="radio"
+      label={label}
+      aria-label={`Game: ${label}`}
+      aria-checked={isSelected}
+      variant={isSelected ? 'primary' : 'secondary'}
+      isSmall
+      style={styles.chip}
+      onLayout={({ nativeEvent: { layout } }) => {
+        centerXRef.current = layout.x + layout.width / 2;
+      }}
+      onPress={() => onSelect(centerXRef.current)}
+    />
+  );
+}
 
 interface GameFilterProps {
   /** Undefined selects All. */
@@ -18,38 +43,50 @@ interface GameFilterProps {
 }
 
 export function GameFilter({ selectedGameId, onChange }: GameFilterProps) {
+  const { isReducedMotion } = useTheme();
+  const { width } = useWindowDimensions();
   const triggerHaptic = useHaptics();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function selectGame(gameId: GameId | undefined, chipCenterX: number) {
+    triggerHaptic('selection');
+    scrollRef.current?.scrollTo({ x: chipCenterX - width / 2, animated: !isReducedMotion });
+    onChange(gameId);
+  }
+
+  const chips = FILTER_VALUES.map((gameId) => (
+    <FilterChip
+      key={gameId ?? 'all'}
+      label={gameId ? GAME_METADATA[gameId].name : 'All'}
+      isSelected={gameId === selectedGameId}
+      onSelect={(centerX) => selectGame(gameId, centerX)}
+    />
+  ));
+
+  // A scrolling row would be cut off at the edge of a tablet's column, so the chips wrap there.
+  if (width > SIZE.contentMaxWidth) {
+    return (
+      <View role="radiogroup" style={[layoutStyles.contentColumn, styles.chips, styles.wrapping]}>
+        {chips}
+      </View>
+    );
+  }
   return (
-    <View role="radiogroup" style={[layoutStyles.contentColumn, styles.filter]}>
+    <View role="radiogroup">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {FILTERS.map(({ gameId, label }) => (
-          <ActionButton
-            key={label}
-            role="radio"
-            label={label}
-            aria-label={`Game: ${label}`}
-            aria-checked={gameId === selectedGameId}
-            variant={gameId === selectedGameId ? 'primary' : 'secondary'}
-            isSmall
-            style={styles.chip}
-            onPress={() => {
-              triggerHaptic('selection');
-              onChange(gameId);
-            }}
-          />
-        ))}
+        {chips}
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The gutter is inside the scroll view, so that chips scroll to the edge of the screen.
-  filter: { paddingHorizontal: 0 },
   chips: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: { paddingHorizontal: SPACE.lg },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { GAME_METADATA } from '../../constants/games';
+import { GAME_METADATA, type GameId } from '../../constants/games';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useIsBest } from '../../hooks/useIsBest';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,6 +22,18 @@ import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete session' };
+
+function BestMark({ gameId }: { gameId: GameId }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[layoutStyles.row, styles.bestMark]}>
+      <TrophyIcon size={SIZE.iconSmall} color={colors[gameId]} weight="fill" />
+      <ThemedText variant="caption" color={gameId}>
+        Best
+      </ThemedText>
+    </View>
+  );
+}
 
 export interface SessionButtonProps {
   session: FinishedSession;
@@ -70,7 +82,7 @@ export function SessionButton({
           {isGameShown && <Overline color={session.gameId}>{gameName}</Overline>}
           <View style={styles.wrappingRow}>
             <ThemedText variant="label">{dateText}</ThemedText>
-            {isBest && <Badge label="Best" variant="outline" icon={TrophyIcon} />}
+            {isBest && <BestMark gameId={session.gameId} />}
             {labels.map((label) => (
               <Badge key={label} label={label} />
             ))}
@@ -101,5 +113,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.sm,
   },
+  bestMark: { gap: SPACE.xs },
   scoreColumn: { alignItems: 'flex-end' },
 });

@@ -68,5 +68,5 @@ export function SessionList({ gameId, sessions }: SessionListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.lg },
-  header: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  header: { gap: SPACE.lg, paddingVertical: SPACE.sm },
 });

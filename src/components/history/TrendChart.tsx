@@ -103,8 +103,13 @@ export function TrendChart({ accuracies, dateLabels: [firstDate, lastDate] }: Tr
 }
 
 const styles = StyleSheet.create({
-  plotRow: { flexDirection: 'row', paddingTop: SPACE.xs },
-  tick: { alignItems: 'flex-end', paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
+  plotRow: { flexDirection: 'row' },
+  tick: {
+    minHeight: SPACE.xxl,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACE.sm,
+  },
   dateAxis: { flexDirection: 'row', gap: SPACE.xs },
   lastDate: { textAlign: 'right' },
 });
