@@ -37,7 +37,15 @@ export default function LayoutRoute() {
           contentStyle: { backgroundColor: colors.background },
         }}
       >
-        <Stack.Screen name="index" />
+        <Stack.Screen
+          name="index"
+          listeners={({ navigation }) => ({
+            // A link to `/` pushes a second Home.
+            focus() {
+              if (navigation.getState().index > 0) navigation.popToTop();
+            },
+          })}
+        />
         <Stack.Screen name="play" dangerouslySingular />
       </Stack>
       <ResumePrompt />

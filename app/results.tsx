@@ -15,7 +15,7 @@ export default function ResultsRoute() {
   if (!result) return <HomeRedirect />;
   return (
     <GameTheme gameId={result.session.gameId}>
-      <ResultsScreen result={result} />
+      <ResultsScreen key={result.session.id} result={result} />
     </GameTheme>
   );
 }

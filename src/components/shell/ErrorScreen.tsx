@@ -1,4 +1,5 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useNavigation, useRoute } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
 import { useDispatchEvent, useSessionStore } from '../../hooks/useStores';
@@ -7,9 +8,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { HouseIcon, WarningCircleIcon } from '../ui/icons';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScrollBody } from '../ui/ScrollBody';
-import { navigateHome } from './HomeRedirect';
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+export function ErrorScreen() {
+  const navigation = useNavigation();
+  const layoutRoute = useRoute();
   const dispatchEvent = useDispatchEvent();
   const clearResult = useSessionStore((state) => state.clearResult);
 
@@ -19,16 +21,15 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
     clearResult();
   }, [dispatchEvent, clearResult]);
 
+  // The boundary's `retry` would reopen the link that launched the app, which may throw again.
+  function restartAtHome() {
+    navigation.dispatch(StackActions.replace(layoutRoute.name));
+  }
+
   return (
     <ScreenFrame>
       <ScrollBody
-        footer={
-          <ActionButton
-            label="Back to Home"
-            icon={HouseIcon}
-            onPress={() => void retry().then(navigateHome)}
-          />
-        }
+        footer={<ActionButton label="Back to Home" icon={HouseIcon} onPress={restartAtHome} />}
       >
         <EmptyState
           icon={WarningCircleIcon}
