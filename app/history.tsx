@@ -1,7 +1,7 @@
 import { ClearAllButton } from '../src/components/history/ClearAllButton';
 import { EmptyHistory } from '../src/components/history/EmptyHistory';
 import { FilteredHistory } from '../src/components/history/FilteredHistory';
-import { LoadingState } from '../src/components/history/LoadingState';
+import { LoadingState } from '../src/components/ui/LoadingState';
 import { BackHeader } from '../src/components/ui/BackHeader';
 import { ScreenFrame } from '../src/components/ui/ScreenFrame';
 import { useSessions } from '../src/hooks/useSessions';

@@ -48,7 +48,8 @@ function sampleGuess(randomSource: RandomSource, answer: AnswerSpec): string {
   }
 }
 
-function formatInput(answer: AnswerSpec, value: string): string {
+/** The characters that enter `value`, which is in the notation of `answer.value`. */
+export function formatInput(answer: AnswerSpec, value: string): string {
   const isPercentOnly = answer.kind === 'probability' && answer.format === 'percent';
   return isPercentOnly ? `${roundToPercent(new Fraction(value))}%` : value;
 }

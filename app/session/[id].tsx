@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { DeleteSessionButton } from '../../src/components/detail/DeleteSessionButton';
 import { SessionNotFound } from '../../src/components/detail/SessionNotFound';
 import { SessionReview } from '../../src/components/detail/SessionReview';
-import { LoadingState } from '../../src/components/history/LoadingState';
+import { LoadingState } from '../../src/components/ui/LoadingState';
 import { BackHeader } from '../../src/components/ui/BackHeader';
 import { GameTheme } from '../../src/components/ui/GameTheme';
 import { ScreenFrame } from '../../src/components/ui/ScreenFrame';

@@ -1,11 +1,8 @@
-import Fraction from 'fraction.js';
-
-import { roundToPercent } from '../../src/games/grading';
+import { formatInput } from '../../dev/samplePlayer';
 
 /** The characters or the choice that answer `answer` correctly. */
 export function getCorrectInput(answer) {
-  const isPercentOnly = answer.kind === 'probability' && answer.format === 'percent';
-  return isPercentOnly ? `${roundToPercent(new Fraction(answer.value))}%` : answer.value;
+  return formatInput(answer, answer.value);
 }
 
 /** A readable input that `answer` grades as incorrect. */

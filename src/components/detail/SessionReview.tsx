@@ -6,6 +6,7 @@ import type { FinishedSession, SessionWithItems } from '../../session/records';
 import { formatCount } from '../../utils/numberFormat';
 import { IconNote } from '../ui/IconNote';
 import { CheckCircleIcon, WarningCircleIcon } from '../ui/icons';
+import { BottomInset } from '../ui/BottomInset';
 import { layoutStyles } from '../ui/layoutStyles';
 import { RowPanel } from '../ui/Panel';
 import { Section } from '../ui/Section';
@@ -40,6 +41,7 @@ export function SessionReview({ record }: { record: SessionWithItems<FinishedSes
           </Section>
         </View>
       }
+      ListFooterComponent={BottomInset}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <ItemPanel session={session} item={item} />

@@ -6,6 +6,7 @@ import { SPACE } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
 import type { FinishedSession } from '../../session/records';
 import { formatCount } from '../../utils/numberFormat';
+import { BottomInset } from '../ui/BottomInset';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Overline } from '../ui/Overline';
 import { ThemedText } from '../ui/ThemedText';
@@ -44,6 +45,7 @@ export function SessionList({ gameId, sessions }: SessionListProps) {
             </View>
           </View>
         }
+        ListFooterComponent={BottomInset}
         renderItem={({ item: session, index }) => (
           <SessionRow
             session={session}

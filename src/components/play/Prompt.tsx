@@ -24,7 +24,7 @@ export function Prompt({ textRef }: { textRef?: Ref<Text> }) {
         role="heading"
         variant={prompt.length > LONG_PROMPT_LENGTH ? longVariant : shortVariant}
       >
-        {prompt}
+        {isCompact ? prompt : prompt.replaceAll('\n', '\n\n')}
       </MathText>
     </View>
   );

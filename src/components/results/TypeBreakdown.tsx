@@ -15,7 +15,7 @@ import { ThemedText } from '../ui/ThemedText';
 function TypeRow({ label, totals }: { label: string; totals: TypeTotals }) {
   const { correct, answered, totalResponseMs } = totals;
   const accuracyText = formatAccuracy(totals);
-  const meanTimeText = `${formatSeconds(totalResponseMs / answered)} avg`;
+  const meanTimeText = `${formatSeconds(totalResponseMs / answered)} avg`.replaceAll(' ', '\u00A0');
 
   return (
     <View

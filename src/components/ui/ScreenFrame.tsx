@@ -7,14 +7,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { layoutStyles } from './layoutStyles';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
-/** The background, safe area and fixed header of a screen. */
+/** The background and fixed header of a screen. Its body ends with a `BottomInset`. */
 export function ScreenFrame({ header, children }: { header?: ReactNode; children: ReactNode }) {
   const { colors } = useTheme();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { top, right, left } = useSafeAreaInsets();
   const insetStyle = {
     paddingTop: top,
     paddingRight: right,
-    paddingBottom: bottom,
+
     paddingLeft: left,
   };
 

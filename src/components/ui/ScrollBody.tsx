@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { BottomInset } from './BottomInset';
 import { layoutStyles } from './layoutStyles';
 
 interface ScrollBodyProps {
@@ -16,9 +17,14 @@ interface ScrollBodyProps {
 
 export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyProps) {
   const { canPinTallFooter } = useTheme();
-  const isFooterPinned = canPinTallFooter || !isFooterTall;
-  const footerView = footer && (
-    <View style={[layoutStyles.contentColumn, styles.footer]}>{footer}</View>
+  const isFooterPinned = footer !== undefined && (canPinTallFooter || !isFooterTall);
+  const footerView = (
+    <>
+      {footer !== undefined && (
+        <View style={[layoutStyles.contentColumn, styles.footer]}>{footer}</View>
+      )}
+      <BottomInset />
+    </>
   );
 
   return (

@@ -29,10 +29,8 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const titleRef = useInitialFocus<Text>();
-  const reservedHeight = Math.min(SIZE.sheetMaxHeight, windowHeight * HEIGHT_RATIO);
-  const sheetHeight = isFullHeight
-    ? windowHeight * FULL_HEIGHT_RATIO
-    : reservedHeight + insets.bottom;
+  const reservedHeight = Math.min(SIZE.sheetMaxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
+  const sheetHeight = isFullHeight ? windowHeight * FULL_HEIGHT_RATIO : reservedHeight;
 
   return (
     <>

@@ -94,7 +94,7 @@ The ! means multiply down to 1, so 4! = 4 × 3 × 2 × 1 = 24.
 
 ## Why order does not matter
 
-Ana with Ben is the same pair as Ben with Ana. Picking in order gives n! / (n − r)! lists, and each group appears in r! of them. Dividing by r! counts it only once.
+Red with blue is the same pair as blue with red. Picking in order gives n! / (n − r)! lists, and each group appears in r! of them. Dividing by r! counts it only once.
 
 In your head, multiply r numbers counting down from n, then divide by r!.
 
@@ -128,7 +128,7 @@ Treat the pair as one person, then let the two swap.
 
 ### Worked example
 
-**In how many orders can 5 people queue with Ana and Ben next to each other?**
+**In how many orders can 5 people queue with the two oldest next to each other?**
 
 1. Order the pair and 3 others: 4! = 24
 2. The pair can swap: 2 × 24 = **48**

@@ -7,6 +7,7 @@ import { useInitialFocus } from '../../../hooks/useScreenReader';
 import { useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { sumFrameDurations } from '../../../session/state';
+import { BottomInset } from '../../ui/BottomInset';
 import { layoutStyles } from '../../ui/layoutStyles';
 import { ThemedText } from '../../ui/ThemedText';
 import { SessionOverline } from '../SessionOverline';
@@ -21,36 +22,39 @@ export function TimedStimulus({ stimulus, children }: { stimulus: Stimulus; chil
   const stimulusStartMs = useSessionState((state) => state.responseStartMs);
 
   return (
-    <View style={[layoutStyles.contentColumn, styles.layout]}>
-      <View style={layoutStyles.stack}>
-        <SessionOverline maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed} />
-        <ThemedText
-          ref={hasMatchButtons ? undefined : instructionRef}
-          role="heading"
-          variant={isCompact ? 'button' : 'prompt'}
-          maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
-        >
-          {stimulus.instruction}
-        </ThemedText>
-      </View>
-      <View style={styles.center}>
-        <View style={styles.stimulus}>{children}</View>
-        <CountdownBar key={stimulusStartMs} totalMs={sumFrameDurations(stimulus.frames)} />
-      </View>
-      {hasMatchButtons && (
+    <>
+      <View style={[layoutStyles.contentColumn, styles.layout]}>
         <View style={layoutStyles.stack}>
+          <SessionOverline maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed} />
           <ThemedText
-            variant="caption"
-            color="textSecondary"
-            isCentered
+            ref={hasMatchButtons ? undefined : instructionRef}
+            role="heading"
+            variant={isCompact ? 'button' : 'prompt'}
             maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
           >
-            {stimulus.note}
+            {stimulus.instruction}
           </ThemedText>
-          <MatchButtons isEnabled={stimulus.acceptsAnswer ?? false} />
         </View>
-      )}
-    </View>
+        <View style={styles.center}>
+          <View style={styles.stimulus}>{children}</View>
+          <CountdownBar key={stimulusStartMs} totalMs={sumFrameDurations(stimulus.frames)} />
+        </View>
+        {hasMatchButtons && (
+          <View style={layoutStyles.stack}>
+            <ThemedText
+              variant="caption"
+              color="textSecondary"
+              isCentered
+              maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
+            >
+              {stimulus.note}
+            </ThemedText>
+            <MatchButtons isEnabled={stimulus.acceptsAnswer ?? false} />
+          </View>
+        )}
+      </View>
+      <BottomInset />
+    </>
   );
 }
 

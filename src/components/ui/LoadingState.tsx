@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { layoutStyles } from '../ui/layoutStyles';
-import { ThemedText } from '../ui/ThemedText';
+import { layoutStyles } from './layoutStyles';
+import { ThemedText } from './ThemedText';
 
 export function LoadingState({ label }: { label: string }) {
   const { colors, isReducedMotion } = useTheme();
