@@ -9,6 +9,9 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
+// The test renderer has no native views, and the sheet warns if its scroll view has no handle.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 // Any console error or warning fails its test. A test that expects one clears the spy.
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 

@@ -1,0 +1,123 @@
+import { screen } from 'expo-router/testing-library';
+
+import { findLesson } from '../../src/constants/guides';
+import { GAME_DEFINITIONS } from '../../src/games/definitions';
+import { launchApp, pressButton, pressControl } from '../support/app';
+import { setAppState } from '../support/device';
+import { getSessionState } from '../support/player';
+import { launchGame, launchWithHistory } from '../support/scenarios';
+
+const PERCENTAGE_SETUP = { initialUrl: '/setup/percentage' };
+const REMINDER_PATTERN = /Review the guide before you start/;
+
+function listCheckedChoices() {
+  const radios = screen.getAllByRole('radio', { checked: true });
+  return radios.map(({ props }) => props.accessibilityLabel);
+}
+
+describe('Home', () => {
+  test('shows the best of the most-played condition', async () => {
+    await launchWithHistory([{ score: 6 }, { score: 5 }, { level: 2, score: 10 }]);
+
+    expect(screen.getByLabelText('Percentage, L1 · 10 questions, 6 out of 10')).toBeOnTheScreen();
+  });
+
+  test('updates the last played date when the app returns on the next day', async () => {
+    jest.useFakeTimers({ now: new Date('2027-03-10T12:00') });
+    await launchWithHistory([{ endedAt: new Date().toISOString() }]);
+    expect(screen.getByRole('button', { name: /^Percentage,.*Today$/ })).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date('2027-03-11T08:00'));
+    await setAppState('active');
+    expect(screen.getByRole('button', { name: /^Percentage,.*Yesterday$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the condition', () => {
+  test('is what Start plays', async () => {
+    await launchGame('probability', {
+      choices: ['Level: 3', 'Questions: 20', 'Answer format: Percent'],
+      switches: ['Calculation support'],
+    });
+
+    expect(getSessionState().session).toMatchObject({
+      level: 3,
+      questionCount: 20,
+      options: { answerFormat: 'percent', calculationSupport: true },
+    });
+  });
+
+  test('opens on the one last played in a standard session', async () => {
+    const lastPlayed = { level: 3, options: { questionCount: null, calculator: true } };
+    await launchWithHistory([{}, {}, lastPlayed, { mode: 'replay' }], PERCENTAGE_SETUP);
+
+    expect(listCheckedChoices()).toEqual(['Level: 3', 'Questions: Unlimited']);
+    expect(screen.getByRole('switch', { name: 'Calculator' })).toBeChecked();
+  });
+
+  test('decides which best is shown', async () => {
+    await launchWithHistory([{ score: 8 }], PERCENTAGE_SETUP);
+    expect(screen.getByText('8/10')).toBeOnTheScreen();
+
+    await pressControl('switch', 'Calculator');
+    expect(screen.getByText('No best yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the level suggestion', () => {
+  test.each([
+    [[9, 10], 3],
+    [[4, 3, 4], 1],
+  ])('after Level 2 scores of %j selects Level %i only when tapped', async (scores, level) => {
+    await launchWithHistory(
+      scores.map((score) => ({ level: 2, score })),
+      PERCENTAGE_SETUP,
+    );
+    expect(listCheckedChoices()).toContain('Level: 2');
+
+    await pressButton(`Try Level ${level}`);
+    expect(listCheckedChoices()).toContain(`Level: ${level}`);
+  });
+
+  test('ignores a replay', async () => {
+    await launchWithHistory([{ score: 10 }, { score: 10, mode: 'replay' }], PERCENTAGE_SETUP);
+
+    expect(screen.queryByText(/^Try Level/)).toBeNull();
+  });
+});
+
+describe.each(['probability', 'magnitude'])('the %s guide', (gameId) => {
+  const initialUrl = `/setup/${gameId}`;
+
+  test('has a reminder before the first run', async () => {
+    await launchWithHistory([{ gameId: 'percentage' }], { initialUrl });
+
+    expect(screen.getByText(REMINDER_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('is offered without the reminder after a run', async () => {
+    await launchWithHistory([{ gameId }], { initialUrl });
+
+    expect(screen.getByRole('button', { name: 'Review guide' })).toBeOnTheScreen();
+    expect(screen.queryByText(REMINDER_PATTERN)).toBeNull();
+  });
+
+  test('has a formatted lesson for every question type, and Back returns to Setup', async () => {
+    await launchApp({ initialUrl });
+    await pressButton('Review guide');
+
+    for (const { id } of GAME_DEFINITIONS[gameId].questionTypes) {
+      expect(screen.getByRole('heading', { name: findLesson(gameId, id).title })).toBeOnTheScreen();
+    }
+    expect(screen.queryAllByText(/\*\*|^#|®/)).toHaveLength(0);
+
+    await pressButton('Back');
+    expect(screen).toHavePathname(initialUrl);
+  });
+});
+
+test('a game without a guide offers none', async () => {
+  await launchApp(PERCENTAGE_SETUP);
+
+  expect(screen.queryByText(/guide/i)).toBeNull();
+});

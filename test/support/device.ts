@@ -1,0 +1,100 @@
+// Stands in for the operating system: its preferences, and the events that it sends to the app.
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, AppState, BackHandler, Dimensions, Platform } from 'react-native';
+
+import { advanceClock } from './app';
+
+const Linking = jest.requireMock('expo-linking');
+
+export const SMALL_WINDOW_WITH_LARGE_TEXT = { width: 320, height: 568, fontScale: 2 };
+const DEFAULT_WINDOW = { width: 390, height: 844, fontScale: 1 };
+
+/** Takes effect at the next launch or preference event. An omitted preference gets its default. */
+export function setSystemPreferences({
+  isReducedMotion = false,
+  isHighContrast = false,
+  window = DEFAULT_WINDOW,
+} = {}) {
+  const contrastQuery = Platform.select({
+    ios: AccessibilityInfo.isDarkerSystemColorsEnabled,
+    android: AccessibilityInfo.isHighTextContrastEnabled,
+  });
+  contrastQuery.mockResolvedValue(isHighContrast);
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReducedMotion);
+  Dimensions.set({ window: { ...window, scale: 2 } });
+}
+
+beforeEach(() => {
+  setSystemPreferences();
+  for (const emitter of [BackHandler, Linking]) {
+    jest.spyOn(emitter, 'addEventListener').mockImplementation(() => ({ remove: jest.fn() }));
+  }
+});
+
+function listListeners(emitter, eventName) {
+  const { calls, results } = emitter.addEventListener.mock;
+  return calls
+    .filter(([name], index) => name === eventName && !results[index].value.remove.mock.lastCall)
+    .map(([, listener]) => listener);
+}
+
+async function emitEvent(emitter, eventName, payload) {
+  await act(async () => listListeners(emitter, eventName).forEach((listener) => listener(payload)));
+  await advanceClock();
+}
+
+export async function setAppState(status) {
+  await emitEvent(AppState, 'change', status);
+}
+
+export async function openNotificationShade() {
+  if (Platform.OS === 'android') await emitEvent(AppState, 'blur');
+  else await setAppState('inactive');
+}
+
+export async function emitPreferenceEvent(eventName) {
+  await emitEvent(AccessibilityInfo, eventName);
+}
+
+export async function openLink(path) {
+  await emitEvent(Linking, 'url', { url: `sixwit://${path}` });
+}
+
+/** Includes the elements of screens that are behind another. */
+export function listHostElements(type) {
+  return screen.UNSAFE_root.findAll((element) => element.type === type);
+}
+
+/** Android's Back button, or the iOS back swipe. */
+export async function triggerSystemBack() {
+  if (Platform.OS === 'android') {
+    const listeners = listListeners(BackHandler, 'hardwareBackPress');
+    await act(async () => listeners.findLast((listener) => listener()));
+  } else {
+    const topScreen = listHostElements('RNSScreen').at(-1);
+    const eventName = topScreen.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+    fireEvent(topScreen, eventName, { nativeEvent: { dismissCount: 1 } });
+  }
+  await advanceClock();
+}
+
+/** `responderGrant` is touch-down, and `responderRelease` is touch-up. */
+export async function fireTouchEvent(element, eventName) {
+  fireEvent(element, eventName, {
+    persist() {},
+    currentTarget: { measure() {} },
+    nativeEvent: { timestamp: performance.now() },
+  });
+  await advanceClock();
+}
+
+export function listAnnouncements() {
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+}
+
+/** The name of each element that was given the focus, in order. */
+export function listFocusedNames() {
+  return AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(
+    ([{ props }]) => props.accessibilityLabel ?? props['aria-label'] ?? props.children,
+  );
+}
