@@ -13,6 +13,8 @@ import { ROOT_DIRECTORY } from './paths';
 const MAX_PAGE_COUNT = 6;
 // Consecutive pages overlap, so that a line on the boundary is whole in one of them.
 const PAGE_STEP_RATIO = 0.85;
+// The browser outlines a dialog's first button; the phones do not.
+const SCREENSHOT_STYLE = ':focus-visible { outline: none; }';
 
 export interface CaptureOptions {
   /** An element that is partly off screen by design, such as a swiped row. */
@@ -86,7 +88,7 @@ export async function captureScreen(
   const layer = locateTopLayer(page);
   const defects: string[] = [];
   await visitPages(layer, async (pageNumber) => {
-    await page.screenshot({ path: buildFilePath(name, pageNumber) });
+    await page.screenshot({ path: buildFilePath(name, pageNumber), style: SCREENSHOT_STYLE });
     defects.push(...(await findLayoutDefects(layer, options)));
   });
   expect.soft([...new Set(defects)], `layout defects in ${name}`).toEqual([]);

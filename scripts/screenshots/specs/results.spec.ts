@@ -15,7 +15,7 @@ test('Results with a new best, then practice', ALL_SIZES, async ({ player }) => 
   await playToNewBest(player);
   await player.captureScreen('results-new-best', 'New best');
   await player.pressButton(/^Practise misses/);
-  await player.captureScreen('practice-question', /^Practice/);
+  await player.captureScreen('practice-question', '1/2');
 });
 
 test('Results with confetti', async ({ page, player }) => {
