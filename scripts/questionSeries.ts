@@ -19,13 +19,16 @@ function getSeriesOptions({ optionFields }: GameDefinition): GameOptions {
 }
 
 /** Answers every question correctly. When a session ends first, continues with the next seed. */
-export function generateQuestionSeries(game: GameDefinition, request: SeriesRequest): Question[] {
+export function* iterateQuestionSeries(
+  game: GameDefinition,
+  request: SeriesRequest,
+): Generator<Question> {
   const options = { ...getSeriesOptions(game), ...request.options };
-  const questions: Question[] = [];
+  let generatedCount = 0;
   let seed = request.seed;
   let items: QuestionContext['items'][number][] = [];
 
-  while (questions.length < request.count) {
+  while (generatedCount < request.count) {
     const question = game.generateQuestion({
       level: request.level,
       options,
@@ -35,12 +38,16 @@ export function generateQuestionSeries(game: GameDefinition, request: SeriesRequ
       items,
     });
     if (question) {
-      questions.push(question);
+      yield question;
+      generatedCount += 1;
       items.push({ templateId: question.templateId, prompt: question.prompt, isCorrect: true });
     } else {
       seed += 1;
       items = [];
     }
   }
-  return questions;
+}
+
+export function generateQuestionSeries(game: GameDefinition, request: SeriesRequest): Question[] {
+  return [...iterateQuestionSeries(game, request)];
 }

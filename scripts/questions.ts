@@ -1,11 +1,12 @@
 // Prints generated questions, one JSON object per line.
+import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
 import { GAME_IDS, LEVELS } from '../src/constants/games';
 import { GAME_DEFINITIONS } from '../src/games/definitions';
 import type { Question } from '../src/games/types';
-import { generateQuestionSeries } from './questionSeries';
+import { iterateQuestionSeries } from './questionSeries';
 
 const USAGE =
   'Usage: npm run --silent questions -- --game <id> [--level 1] [--seed 1] [--count 10]';
@@ -79,7 +80,23 @@ function formatQuestionLine(question: Question, index: number): string {
   });
 }
 
+function* formatQuestionLines(questions: Iterable<Question>): Generator<string> {
+  let index = 0;
+  for (const question of questions) {
+    yield `${formatQuestionLine(question, index)}\n`;
+    index += 1;
+  }
+}
+
+/** Generates each question only when stdout can accept it, so none accumulate in memory. */
+async function printQuestions(questions: Iterable<Question>): Promise<void> {
+  try {
+    await pipeline(formatQuestionLines(questions), process.stdout);
+  } catch (error) {
+    // EPIPE means that the reader, such as `head`, has closed the pipe.
+    if ((error as NodeJS.ErrnoException).code !== 'EPIPE') throw error;
+  }
+}
+
 const { game, ...request } = parseArguments();
-generateQuestionSeries(GAME_DEFINITIONS[game], request).forEach((question, index) => {
-  console.log(formatQuestionLine(question, index));
-});
+void printQuestions(iterateQuestionSeries(GAME_DEFINITIONS[game], request));
