@@ -1,5 +1,6 @@
 // The notation is fixed (1,234.5) whatever the device locale, so that prompts, keypad and grading agree.
 
+export const NO_BREAK_SPACE = '\u00a0';
 export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** Groups the integer part of a plain decimal by thousands: `1234.5` gives `1,234.5`. */

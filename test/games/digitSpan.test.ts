@@ -86,7 +86,7 @@ describe('answers', () => {
     expect(characters.join('').replace(/\D/g, '')).toBe(getDigits());
   });
 
-  test('the reason lists every digit in order', () => {
+  test('the explanation lists every digit in order', () => {
     playRounds(3, '+'.repeat(10));
     const { items } = getSessionState();
 
@@ -94,6 +94,20 @@ describe('answers', () => {
       items.map((item) => item.correctAnswer),
     );
   });
+
+  test.each([
+    [3, 'The digits were #_#_#.'],
+    [4, 'The digits were #_#, then #_#.'],
+    [5, 'The digits were #_#_#, then #_#.'],
+  ])(
+    'the explanation of %i digits joins each group with no-break spaces',
+    (startLength, expectedPattern) => {
+      startSession('digitSpan', { options: { startLength } });
+      const { explanation } = getSessionState().question;
+
+      expect(explanation.replace(/\d/g, '#').replaceAll('\u00a0', '_')).toBe(expectedPattern);
+    },
+  );
 });
 
 describe('display', () => {

@@ -1,3 +1,4 @@
+import { NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { createRandomSource, sampleInteger } from '../random';
 import type { GameDefinition, Question, QuestionContext } from '../types';
 import { computeProgression, MAX_MISSES_PER_LENGTH } from './progression';
@@ -19,7 +20,7 @@ function splitIntoGroups(digits: string): string[] {
 }
 
 function explainSequence(digits: string): string {
-  const groups = splitIntoGroups(digits).map((group) => [...group].join(' '));
+  const groups = splitIntoGroups(digits).map((group) => [...group].join(NO_BREAK_SPACE));
   return `The digits were ${groups.join(', then ')}.`;
 }
 

@@ -1,11 +1,9 @@
 import type Fraction from 'fraction.js';
 
-import { formatCount, formatNumber, formatPower } from '../../utils/numberFormat';
+import { formatCount, formatNumber, formatPower, NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { getLeadingExponent, shiftPoint } from './decimals';
 import { findProseScale, type Scale } from './scales';
 import type { UnitPair } from './units';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function formatValue(value: Fraction | number): string {
   return formatNumber(value.toString());
