@@ -40,87 +40,79 @@ function listWinningStrategies(questions, type) {
     .map(([name]) => `${type}: ${name}`);
 }
 
-/** Registers the properties that hold for Percentage, Probability, Magnitude and Planning. */
-export function describeQuestionProperties(game, options = {}) {
-  describe.each(LEVELS)(`level %i with options ${JSON.stringify(options)}`, (level) => {
-    const questions = generateQuestionSeries(game, { level, seed: SEED, count: 1000, options });
-    const choiceQuestions = questions.filter(({ answer }) => answer.kind === 'choice');
-    const typedQuestions = questions.filter(({ answer }) => answer.kind !== 'choice');
+/** The properties that hold for Percentage, Probability, Magnitude and Planning. */
+function registerQuestionTests({ game, level, options, questions }) {
+  const choiceQuestions = questions.filter(({ answer }) => answer.kind === 'choice');
+  const typedQuestions = questions.filter(({ answer }) => answer.kind !== 'choice');
 
-    test('a seed reproduces its questions', () => {
-      const repeatedSeries = generateQuestionSeries(game, {
-        level,
-        seed: SEED,
-        count: 50,
-        options,
-      });
-
-      expect(repeatedSeries).toEqual(questions.slice(0, 50));
+  test('a seed reproduces its questions', () => {
+    const repeatedSeries = generateQuestionSeries(game, {
+      level,
+      seed: SEED,
+      count: 50,
+      options,
     });
 
-    test('the first ten questions cover every type of the level', () => {
-      const listTypes = (series) => new Set(series.map((question) => question.type));
+    expect(repeatedSeries).toEqual(questions.slice(0, 50));
+  });
 
-      expect(listTypes(questions.slice(0, 10))).toEqual(listTypes(questions));
-    });
+  test('the first ten questions cover every type of the level', () => {
+    const listTypes = (series) => new Set(series.map((question) => question.type));
 
-    test('every right answer is graded correct', () => {
-      const isMisgraded = ({ answer }) =>
-        gradeAnswer(answer, getCorrectInput(answer)) !== 'correct';
+    expect(listTypes(questions.slice(0, 10))).toEqual(listTypes(questions));
+  });
 
-      expect(questions.filter(isMisgraded)).toEqual([]);
-    });
+  test('every right answer is graded correct', () => {
+    const isMisgraded = ({ answer }) => gradeAnswer(answer, getCorrectInput(answer)) !== 'correct';
 
-    test('every right answer can be typed on the keypad shown', () => {
-      expect(typedQuestions.filter((question) => !isTypeable(question))).toEqual([]);
-    });
+    expect(questions.filter(isMisgraded)).toEqual([]);
+  });
 
-    test('a choice question has exactly one right choice', () => {
-      const countRightChoices = ({ choices, value }) =>
-        countMatches(choices, (choice) => choice === value);
+  test('every right answer can be typed on the keypad shown', () => {
+    expect(typedQuestions.filter((question) => !isTypeable(question))).toEqual([]);
+  });
 
-      expect(choiceQuestions.filter(({ answer }) => countRightChoices(answer) !== 1)).toEqual([]);
-    });
+  test('a choice question has exactly one right choice', () => {
+    const countRightChoices = ({ choices, value }) =>
+      countMatches(choices, (choice) => choice === value);
 
-    test('no two choices have the same text', () => {
-      const hasDuplicate = ({ answer }) => new Set(answer.choices).size !== answer.choices.length;
+    expect(choiceQuestions.filter(({ answer }) => countRightChoices(answer) !== 1)).toEqual([]);
+  });
 
-      expect(choiceQuestions.filter(hasDuplicate)).toEqual([]);
-    });
+  test('no two choices have the same text', () => {
+    const hasDuplicate = ({ answer }) => new Set(answer.choices).size !== answer.choices.length;
 
-    test('no fixed index or label scores more than 15 points above chance', () => {
-      const strategies = game.questionTypes.flatMap(({ id }) =>
-        listWinningStrategies(questions, id),
+    expect(choiceQuestions.filter(hasDuplicate)).toEqual([]);
+  });
+
+  test('no fixed index or label scores more than 15 points above chance', () => {
+    const strategies = game.questionTypes.flatMap(({ id }) => listWinningStrategies(questions, id));
+
+    expect(strategies).toEqual([]);
+  });
+
+  test('a prompt has at most 160 characters', () => {
+    expect(questions.filter(({ prompt }) => prompt.length > 160)).toEqual([]);
+  });
+
+  test('an explanation has at most 160 characters', () => {
+    expect(questions.filter(({ explanation }) => explanation.length > 160)).toEqual([]);
+  });
+
+  test('no text has an unformatted value or a glyph that the font lacks', () => {
+    const hasDefect = ({ prompt, explanation, mistake, supportFormula }) =>
+      /undefined|NaN|Infinity|\[object|\d\.\d{7}|\de[+-]\d|[ⁿ⁻⁺✓✗]/.test(
+        [prompt, explanation, mistake?.message, supportFormula].join(' '),
       );
 
-      expect(strategies).toEqual([]);
-    });
+    expect(questions.filter(hasDefect)).toEqual([]);
+  });
 
-    test('a prompt has at most 160 characters', () => {
-      expect(questions.filter(({ prompt }) => prompt.length > 160)).toEqual([]);
-    });
+  test('every common wrong answer can be compared with an input', () => {
+    const compareMistakes = () =>
+      questions.map((question) => findMistakeMessage(question, getIncorrectInput(question.answer)));
 
-    test('an explanation has at most 160 characters', () => {
-      expect(questions.filter(({ explanation }) => explanation.length > 160)).toEqual([]);
-    });
-
-    test('no text has an unformatted value or a glyph that the font lacks', () => {
-      const hasDefect = ({ prompt, explanation, mistake, supportFormula }) =>
-        /undefined|NaN|Infinity|\[object|\d\.\d{7}|\de[+-]\d|[ⁿ⁻⁺✓✗]/.test(
-          [prompt, explanation, mistake?.message, supportFormula].join(' '),
-        );
-
-      expect(questions.filter(hasDefect)).toEqual([]);
-    });
-
-    test('every common wrong answer can be compared with an input', () => {
-      const compareMistakes = () =>
-        questions.map((question) =>
-          findMistakeMessage(question, getIncorrectInput(question.answer)),
-        );
-
-      expect(compareMistakes).not.toThrow();
-    });
+    expect(compareMistakes).not.toThrow();
   });
 }
 
@@ -137,30 +129,47 @@ function generatePracticeQuestion(game, level, options, missedQuestion) {
   });
 }
 
-/** Registers the properties that hold for the games built on `generateTemplateQuestion`. */
-export function describeTemplateProperties(game, options = {}) {
-  describe.each(LEVELS)(`level %i templates with options ${JSON.stringify(options)}`, (level) => {
+/** The properties that hold for the games built on `generateTemplateQuestion`. */
+function registerTemplateTests({ game, level, options, questions }) {
+  const signatures = questions.map(buildQuestionSignature);
+
+  test('1,000 questions include at least 500 with distinct numbers', () => {
+    expect(new Set(signatures).size).toBeGreaterThanOrEqual(500);
+  });
+
+  test('no question repeats within 20', () => {
+    const isRepeat = (signature, index) =>
+      signatures.slice(Math.max(0, index - 20), index).includes(signature);
+
+    expect(signatures.filter(isRepeat)).toEqual([]);
+  });
+
+  test('practice asks the missed template with new numbers', () => {
+    for (const missedQuestion of questions.slice(0, 100)) {
+      const question = generatePracticeQuestion(game, level, options, missedQuestion);
+
+      expect(question.templateId).toBe(missedQuestion.templateId);
+      expect(buildQuestionSignature(question)).not.toBe(buildQuestionSignature(missedQuestion));
+    }
+  });
+}
+
+/** Generates one series per level, and passes it to `registerTests`. */
+function describeLevels(game, options, registerTests) {
+  describe.each(LEVELS)(`level %i with options ${JSON.stringify(options)}`, (level) => {
     const questions = generateQuestionSeries(game, { level, seed: SEED, count: 1000, options });
-    const signatures = questions.map(buildQuestionSignature);
+    registerTests({ game, level, options, questions });
+  });
+}
 
-    test('1,000 questions include at least 500 with distinct numbers', () => {
-      expect(new Set(signatures).size).toBeGreaterThanOrEqual(500);
-    });
+export function describeQuestionProperties(game, options = {}) {
+  describeLevels(game, options, registerQuestionTests);
+}
 
-    test('no question repeats within 20', () => {
-      const isRepeat = (signature, index) =>
-        signatures.slice(Math.max(0, index - 20), index).includes(signature);
-
-      expect(signatures.filter(isRepeat)).toEqual([]);
-    });
-
-    test('practice asks the missed template with new numbers', () => {
-      for (const missedQuestion of questions.slice(0, 100)) {
-        const question = generatePracticeQuestion(game, level, options, missedQuestion);
-
-        expect(question.templateId).toBe(missedQuestion.templateId);
-        expect(buildQuestionSignature(question)).not.toBe(buildQuestionSignature(missedQuestion));
-      }
-    });
+/** Includes every test of `describeQuestionProperties`. */
+export function describeTemplateProperties(game, options = {}) {
+  describeLevels(game, options, (series) => {
+    registerQuestionTests(series);
+    registerTemplateTests(series);
   });
 }
