@@ -27,3 +27,14 @@ test.each([
     expectedText,
   );
 });
+
+test.each([
+  ['41.7', 'percent', '41.7%'],
+  ['41.7', 'either', '41.7%'],
+  ['41.7%', 'either', '41.7%'],
+  ['5/12', 'either', '5/12'],
+])('formats probability input %s in format %s as %s', (input, format, expectedText) => {
+  const answer = { kind: 'probability', value: '5/12', format };
+
+  expect(formatGivenAnswer({ answer }, input)).toBe(expectedText);
+});

@@ -60,6 +60,20 @@ describe('stop rule and score', () => {
   });
 });
 
+describe('status notes', () => {
+  test('count the misses at the current length over the whole session', () => {
+    playRounds(5, '--+');
+
+    expect(getSessionState().question.statusNotes).toContain('Misses at this length: 2 of 3');
+  });
+
+  test('give the longest correct span, not the last', () => {
+    playRounds(3, '+++----+');
+
+    expect(getSessionState().question.statusNotes).toContain('Longest so far: 5');
+  });
+});
+
 describe('answers', () => {
   test('a leading 0 matters', () => {
     startWithDigits(/^0/);

@@ -129,6 +129,14 @@ describe('double taps', () => {
     expect(getSessionState().phase.kind).toBe('feedback');
   });
 
+  test('a double tap on Next does not skip a plan change', () => {
+    startSession('planning');
+    answerQuestions(3);
+    dispatchEvent('ready', { delayMs: DOUBLE_TAP_MS });
+
+    expect(waitUntilAnswerable()).toMatchObject([{ kind: 'planChanges' }]);
+  });
+
   test.each([
     ['Ready', () => waitUntilAnswerable()],
     ['Next', () => answerQuestions(1)],
