@@ -3,7 +3,7 @@ import { createMemoryStorage } from '../support/memoryStorage';
 import {
   createActiveRecord,
   isWrite,
-  launchStores,
+  launchRecordStores,
   loadAllRecords,
   recordCalls,
   storeActiveRecord,
@@ -12,7 +12,7 @@ import {
 /** Saves a session at each of `answerCounts`, and returns the writes of the last save. */
 async function recordLastSave(...answerCounts) {
   const storage = recordCalls(createMemoryStorage());
-  const stores = await launchStores(storage);
+  const stores = await launchRecordStores(storage);
   for (const answered of answerCounts) {
     storage.calls.length = 0;
     stores.saveActiveSession(createActiveRecord('active', answered));
@@ -24,7 +24,7 @@ async function recordLastSave(...answerCounts) {
 test.each([0, 1, 49, 50, 51, 100, 120])('restores a session with %i answers', async (answered) => {
   const record = createActiveRecord('active', answered);
 
-  const stores = await launchStores(await storeActiveRecord(record));
+  const stores = await launchRecordStores(await storeActiveRecord(record));
 
   expect(stores.activeRecord).toEqual(record);
 });
@@ -59,12 +59,12 @@ test('a restored session continues past the next block boundary', async () => {
 
   await storeActiveRecord(laterRecord, storage);
 
-  expect((await launchStores(storage)).activeRecord).toEqual(laterRecord);
+  expect((await launchRecordStores(storage)).activeRecord).toEqual(laterRecord);
 });
 
 test('discarding removes the record and its item blocks', async () => {
   const storage = await storeActiveRecord(createActiveRecord('active', 120));
-  const stores = await launchStores(storage);
+  const stores = await launchRecordStores(storage);
 
   stores.discardActiveSession(stores.activeRecord.session);
   await stores.flushWrites();

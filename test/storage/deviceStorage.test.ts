@@ -1,5 +1,5 @@
 import { deviceStorage } from '../../src/services/storage/deviceStorage';
-import { createFinishedRecord, launchStores, loadAllRecords } from './harness';
+import { createFinishedRecord, launchRecordStores, loadAllRecords } from './harness';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -10,7 +10,7 @@ let stores;
 
 beforeEach(async () => {
   await deviceStorage.multiRemove(await deviceStorage.getAllKeys());
-  stores = await launchStores(deviceStorage);
+  stores = await launchRecordStores(deviceStorage);
   stores.getHistory().saveFinishedSession(RECORD);
   await stores.flushWrites();
 });

@@ -82,7 +82,7 @@ export function copyEntries(storage) {
   return Object.fromEntries(storage.entries);
 }
 
-export async function launchStores(storage) {
+export async function launchRecordStores(storage) {
   const stores = createRecordStores(storage);
   const activeRecord = await stores.loadRecords();
   await stores.flushWrites();
@@ -98,7 +98,7 @@ export async function launchStores(storage) {
 
 /** Launches on `storage` and returns everything that the player can see. */
 export async function loadAllRecords(storage) {
-  const stores = await launchStores(storage);
+  const stores = await launchRecordStores(storage);
   await stores.getHistory().loadSessions();
   const { sessions, bests, conditionSummaries, loadSessionDetail } = stores.getHistory();
   return {
@@ -117,7 +117,7 @@ export function expectConsistentDerivedRecords({ sessions, bests, conditionSumma
 }
 
 export async function storeActiveRecord(activeRecord, storage = createMemoryStorage()) {
-  const stores = await launchStores(storage);
+  const stores = await launchRecordStores(storage);
   stores.saveActiveSession(activeRecord);
   await stores.flushWrites();
   return storage;

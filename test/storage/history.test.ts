@@ -9,7 +9,7 @@ import {
   createFinishedRecord,
   isKeyListing,
   isWrite,
-  launchStores,
+  launchRecordStores,
   loadAllRecords,
   matchReadOf,
   recordCalls,
@@ -36,7 +36,7 @@ describe('saveFinishedSession', () => {
     [5, false],
     [6, true],
   ])('a score of %i after a best of 5 gives isNewBest %s', async (score, isNewBest) => {
-    const stores = await launchStores(await createStorageWithHistory([LOW_RECORD]));
+    const stores = await launchRecordStores(await createStorageWithHistory([LOW_RECORD]));
 
     const comparison = stores.getHistory().saveFinishedSession(createFinishedRecord({ score }));
 
@@ -44,7 +44,7 @@ describe('saveFinishedSession', () => {
   });
 
   test('inserts into loaded sessions by end time', async () => {
-    const stores = await launchStores(await createStorageWithHistory([HIGH_RECORD]));
+    const stores = await launchRecordStores(await createStorageWithHistory([HIGH_RECORD]));
     await stores.getHistory().loadSessions();
 
     stores.getHistory().saveFinishedSession(LOW_RECORD);
@@ -82,11 +82,11 @@ describe('reading', () => {
     const storage = await createStorageWithHistory([LOW_RECORD]);
     storage.entries.delete('conditionSummaries');
 
-    expect((await launchStores(storage)).getHistory().sessions).toBeNull();
+    expect((await launchRecordStores(storage)).getHistory().sessions).toBeNull();
   });
 
   test('the list and the detail include a session whose writes are pending', async () => {
-    const stores = await launchStores(rejectCalls(createMemoryStorage(), isWrite));
+    const stores = await launchRecordStores(rejectCalls(createMemoryStorage(), isWrite));
 
     stores.getHistory().saveFinishedSession(LOW_RECORD);
 
@@ -97,7 +97,7 @@ describe('reading', () => {
 
   test('a session whose removal is pending has no detail', async () => {
     const storage = await createStorageWithHistory([LOW_RECORD]);
-    const stores = await launchStores(rejectCalls(storage, isWrite));
+    const stores = await launchRecordStores(rejectCalls(storage, isWrite));
 
     await stores.getHistory().deleteSession('low');
 
@@ -109,7 +109,7 @@ describe('reading', () => {
     ['sessions are read', matchReadOf('session:low')],
   ])('a session that finishes while %s is listed once', async (_name, isMatch) => {
     const storage = blockCalls(await createStorageWithHistory([LOW_RECORD]), isMatch);
-    const stores = await launchStores(storage);
+    const stores = await launchRecordStores(storage);
     const sessionsLoaded = stores.getHistory().loadSessions();
     await storage.blockedCall;
 
@@ -126,7 +126,7 @@ describe('history size', () => {
   test('does not change the storage calls of a launch and a finished session', async () => {
     async function listCalls(sessionCount) {
       const storage = recordCalls(await createStorageOfSize(sessionCount));
-      const stores = await launchStores(storage);
+      const stores = await launchRecordStores(storage);
       stores.getHistory().saveFinishedSession(HIGH_RECORD);
       await stores.flushWrites();
       return storage.calls.map(({ method, keys }) => ({ method, keys }));
@@ -140,7 +140,7 @@ describe('history size', () => {
 
   test('a large history loads whole, at most 500 keys a call', async () => {
     const storage = recordCalls(await createStorageOfSize(700));
-    const stores = await launchStores(storage);
+    const stores = await launchRecordStores(storage);
 
     await stores.getHistory().loadSessions();
 
@@ -149,7 +149,7 @@ describe('history size', () => {
   });
 
   test('a timer can run while a large history loads', async () => {
-    const stores = await launchStores(await createStorageOfSize(700));
+    const stores = await launchRecordStores(await createStorageOfSize(700));
     const onTimeout = jest.fn();
     setTimeout(onTimeout, 0);
 
@@ -166,7 +166,7 @@ describe('history size', () => {
 
   test('a delete from loaded sessions reads nothing', async () => {
     const storage = recordCalls(await createStorageWithHistory([LOW_RECORD, HIGH_RECORD]));
-    const stores = await launchStores(storage);
+    const stores = await launchRecordStores(storage);
     await stores.getHistory().loadSessions();
     storage.calls.length = 0;
 
@@ -182,7 +182,7 @@ describe('removing', () => {
 
   beforeEach(async () => {
     storage = await createStorageWithHistory([LOW_RECORD, HIGH_RECORD]);
-    stores = await launchStores(storage);
+    stores = await launchRecordStores(storage);
   });
 
   test('deleting the best session passes the best to the next highest', async () => {

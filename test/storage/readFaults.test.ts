@@ -8,7 +8,7 @@ import {
   expectConsistentDerivedRecords,
   isKeyListing,
   isWrite,
-  launchStores,
+  launchRecordStores,
   loadAllRecords,
   matchReadOf,
   recordCalls,
@@ -104,7 +104,7 @@ describe.each(FAULTS)('%s', (_name, injectFault) => {
     const storage = await createFullStorage();
     storage.entries.delete('conditionSummaries');
 
-    await launchStores(injectFault(storage, 'activeSession'));
+    await launchRecordStores(injectFault(storage, 'activeSession'));
 
     expect(storage.entries.has('item:active:0')).toBe(true);
   });
@@ -113,7 +113,7 @@ describe.each(FAULTS)('%s', (_name, injectFault) => {
     const storage = await createHistoryStorage();
     storage.entries.delete('conditionSummaries');
 
-    await launchStores(injectFault(storage, 'session:low'));
+    await launchRecordStores(injectFault(storage, 'session:low'));
 
     expect(storage.entries.has('item:low:0')).toBe(true);
   });
@@ -137,7 +137,7 @@ describe('bests', () => {
     'a lower score does not replace the best after a rejected read of %s',
     async (_name, isMatch) => {
       const storage = await createHistoryStorage();
-      const stores = await launchStores(rejectCalls(storage, isMatch));
+      const stores = await launchRecordStores(rejectCalls(storage, isMatch));
 
       stores.getHistory().saveFinishedSession(createFinishedRecord({ score: 2 }));
       await stores.flushWrites();
@@ -155,14 +155,14 @@ describe('bests', () => {
     storage.entries.delete('conditionSummaries');
     const expectedEntries = copyEntries(storage);
 
-    await launchStores(rejectCalls(storage, isMatch));
+    await launchRecordStores(rejectCalls(storage, isMatch));
 
     expect(copyEntries(storage)).toEqual(expectedEntries);
   });
 
   test('a session that is unreadable during a delete holds the best at the next launch', async () => {
     const storage = await createHistoryStorage();
-    const stores = await launchStores(rejectCalls(storage, matchReadOf('session:middle')));
+    const stores = await launchRecordStores(rejectCalls(storage, matchReadOf('session:middle')));
 
     await stores.getHistory().deleteSession('high');
 
@@ -172,10 +172,10 @@ describe('bests', () => {
   test('a rebuild that finds invalid records is not repeated at the next launch', async () => {
     const storage = await createHistoryStorage();
     storage.entries.set('session:low', '{}').set(BEST_KEY, '{}');
-    await launchStores(storage);
+    await launchRecordStores(storage);
     const recordedStorage = recordCalls(storage);
 
-    await launchStores(recordedStorage);
+    await launchRecordStores(recordedStorage);
 
     expect(recordedStorage.calls.filter(isKeyListing)).toEqual([]);
   });
@@ -189,7 +189,7 @@ describe('a rejected key list', () => {
   ])('makes %s report a failure and change nothing', async (_name, removeRecords) => {
     const storage = await createHistoryStorage();
     const expectedEntries = copyEntries(storage);
-    const stores = await launchStores(rejectCalls(storage, isKeyListing));
+    const stores = await launchRecordStores(rejectCalls(storage, isKeyListing));
 
     await removeRecords(stores);
 
@@ -199,7 +199,7 @@ describe('a rejected key list', () => {
 
   test('is read again by the next loadSessions', async () => {
     const failingStorage = rejectCalls(await createHistoryStorage(), isKeyListing);
-    const stores = await launchStores(failingStorage);
+    const stores = await launchRecordStores(failingStorage);
     await stores.getHistory().loadSessions();
 
     failingStorage.stopRejecting();
@@ -213,7 +213,7 @@ describe('settings that were unreadable at launch', () => {
   test('are merged with a later change', async () => {
     const storage = await createFullStorage();
     const failingStorage = rejectCalls(storage, matchReadOf('settings'));
-    const stores = await launchStores(failingStorage);
+    const stores = await launchRecordStores(failingStorage);
 
     failingStorage.stopRejecting();
     stores.updateSettings({ haptics: false });
@@ -221,13 +221,13 @@ describe('settings that were unreadable at launch', () => {
 
     const expectedSettings = { ...DEFAULT_SETTINGS, highContrast: true, haptics: false };
     expect(stores.getSettings()).toEqual(expectedSettings);
-    expect((await launchStores(storage)).getSettings()).toEqual(expectedSettings);
+    expect((await launchRecordStores(storage)).getSettings()).toEqual(expectedSettings);
   });
 
   test('are not overwritten while they stay unreadable', async () => {
     const storage = await createFullStorage();
     const expectedEntries = copyEntries(storage);
-    const stores = await launchStores(rejectCalls(storage, matchReadOf('settings')));
+    const stores = await launchRecordStores(rejectCalls(storage, matchReadOf('settings')));
 
     stores.updateSettings({ haptics: false });
     await stores.flushWrites();
@@ -243,7 +243,7 @@ describe.each(['activeSession', 'session:active'])(
     test('a new session ends the stored one and keeps its answers', async () => {
       const storage = await storeActiveRecord(ACTIVE_RECORD);
       const failingStorage = rejectCalls(storage, matchReadOf(key));
-      const stores = await launchStores(failingStorage);
+      const stores = await launchRecordStores(failingStorage);
       const nextRecord = createActiveRecord('next', 1);
 
       failingStorage.stopRejecting();
@@ -258,7 +258,7 @@ describe.each(['activeSession', 'session:active'])(
 
     test('a new session finishes and is saved while the stored one stays untouched', async () => {
       const storage = await storeActiveRecord(ACTIVE_RECORD);
-      const stores = await launchStores(rejectCalls(storage, matchReadOf(key)));
+      const stores = await launchRecordStores(rejectCalls(storage, matchReadOf(key)));
 
       stores.saveActiveSession(createActiveRecord('low', 1));
       await stores.flushWrites();
@@ -278,7 +278,7 @@ test.each(['settings', 'activeSession'])(
   'Reset removes %s although it is unreadable',
   async (key) => {
     const storage = await createFullStorage();
-    const stores = await launchStores(rejectCalls(storage, matchReadOf(key)));
+    const stores = await launchRecordStores(rejectCalls(storage, matchReadOf(key)));
 
     await stores.resetAllData();
 

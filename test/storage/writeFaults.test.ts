@@ -8,7 +8,7 @@ import {
   expectConsistentDerivedRecords,
   interceptCalls,
   isWrite,
-  launchStores,
+  launchRecordStores,
   loadAllRecords,
   recordCalls,
   rejectCalls,
@@ -48,7 +48,7 @@ const SCRIPT = [
 ];
 
 async function runScript(storage, { beforeStep, afterStep } = {}) {
-  const stores = await launchStores(storage);
+  const stores = await launchRecordStores(storage);
   await afterStep?.({}, stores);
   for (const step of SCRIPT) {
     beforeStep?.(step);
@@ -180,13 +180,13 @@ test('a failure of any write is reported, and a retry stores what no failure wou
 
 test('play continues through any number of failed writes, and one retry stores it all', async () => {
   const referenceStorage = createMemoryStorage();
-  const referenceStores = await launchStores(referenceStorage);
+  const referenceStores = await launchRecordStores(referenceStorage);
   for (const [stepIndex, lastStep] of SCRIPT.entries()) {
     await lastStep.execute(referenceStores);
     await referenceStores.flushWrites();
     const storage = createMemoryStorage();
     const failingStorage = rejectCalls(storage, isWrite);
-    const stores = await launchStores(failingStorage);
+    const stores = await launchRecordStores(failingStorage);
     for (const step of SCRIPT.slice(0, stepIndex + 1)) await step.execute(stores);
 
     failingStorage.stopRejecting();
@@ -205,7 +205,7 @@ test.each(['item:', 'session:', 'best:', 'conditionSummaries'])(
       observeKillPoints(storage, () => snapshots.push(copyEntries(storage))),
       ({ method, keys }) => method === 'setItem' && keys[0].startsWith(keyPrefix),
     );
-    const stores = await launchStores(blockedStorage);
+    const stores = await launchRecordStores(blockedStorage);
     const firstRecord = createFinishedRecord({ score: 5 });
     const secondRecord = createFinishedRecord({ score: 9 });
 
