@@ -18,7 +18,7 @@ const PROBABILITY_FORMAT_MESSAGES: Record<ProbabilityFormat, string> = {
 };
 
 /** With `isPercent`, `value` is in percentage points. `message` is shown to the player. */
-export type ParsedAnswer =
+type ParsedAnswer =
   { isValid: true; value: Fraction; isPercent?: boolean } | { isValid: false; message: string };
 
 export function getMaxInputLength(expected: TypedAnswerSpec): number {

@@ -4,7 +4,7 @@ import { parseAnswer } from './answerParsing';
 import type { AnswerSpec, QuestionContent } from './types';
 
 export type { AnswerSpec };
-export type Grade = 'correct' | 'incorrect' | 'invalid';
+type Grade = 'correct' | 'incorrect' | 'invalid';
 
 const PERCENT_DECIMAL_PLACES = 1;
 

@@ -1,4 +1,4 @@
-import type { GameOptions, OptionField } from './types';
+import type { GameOptions, OptionField, QuestionContext } from './types';
 
 /** Null in `counts` is Unlimited. */
 export function createQuestionCountField(counts: readonly (number | null)[]): OptionField {
@@ -13,6 +13,11 @@ export function createQuestionCountField(counts: readonly (number | null)[]): Op
         : { value: count, label: String(count), summary: `${count} questions` },
     ),
   };
+}
+
+/** The stop rule of a game with a `createQuestionCountField` option. */
+export function hasReachedQuestionCount({ questionCount, items }: QuestionContext): boolean {
+  return questionCount !== null && items.length >= questionCount;
 }
 
 export function getDefaultOptions(optionFields: readonly OptionField[]): GameOptions {

@@ -1,5 +1,6 @@
 import type { Level } from '../constants/games';
 import { getElement } from '../utils/arrays';
+import { hasReachedQuestionCount } from './options';
 import { buildQuestionSignature } from './questionSignature';
 import {
   createRandomSource,
@@ -22,8 +23,8 @@ export interface TemplateContext {
 export interface QuestionTemplate {
   id: string;
   levels: readonly Level[];
-  /** Set by `expandByRightChoice`. */
-  rightChoice?: string;
+  /** Set by `expandByCorrectChoice`. */
+  correctChoice?: string;
   generateContent(context: TemplateContext): QuestionContent;
 }
 
@@ -36,24 +37,24 @@ export interface QuestionType {
 interface FixedChoiceTemplate<Choice extends string> {
   id: string;
   levels: readonly Level[];
-  /** The choices that this template can make the right one. */
-  rightChoices: readonly Choice[];
-  generateContent(context: TemplateContext, rightChoice: Choice): QuestionContent;
+  /** The choices that this template can make the correct one. */
+  correctChoices: readonly Choice[];
+  generateContent(context: TemplateContext, correctChoice: Choice): QuestionContent;
 }
 
 /**
- * For a type whose buttons never change: lists each template once per right choice, so that the
- * right choice is drawn uniformly before the template.
+ * For a type whose buttons never change: lists each template once per correct choice, so that the
+ * correct choice is drawn uniformly before the template.
  */
-export function expandByRightChoice<Choice extends string>(
+export function expandByCorrectChoice<Choice extends string>(
   templates: readonly FixedChoiceTemplate<Choice>[],
 ): QuestionTemplate[] {
-  return templates.flatMap(({ id, levels, rightChoices, generateContent }) =>
-    rightChoices.map((rightChoice) => ({
+  return templates.flatMap(({ id, levels, correctChoices, generateContent }) =>
+    correctChoices.map((correctChoice) => ({
       id,
       levels,
-      rightChoice,
-      generateContent: (context: TemplateContext) => generateContent(context, rightChoice),
+      correctChoice,
+      generateContent: (context: TemplateContext) => generateContent(context, correctChoice),
     })),
   );
 }
@@ -77,11 +78,11 @@ function selectQuestionType(
 }
 
 function sampleQuestion({ id, templates }: QuestionType, context: TemplateContext): Question {
-  const rightChoices = [...new Set(templates.map((template) => template.rightChoice))];
-  const rightChoice = sampleElement(context.randomSource, rightChoices);
+  const correctChoices = [...new Set(templates.map((template) => template.correctChoice))];
+  const correctChoice = sampleElement(context.randomSource, correctChoices);
   const template = sampleElement(
     context.randomSource,
-    templates.filter((candidate) => candidate.rightChoice === rightChoice),
+    templates.filter((candidate) => candidate.correctChoice === correctChoice),
   );
   return { type: id, templateId: template.id, stimuli: [], ...template.generateContent(context) };
 }
@@ -90,8 +91,8 @@ export function generateTemplateQuestion(
   questionTypes: readonly QuestionType[],
   context: QuestionContext,
 ): Question | null {
-  const { seed, level, options, questionCount, items, practiceTargets = [] } = context;
-  if (questionCount !== null && items.length >= questionCount) return null;
+  const { seed, level, options, items, practiceTargets = [] } = context;
+  if (hasReachedQuestionCount(context)) return null;
 
   const questionType = selectQuestionType(questionTypes, context);
   const randomSource = createRandomSource(seed, 'question', items.length);

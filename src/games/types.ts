@@ -162,7 +162,7 @@ export interface ScoreTotals {
   correct: number;
 }
 
-export interface ResultSummary {
+interface ResultSummary {
   score: number;
   extraCounts: readonly { label: string; count: number }[];
 }

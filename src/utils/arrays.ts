@@ -16,3 +16,7 @@ export function createRange(min: number, max: number, step = 1): number[] {
 export function countMatches<T>(elements: readonly T[], isMatch: (element: T) => boolean): number {
   return elements.filter(isMatch).length;
 }
+
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

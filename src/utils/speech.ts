@@ -15,7 +15,7 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ · /g, ', '],
 ];
 
-function speakExponent(superscript: string): string {
+function toSpokenExponent(superscript: string): string {
   const digits = [...superscript].map((digit) => SUPERSCRIPT_DIGITS.indexOf(digit));
   return ` to the power of ${digits.join('')}`;
 }
@@ -26,7 +26,7 @@ export function toSpokenMath(text: string): string {
     (result, [pattern, words]) => result.replace(pattern, words),
     text,
   )
-    .replace(SUPERSCRIPT_PATTERN, speakExponent)
+    .replace(SUPERSCRIPT_PATTERN, toSpokenExponent)
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,5 +1,6 @@
 import { LEVELS } from '../../src/constants/games';
 import { isUnfinished } from '../../src/session/state';
+import { computeSum } from '../../src/utils/arrays';
 import {
   answerQuestions,
   dispatchEvent,
@@ -155,6 +156,6 @@ describe('display', () => {
     const frames = listDelayFrames(4);
 
     expect(frames.map(({ character }) => character).join('')).toMatch(/^[A-Z]{2,}$/);
-    expect(frames.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0)).toBe(3000);
+    expect(computeSum(frames.map(({ durationMs }) => durationMs))).toBe(3000);
   });
 });

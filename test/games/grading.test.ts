@@ -147,7 +147,7 @@ describe('findMistakeMessage', () => {
     expect(findMistakeMessage(question, '1/8')).toBeUndefined();
   });
 
-  test('ignores a common wrong answer that equals the right one', () => {
+  test('ignores a common wrong answer that equals the correct one', () => {
     const mistake = { value: '3/8', message: 'Odds' };
 
     expect(findMistakeMessage({ ...question, mistake }, '3/8')).toBeUndefined();

@@ -55,7 +55,7 @@ describe.each([
   });
 
   /** Gives no response. Returns every frame after the lead-in. */
-  function watchSession() {
+  function collectFrames() {
     const frames = [];
     for (advanceFrame(); isUnfinished(getSessionState()); advanceFrame()) {
       frames.push({
@@ -68,7 +68,7 @@ describe.each([
   }
 
   test('each trial is 2.0 s of digit and 0.5 s of blank', () => {
-    expect(watchSession()).toEqual(
+    expect(collectFrames()).toEqual(
       createRange(1, questionCount).flatMap((trialNumber) => [
         { trialNumber, character: expect.stringMatching(/^\d$/), durationMs: 2000 },
         { trialNumber, character: '', durationMs: 500 },
@@ -77,7 +77,7 @@ describe.each([
   });
 
   test('no response is graded as No match against the digit shown N steps earlier', () => {
-    const digits = watchSession().flatMap(({ character }) => character || []);
+    const digits = collectFrames().flatMap(({ character }) => character || []);
 
     expect(getSessionStore().result.items).toMatchObject(
       digits

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { GAME_IDS } from '../../src/constants/games';
 import { isUnfinished } from '../../src/session/state';
+import { computeSum } from '../../src/utils/arrays';
 import { listConditions } from '../support/conditions';
 import {
   dispatchAnswer,
@@ -107,7 +108,7 @@ function sumItemsByType(items) {
 }
 
 function expectRecordToMatchModel({ session, items }, model) {
-  const totalResponseMs = items.reduce((total, item) => total + item.responseMs, 0);
+  const totalResponseMs = computeSum(items.map((item) => item.responseMs));
   expect({ session, items }).toMatchObject(model.buildExpectedRecord());
   expect(session.totalsByType).toEqual(sumItemsByType(items));
   expect(session.durationMs).toBeGreaterThanOrEqual(totalResponseMs);

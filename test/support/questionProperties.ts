@@ -4,7 +4,7 @@ import { findMistakeMessage, gradeAnswer } from '../../src/games/grading';
 import { getSymbolKeys } from '../../src/games/keypadLayout';
 import { getDefaultOptions } from '../../src/games/options';
 import { buildQuestionSignature } from '../../src/games/questionSignature';
-import { countMatches } from '../../src/utils/arrays';
+import { computeSum, countMatches } from '../../src/utils/arrays';
 import { getCorrectInput, getIncorrectInput } from './answers';
 
 const SEED = 7;
@@ -22,7 +22,7 @@ function computeAdvantage(answers, selectChoice) {
     const choice = selectChoice(choices);
     return choice === undefined ? 0 : Number(choice === value) - 1 / choices.length;
   });
-  return gains.reduce((sum, gain) => sum + gain, 0) / answers.length;
+  return computeSum(gains) / answers.length;
 }
 
 /** Lists each "always this index" and "always this label" strategy that beats the limit. */
@@ -62,21 +62,21 @@ function registerQuestionTests({ game, level, options, questions }) {
     expect(listTypes(questions.slice(0, 10))).toEqual(listTypes(questions));
   });
 
-  test('every right answer is graded correct', () => {
+  test('every correct answer is graded correct', () => {
     const isMisgraded = ({ answer }) => gradeAnswer(answer, getCorrectInput(answer)) !== 'correct';
 
     expect(questions.filter(isMisgraded)).toEqual([]);
   });
 
-  test('every right answer can be typed on the keypad shown', () => {
+  test('every correct answer can be typed on the keypad shown', () => {
     expect(typedQuestions.filter((question) => !isTypeable(question))).toEqual([]);
   });
 
-  test('a choice question has exactly one right choice', () => {
-    const countRightChoices = ({ choices, value }) =>
+  test('a choice question has exactly one correct choice', () => {
+    const countCorrectChoices = ({ choices, value }) =>
       countMatches(choices, (choice) => choice === value);
 
-    expect(choiceQuestions.filter(({ answer }) => countRightChoices(answer) !== 1)).toEqual([]);
+    expect(choiceQuestions.filter(({ answer }) => countCorrectChoices(answer) !== 1)).toEqual([]);
   });
 
   test('no two choices have the same text', () => {

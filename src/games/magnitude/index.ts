@@ -2,16 +2,16 @@ import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
 import { generateTemplateQuestion, type QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
-import { estimateCheckType } from './estimateCheck';
-import { powerOfTenType } from './powerOfTen';
-import { readCompareType } from './readCompare';
-import { unitAlignmentType } from './unitAlignment';
+import { ESTIMATE_CHECK_TYPE } from './estimateCheck';
+import { POWER_OF_TEN_TYPE } from './powerOfTen';
+import { READ_COMPARE_TYPE } from './readCompare';
+import { UNIT_ALIGNMENT_TYPE } from './unitAlignment';
 
 const QUESTION_TYPES: readonly QuestionType[] = [
-  readCompareType,
-  powerOfTenType,
-  unitAlignmentType,
-  estimateCheckType,
+  READ_COMPARE_TYPE,
+  POWER_OF_TEN_TYPE,
+  UNIT_ALIGNMENT_TYPE,
+  ESTIMATE_CHECK_TYPE,
 ];
 
 export const magnitudeGame: GameDefinition = {

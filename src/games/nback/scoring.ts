@@ -4,7 +4,7 @@ import type { Scoring } from '../types';
 import { DEFAULT_TRIAL_COUNT, MATCH_CHOICE } from './constants';
 import { getTargetCount } from './sequence';
 
-// Never responding is right in about two trials of three, so accuracy says little; the score as a
+// Never responding is correct in about two trials of three, so accuracy says little; the score as a
 // share of the target count rates a result.
 const HIGH_SCORE_RATIO = 0.8;
 const LOW_SCORE_RATIO = 0.4;

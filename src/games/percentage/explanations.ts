@@ -10,7 +10,7 @@ function selectUnitRate(rate: number): number {
   return [50, 25, 10].find((unitRate) => rate % unitRate === 0) ?? 5;
 }
 
-/** The working from a base to its part: `10% of 80 is 8, so 30% is 8 × 3 = 24`. */
+/** The calculation from a base to its part: `10% of 80 is 8, so 30% is 8 × 3 = 24`. */
 export function describePart(rate: number, base: number): string {
   const unitRate = selectUnitRate(rate);
   const unitPart = computePart(unitRate, base);
@@ -18,7 +18,7 @@ export function describePart(rate: number, base: number): string {
   return `${unitRate}% of ${base} is ${unitPart}, so ${rate}% is ${unitPart} × ${rate / unitRate} = ${computePart(rate, base)}`;
 }
 
-/** The working from a part to its base: `30% is 24, so 10% is 24 ÷ 3 = 8 and 100% is 8 × 10 = 80`. */
+/** The calculation from a part to its base: `30% is 24, so 10% is 24 ÷ 3 = 8 and 100% is 8 × 10 = 80`. */
 export function describeBase(rate: number, base: number): string {
   const part = computePart(rate, base);
   const unitRate = selectUnitRate(rate);
@@ -28,7 +28,7 @@ export function describeBase(rate: number, base: number): string {
   return `${rate}% is ${part}, so ${unitStep}100% is ${unitPart} × ${100 / unitRate} = ${base}`;
 }
 
-/** The working from a part and its base to the rate: `24 ÷ 80 = 3/10 = 30%`. */
+/** The calculation from a part and its base to the rate: `24 ÷ 80 = 3/10 = 30%`. */
 export function describeRate(rate: number, base: number): string {
   return `${computePart(rate, base)} ÷ ${base} = ${new Fraction(rate, 100).toFraction()} = ${rate}%`;
 }

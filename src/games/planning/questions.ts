@@ -1,15 +1,15 @@
 import { getElement } from '../../utils/arrays';
+import { hasReachedQuestionCount } from '../options';
 import type { Question, QuestionContext } from '../types';
 import { generatePlan } from './plan';
 import { isChangeTemplate, selectRound } from './rounds';
 import { createChangesStimulus, createPlanStimulus } from './stimuli';
 
 export function generatePlanQuestion(context: QuestionContext): Question | null {
-  const { level, questionCount, items } = context;
-  if (questionCount !== null && items.length >= questionCount) return null;
+  if (hasReachedQuestionCount(context)) return null;
 
   const { randomSource, templates } = selectRound(context);
-  const plan = generatePlan(randomSource, level);
+  const plan = generatePlan(randomSource, context.level);
   // The plan's earlier questions are drawn again, so that no two use the same random numbers.
   const contents = templates.map((template) => template.generateContent({ randomSource, plan }));
   const index = templates.length - 1;

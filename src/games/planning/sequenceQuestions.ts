@@ -89,7 +89,7 @@ function generateEventAtIndexQuestion(context: PlanContext): QuestionContent {
 
 function generateCountBetweenQuestion({ randomSource, plan }: PlanContext): QuestionContent {
   const maxCount = plan.events.length - 2;
-  // The choices are drawn before the answer, so each is equally likely to be right.
+  // The choices are drawn before the answer, so each is equally likely to be correct.
   const maxChoice = sampleInteger(randomSource, MAX_CHOICE_COUNT - 1, maxCount);
   const counts = createRange(maxChoice - MAX_CHOICE_COUNT + 1, maxChoice);
   const count = sampleElement(randomSource, counts);

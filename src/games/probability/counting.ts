@@ -21,10 +21,6 @@ export function countCombinations(itemCount: number, pickCount: number): number 
   return countPermutations(itemCount, pickCount) / computeFactorial(pickCount);
 }
 
-export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Counts the multiples of `divisor` from 1 to `maxNumber`. */
 export function countMultiples(maxNumber: number, divisor: number): number {
   return Math.floor(maxNumber / divisor);

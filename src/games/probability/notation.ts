@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 
+import { computeSum } from '../../utils/arrays';
 import { formatPower } from '../../utils/numberFormat';
-import { computeSum, listFallingFactors } from './counting';
+import { listFallingFactors } from './counting';
 import type { Share } from './parameters';
 
 /** Joins `terms` with equals signs, omitting a term that repeats an earlier one. */

@@ -1,6 +1,6 @@
 import { LEVELS } from '../../../src/constants/games';
 import { planningGame } from '../../../src/games/planning';
-import { countMatches, createRange } from '../../../src/utils/arrays';
+import { computeSum, countMatches, createRange } from '../../../src/utils/arrays';
 import { describeQuestionProperties } from '../../support/questionProperties';
 import { parseGapEvents, PROMPT_SOLVERS, solveStep } from './promptSolvers';
 import { replaySession, sortByKey, TEMPLATES } from './sessionReplay';
@@ -71,13 +71,13 @@ describe.each(TEMPLATES)('$id', ({ id }) => {
     expect(steps.find(omitsAnswer)).toBeUndefined();
   });
 
-  test('no choice index is right more than 15 points above chance', () => {
-    const chanceCount = steps.reduce((sum, { answer }) => sum + 1 / answer.choices.length, 0);
-    const rightCounts = createRange(0, 3).map((index) =>
+  test('no choice index is correct more than 15 points above chance', () => {
+    const chanceCount = computeSum(steps.map(({ answer }) => 1 / answer.choices.length));
+    const correctCounts = createRange(0, 3).map((index) =>
       countMatches(steps, ({ answer }) => answer.choices[index] === answer.value),
     );
 
-    expect((Math.max(...rightCounts) - chanceCount) / steps.length).toBeLessThanOrEqual(0.15);
+    expect((Math.max(...correctCounts) - chanceCount) / steps.length).toBeLessThanOrEqual(0.15);
   });
 });
 

@@ -22,7 +22,7 @@ function sampleTemplate(template, options) {
   );
 }
 
-/** Samples every template of `type` at each of its levels and right choices, without duplicates. */
+/** Samples every template of `type` at each of its levels and correct choices, without duplicates. */
 export function sampleQuestions(type, options = {}) {
   const { templates } = probabilityGame.questionTypes.find(({ id }) => id === type);
   const questions = templates.flatMap((template) => sampleTemplate(template, options));

@@ -19,12 +19,12 @@ function sumValues(values: readonly Fraction[]): Fraction {
 
 export function generateCheckSumQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const terms = [sampleOperand(context), sampleOperand(context), sampleOperand(context)];
   const exactTerms = terms.map((term) => term.exact);
   const roundedTerms = terms.map((term) => term.rounded);
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `Three shelves hold ${formatList(exactTerms.map(formatValue), 'and')} books.`,
     describeClaim: (claimText) => `that is about ${claimText} books in all.`,
     trueValue: sumValues(exactTerms),
@@ -34,12 +34,12 @@ export function generateCheckSumQuestion(
 
 export function generateCheckProductQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const boxCount = sampleOperand(context);
   const pensPerBox = sampleOperand(context);
   const roundedProduct = boxCount.rounded.mul(pensPerBox.rounded);
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `${formatValue(boxCount.exact)} boxes hold ${formatValue(pensPerBox.exact)} pens each.`,
     describeClaim: (claimText) => `that is about ${claimText} pens in all.`,
     trueValue: boxCount.exact.mul(pensPerBox.exact),
@@ -50,7 +50,7 @@ export function generateCheckProductQuestion(
 
 export function generateCheckQuotientQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const sampleDivision = () => {
     const fund = sampleScaledOperand(context.randomSource, sampleScale(context).exponent);
@@ -62,7 +62,7 @@ export function generateCheckQuotientQuestion(
     (division) =>
       division.quotient.gte(MIN_TRUE_VALUE) && division.quotient.lte(MAX_DOLLARS_PER_PROJECT),
   );
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `${formatValue(projectCount.exact)} projects share $${formatProse(fund.exact)} equally.`,
     describeClaim: (claimText) => `each gets about $${claimText}.`,
     trueValue: quotient,
@@ -76,12 +76,12 @@ export function generateCheckQuotientQuestion(
 
 export function generateCheckPercentQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const ratePercent = sampleDigit(context.randomSource);
   const base = sampleScaledOperand(context.randomSource, sampleScale(context).exponent);
   const onePercent = base.rounded.div(100);
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `Research gets ${ratePercent}% of a budget of $${formatProse(base.exact)}.`,
     describeClaim: (claimText) => `that is about $${claimText}.`,
     trueValue: base.exact.mul(ratePercent).div(100),
@@ -95,13 +95,13 @@ export function generateCheckPercentQuestion(
 
 export function generateCheckReportTotalQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const firmCount = sampleDigit(context.randomSource);
   const entry = sampleOperand(context);
   const scale = sampleSmallScale(context.randomSource);
   const roundedSales = shiftPoint(entry.rounded, scale.exponent);
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `Each of ${firmCount} firms reports sales of $${formatReported(entry.exact, scale)}.`,
     // Without "in full", the claim could be read in the report's scale too.
     describeClaim: (claimText) => `in full, the total is about $${claimText}.`,

@@ -55,11 +55,11 @@ function findMistakenChoice(
 
 export function buildEstimateQuestion(
   randomSource: RandomSource,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
   estimate: Estimate,
 ): QuestionContent {
   const roundedValue = roundForClaim(estimate.trueValue);
-  const choiceIndex = ESTIMATE_CHOICES.indexOf(rightChoice);
+  const choiceIndex = ESTIMATE_CHOICES.indexOf(correctChoice);
   const errorExponent = sampleElement(
     randomSource,
     [choiceIndex, -choiceIndex].filter((exponent) =>
@@ -69,7 +69,7 @@ export function buildEstimateQuestion(
   const claimText = formatProse(shiftPoint(roundedValue, errorExponent));
   return {
     prompt: `${estimate.premise}\nClaim: ${estimate.describeClaim(claimText)}\n${INSTRUCTION}`,
-    answer: { kind: 'choice', value: rightChoice, choices: ESTIMATE_CHOICES },
+    answer: { kind: 'choice', value: correctChoice, choices: ESTIMATE_CHOICES },
     explanation: `${estimate.method}. So ${claimText} is ${describeError(errorExponent)}.`,
     mistake: findMistakenChoice(estimate, errorExponent),
   };

@@ -1,4 +1,4 @@
-import { expandByRightChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, type QuestionType } from '../../templates';
 import {
   generateCheckPercentQuestion,
   generateCheckProductQuestion,
@@ -26,10 +26,10 @@ const TEMPLATES = [
   { id: 'checkRateChain', levels: [4], generateContent: generateCheckRateChainQuestion },
 ] as const;
 
-export const estimateCheckType: QuestionType = {
+export const ESTIMATE_CHECK_TYPE: QuestionType = {
   id: 'estimateCheck',
   label: 'Estimates',
-  templates: expandByRightChoice(
-    TEMPLATES.map((template) => ({ ...template, rightChoices: ESTIMATE_CHOICES })),
+  templates: expandByCorrectChoice(
+    TEMPLATES.map((template) => ({ ...template, correctChoices: ESTIMATE_CHOICES })),
   ),
 };

@@ -22,12 +22,12 @@ const TILE_WIDTHS_CM = [10, 20, 50];
 
 export function generateCheckConversionQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const unitPair = sampleElement(context.randomSource, UNIT_SCENARIOS);
   const { largeUnit, smallUnit, exponent } = unitPair;
   const amount = sampleOperand(context);
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `${describeUnitPair(unitPair)}.`,
     describeClaim: (claimText) =>
       `${formatQuantity(amount.exact, largeUnit)} is about ${claimText} ${smallUnit}.`,
@@ -38,7 +38,7 @@ export function generateCheckConversionQuestion(
 
 export function generateCheckDurationQuestion(
   context: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const scenario = sampleElement(context.randomSource, UNIT_SCENARIOS);
   const { largeUnit, smallUnit, exponent, rateSubject } = scenario;
@@ -52,7 +52,7 @@ export function generateCheckDurationQuestion(
     (division) =>
       division.minutes.gte(MIN_TRUE_VALUE) && division.minutes.lte(MAX_DURATION_MINUTES),
   );
-  return buildEstimateQuestion(context.randomSource, rightChoice, {
+  return buildEstimateQuestion(context.randomSource, correctChoice, {
     premise: `${describeUnitPair(scenario)}.\n${rateSubject} ${formatQuantity(rate.exact, smallUnit)} a minute.`,
     describeClaim: (claimText) =>
       `${formatQuantity(amount.exact, largeUnit)} takes about ${claimText} minutes.`,
@@ -67,7 +67,7 @@ export function generateCheckDurationQuestion(
 
 export function generateCheckTileCountQuestion(
   { randomSource }: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const widthMetres = sampleDigit(randomSource);
   const lengthMetres = sampleDigit(randomSource);
@@ -76,7 +76,7 @@ export function generateCheckTileCountQuestion(
   const columnCount = widthMetres * tilesPerMetre;
   const rowCount = lengthMetres * tilesPerMetre;
   const tileCount = new Fraction(columnCount * rowCount);
-  return buildEstimateQuestion(randomSource, rightChoice, {
+  return buildEstimateQuestion(randomSource, correctChoice, {
     premise: `${describeUnitPair(METRE_TO_CENTIMETRE)}.\nSquare tiles ${formatQuantity(tileWidthCm, 'cm')} wide cover a floor ${formatQuantity(widthMetres, 'm')} by ${formatQuantity(lengthMetres, 'm')}.`,
     describeClaim: (claimText) => `that takes about ${claimText} tiles.`,
     trueValue: tileCount,
@@ -94,7 +94,7 @@ export function generateCheckTileCountQuestion(
 
 export function generateCheckRateChainQuestion(
   { randomSource }: TemplateContext,
-  rightChoice: EstimateChoice,
+  correctChoice: EstimateChoice,
 ): QuestionContent {
   const scenario = sampleElement(randomSource, CONSUMPTION_SCENARIOS);
   const { largeUnit, smallUnit, exponent, substance } = scenario;
@@ -104,7 +104,7 @@ export function generateCheckRateChainQuestion(
   const amountPerPerson = dailyAmount * dayCount;
   const alignedAmount = shiftPoint(amountPerPerson, -exponent);
   const roundedTotal = population.rounded.mul(alignedAmount);
-  return buildEstimateQuestion(randomSource, rightChoice, {
+  return buildEstimateQuestion(randomSource, correctChoice, {
     premise: `${describeUnitPair(scenario)}.\n${formatProse(population.exact)} people each use ${formatQuantity(dailyAmount, smallUnit)} of ${substance} a day.`,
     describeClaim: (claimText) => `that is about ${claimText} ${largeUnit} in ${dayCount} days.`,
     trueValue: population.exact.mul(alignedAmount),

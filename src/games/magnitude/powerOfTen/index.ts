@@ -13,7 +13,7 @@ import {
   generateRoundProductQuestion,
 } from './shifting';
 
-export const powerOfTenType: QuestionType = {
+export const POWER_OF_TEN_TYPE: QuestionType = {
   id: 'powerOfTen',
   label: 'Powers of ten',
   templates: [

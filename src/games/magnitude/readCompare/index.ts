@@ -9,7 +9,7 @@ import {
   generateWordsToDigitsQuestion,
 } from './reading';
 
-export const readCompareType: QuestionType = {
+export const READ_COMPARE_TYPE: QuestionType = {
   id: 'readCompare',
   label: 'Read and compare',
   templates: [

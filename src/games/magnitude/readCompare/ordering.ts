@@ -42,7 +42,7 @@ function buildPromptAndAnswer(
 
 export function generateLargestMixedQuestion(context: TemplateContext): QuestionContent {
   const digitFormIndex = sampleInteger(context.randomSource, 0, CHOICE_COUNT - 1);
-  // Every value has the same distribution, so each index and each form is right equally often.
+  // Every value has the same distribution, so each index and each form is correct equally often.
   const sampleChoice = (index: number) => {
     const mantissa = sampleMantissa(context);
     const scale = sampleScale(context);

@@ -13,7 +13,7 @@ import {
   generateReportPerPersonQuestion,
 } from './reportScales';
 
-export const unitAlignmentType: QuestionType = {
+export const UNIT_ALIGNMENT_TYPE: QuestionType = {
   id: 'unitAlignment',
   label: 'Units and scales',
   templates: [

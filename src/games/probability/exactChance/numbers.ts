@@ -1,10 +1,10 @@
 import Fraction from 'fraction.js';
 
+import { computeSum } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import {
   computeLeastCommonMultiple,
-  computeSum,
   countMultiples,
   countRollsWithTotal,
   listRollCounts,

@@ -1,8 +1,9 @@
 import Fraction from 'fraction.js';
 
+import { computeSum } from '../../../utils/arrays';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import { computeComplement, EVEN_CHANCE } from '../chances';
-import { computeSum, countPermutations, listFallingFactors, listRollCounts } from '../counting';
+import { countPermutations, listFallingFactors, listRollCounts } from '../counting';
 import { formatEquation, formatSum } from '../notation';
 import { sampleSideCount } from '../parameters';
 import { describeExclusiveLimit, describeRoll } from '../wording';

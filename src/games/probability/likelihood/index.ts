@@ -1,4 +1,4 @@
-import { expandByRightChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, type QuestionType } from '../../templates';
 import {
   generateMatchBandQuestion,
   generateSumBandQuestion,
@@ -47,5 +47,5 @@ const TEMPLATES: readonly BandTemplate[] = [
 export const LIKELIHOOD_TYPE: QuestionType = {
   id: 'likelihood',
   label: 'Likelihood',
-  templates: expandByRightChoice(TEMPLATES.map(buildBandTemplate)),
+  templates: expandByCorrectChoice(TEMPLATES.map(buildBandTemplate)),
 };

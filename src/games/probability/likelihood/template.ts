@@ -50,7 +50,7 @@ export function buildBandTemplate({
   return {
     id,
     levels,
-    rightChoices: BANDS.filter((band) => !unreachableBands.includes(band)),
+    correctChoices: BANDS.filter((band) => !unreachableBands.includes(band)),
     generateContent({ randomSource }: TemplateContext, band: Band): QuestionContent {
       const { prompt, method, mistake } = sampleUntil(
         () => generateQuestion(randomSource),

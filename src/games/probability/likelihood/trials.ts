@@ -1,10 +1,10 @@
 import Fraction from 'fraction.js';
 
-import { createRange } from '../../../utils/arrays';
+import { computeSum, createRange } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleInteger, type RandomSource } from '../../random';
 import { EVEN_CHANCE } from '../chances';
-import { computeSum, countCombinations } from '../counting';
+import { countCombinations } from '../counting';
 import { formatSum } from '../notation';
 import { describeFlips } from '../wording';
 import type { BandQuestion } from './template';

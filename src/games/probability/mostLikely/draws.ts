@@ -1,7 +1,7 @@
 import { formatList } from '../../../utils/listFormat';
-import { getElement } from '../../../utils/arrays';
+import { computeSum, getElement } from '../../../utils/arrays';
 import { sampleElements, sampleInteger, type RandomSource } from '../../random';
-import { computeLeastCommonMultiple, computeSum, countCombinations } from '../counting';
+import { computeLeastCommonMultiple, countCombinations } from '../counting';
 import { formatRescaledShare } from '../notation';
 import { sampleBallCount, scaleShare, SIMPLE_CHANCES } from '../parameters';
 import { describeBag, describeDraw } from '../wording';

@@ -18,7 +18,7 @@ export interface RankingTemplate {
   id: string;
   levels: readonly Level[];
   /** Every index of `choices` from 0 to this one can be the likeliest. */
-  maxRightIndex: number;
+  maxCorrectIndex: number;
   generateQuestion(randomSource: RandomSource): RankingQuestion;
 }
 
@@ -29,27 +29,27 @@ export function findUniqueMaxIndex(values: readonly number[]): number | undefine
   return index === values.lastIndexOf(maxValue) ? index : undefined;
 }
 
-/** Draws the right index before the parameters, so that "always the middle value" gains nothing. */
+/** Draws the correct index before the parameters, so that "always the middle value" gains nothing. */
 export function buildRankingTemplate({
   id,
   levels,
-  maxRightIndex,
+  maxCorrectIndex,
   generateQuestion,
 }: RankingTemplate): QuestionTemplate {
   return {
     id,
     levels,
     generateContent({ randomSource }) {
-      const rightIndex = sampleInteger(randomSource, 0, maxRightIndex);
+      const correctIndex = sampleInteger(randomSource, 0, maxCorrectIndex);
       const { prompt, choices, explanation, mistake } = sampleUntil(
         () => generateQuestion(randomSource),
-        ({ weights }) => findUniqueMaxIndex(weights) === rightIndex,
+        ({ weights }) => findUniqueMaxIndex(weights) === correctIndex,
       );
       return {
         prompt,
         answer: {
           kind: 'choice',
-          value: getElement(choices, rightIndex),
+          value: getElement(choices, correctIndex),
           choices: shuffleElements(randomSource, choices),
         },
         explanation,

@@ -1,9 +1,9 @@
 import { formatList } from '../../../utils/listFormat';
-import { createRange } from '../../../utils/arrays';
+import { computeSum, createRange } from '../../../utils/arrays';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
 import { sampleInteger, type RandomSource } from '../../random';
 import { EVEN_CHANCE } from '../chances';
-import { computeSum, countCombinations } from '../counting';
+import { countCombinations } from '../counting';
 import { sampleSimpleChance } from '../parameters';
 import { describeTries } from '../wording';
 import type { RankingQuestion } from './template';

@@ -1,4 +1,4 @@
-import { expandByRightChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, type QuestionType } from '../../templates';
 import {
   generateCompareSharesQuestion,
   generateExpectedPointsQuestion,
@@ -25,5 +25,5 @@ const TEMPLATES: readonly StrategyTemplate[] = [
 export const STRATEGY_COMPARISON_TYPE: QuestionType = {
   id: 'strategyComparison',
   label: 'Strategies',
-  templates: expandByRightChoice(TEMPLATES.map(buildStrategyTemplate)),
+  templates: expandByCorrectChoice(TEMPLATES.map(buildStrategyTemplate)),
 };

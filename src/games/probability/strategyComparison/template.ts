@@ -31,14 +31,14 @@ export function buildStrategyTemplate({ id, levels, generateQuestion }: Strategy
   return {
     id,
     levels,
-    rightChoices: STRATEGY_CHOICES,
+    correctChoices: STRATEGY_CHOICES,
     generateContent(
       { randomSource }: TemplateContext,
-      rightChoice: StrategyChoice,
+      correctChoice: StrategyChoice,
     ): QuestionContent {
       const { bestChoice, ...content } = sampleUntil(
-        () => generateQuestion(randomSource, rightChoice),
-        (question) => question.bestChoice === rightChoice,
+        () => generateQuestion(randomSource, correctChoice),
+        (question) => question.bestChoice === correctChoice,
       );
       return {
         ...content,

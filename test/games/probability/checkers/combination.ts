@@ -1,5 +1,5 @@
-import { countMatches, createRange } from '../../../../src/utils/arrays';
-import { listPairs, listPermutations, listSequences, listSubsets, sumValues } from './outcomes';
+import { computeSum, countMatches, createRange } from '../../../../src/utils/arrays';
+import { listPairs, listPermutations, listSequences, listSubsets } from './outcomes';
 
 function listOrders(itemCount) {
   return listPermutations(createRange(0, itemCount - 1), itemCount);
@@ -37,7 +37,7 @@ const SOLVERS = {
   distributeIdentical: ([coinCount, personCount]) =>
     countMatches(
       listSequences(createRange(1, coinCount), personCount),
-      (shares) => sumValues(shares) === coinCount,
+      (shares) => computeSum(shares) === coinCount,
     ),
 };
 

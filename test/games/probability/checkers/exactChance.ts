@@ -1,4 +1,4 @@
-import { createRange } from '../../../../src/utils/arrays';
+import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
   isRed,
@@ -7,7 +7,6 @@ import {
   listRolls,
   listSequences,
   listWinCounts,
-  sumValues,
 } from './outcomes';
 
 /** Each solver maps the prompt's integers to the chance. */
@@ -20,7 +19,7 @@ const SOLVERS = {
   independentPair: ([redCount, blueCount]) =>
     computeChance(listSequences(listBalls(redCount, blueCount), 2), (balls) => balls.every(isRed)),
   diceSum: ([dieCount, sideCount, total]) =>
-    computeChance(listRolls(dieCount, sideCount), (roll) => sumValues(roll) === total),
+    computeChance(listRolls(dieCount, sideCount), (roll) => computeSum(roll) === total),
   dependentPair: ([redCount, blueCount, drawCount]) =>
     computeChance(listPermutations(listBalls(redCount, blueCount), drawCount), (balls) =>
       balls.every(isRed),
@@ -34,7 +33,7 @@ const SOLVERS = {
   exactHeads: ([coinCount, headCount]) =>
     computeChance(listWinCounts(coinCount, 1, 2), (count) => count === headCount),
   conditionalDice([dieCount, sideCount, minTotal]) {
-    const rolls = listRolls(dieCount, sideCount).filter((roll) => sumValues(roll) >= minTotal);
+    const rolls = listRolls(dieCount, sideCount).filter((roll) => computeSum(roll) >= minTotal);
     return computeChance(rolls, ([first, second]) => first === second);
   },
   reverseConditional([bagSize, ...redCounts]) {

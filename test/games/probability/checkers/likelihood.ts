@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { createRange } from '../../../../src/utils/arrays';
+import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
   isRed,
@@ -8,7 +8,6 @@ import {
   listPermutations,
   listRolls,
   listWinCounts,
-  sumValues,
 } from './outcomes';
 
 /** Each solver maps the prompt's integers, and the prompt, to the chance. */
@@ -26,7 +25,7 @@ const SOLVERS = {
     );
   },
   sumBand: ([dieCount, sideCount, limit]) =>
-    computeChance(listRolls(dieCount, sideCount), (roll) => sumValues(roll) > limit),
+    computeChance(listRolls(dieCount, sideCount), (roll) => computeSum(roll) > limit),
   headCountBand: ([coinCount, minHeadCount]) =>
     computeChance(listWinCounts(coinCount, 1, 2), (headCount) => headCount >= minHeadCount),
   anyRedBand: ([redCount, blueCount, drawCount]) =>

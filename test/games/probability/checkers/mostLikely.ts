@@ -1,4 +1,4 @@
-import { createRange } from '../../../../src/utils/arrays';
+import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
   isRed,
@@ -6,7 +6,6 @@ import {
   listPermutations,
   listRolls,
   listWinCounts,
-  sumValues,
 } from './outcomes';
 
 /** Maps each of `values` to its chance among the equally likely `outcomes`. */
@@ -41,7 +40,7 @@ const SOLVERS = {
     );
   },
   likeliestSum: ([dieCount, sideCount, ...totals]) =>
-    computeDistribution(listRolls(dieCount, sideCount).map(sumValues), totals),
+    computeDistribution(listRolls(dieCount, sideCount).map(computeSum), totals),
   likeliestPair([redCount, blueCount, drawCount]) {
     const draws = listPermutations(listBalls(redCount, blueCount), drawCount);
     return {

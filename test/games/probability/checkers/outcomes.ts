@@ -1,7 +1,7 @@
 // Sample spaces listed outcome by outcome. Nothing here imports the generators' formulas.
 import Fraction from 'fraction.js';
 
-import { countMatches, createRange } from '../../../../src/utils/arrays';
+import { computeSum, countMatches, createRange } from '../../../../src/utils/arrays';
 
 export function parseIntegers(text) {
   return (text.match(/\d+/g) ?? []).map(Number);
@@ -41,7 +41,7 @@ export function listTickets(winCount, ticketCount) {
 
 /** The number of wins in each equally likely sequence of tries. */
 export function listWinCounts(tryCount, numerator, denominator) {
-  return listSequences(listTickets(numerator, denominator), tryCount).map(sumValues);
+  return listSequences(listTickets(numerator, denominator), tryCount).map(computeSum);
 }
 
 export function listBalls(redCount, blueCount, greenCount = 0) {
@@ -52,10 +52,6 @@ export function listBalls(redCount, blueCount, greenCount = 0) {
 
 export function isRed(ball) {
   return ball.color === 'red';
-}
-
-export function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function computeChance(outcomes, isFavorable) {

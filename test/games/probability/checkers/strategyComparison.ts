@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { createRange } from '../../../../src/utils/arrays';
+import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
   isRed,
@@ -10,7 +10,6 @@ import {
   listSequences,
   listTickets,
   listWinCounts,
-  sumValues,
 } from './outcomes';
 
 const DRAW_GOALS = {
@@ -21,7 +20,7 @@ const DRAW_GOALS = {
 
 function computeMeanScore([numerator, denominator, prize]) {
   const scores = listTickets(numerator, denominator).map((ticket) => ticket * prize);
-  return new Fraction(sumValues(scores), scores.length);
+  return new Fraction(computeSum(scores), scores.length);
 }
 
 function solveRepeatedTries([minWinCount, tryCount, numerator, denominator, percent]) {
