@@ -1,21 +1,58 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+import { getElement } from './arrays';
+
+// date-fns's `format` bundles a locale and every token, and Intl's names vary with the platform.
+const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+function getMonthName(date: Date): string {
+  return getElement(MONTH_NAMES, date.getMonth());
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
 
 /** `2027-01-11` gives `Monday`, in every time zone. */
 export function formatWeekday(isoDate: string): string {
-  return format(parseISO(isoDate), 'EEEE');
+  return getElement(WEEKDAY_NAMES, parseISO(isoDate).getDay());
 }
 
 /** `2027-01-11` gives `Monday 11 January`, in every time zone. */
 export function formatLongDate(isoDate: string): string {
-  return format(parseISO(isoDate), 'EEEE d MMMM');
+  const date = parseISO(isoDate);
+  return `${formatWeekday(isoDate)} ${date.getDate()} ${getMonthName(date)}`;
 }
 
 /** Gives `5 Jan`, or `5 Jan 2026` outside the year of `now`. */
 export function formatShortDate(isoTime: string, now: Date): string {
   const date = new Date(isoTime);
-  return format(date, date.getFullYear() === now.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+  const dayAndMonth = `${date.getDate()} ${getMonthName(date).slice(0, 3)}`;
+  const year = date.getFullYear();
+  return year === now.getFullYear() ? dayAndMonth : `${dayAndMonth} ${year}`;
 }
 
 /** Gives `Today`, `Yesterday` or the short date. */
@@ -28,13 +65,15 @@ export function formatRelativeDate(isoTime: string, now: Date): string {
 
 /** Gives `Today, 09:32` or `5 Jan, 18:47`. */
 export function formatDateTime(isoTime: string, now: Date): string {
-  return `${formatRelativeDate(isoTime, now)}, ${format(isoTime, 'HH:mm')}`;
+  const date = new Date(isoTime);
+  const timeText = `${padToTwoDigits(date.getHours())}:${padToTwoDigits(date.getMinutes())}`;
+  return `${formatRelativeDate(isoTime, now)}, ${timeText}`;
 }
 
 /** Gives minutes and seconds: `6:42`, `75:03`. */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(totalSeconds / 60)}:${padToTwoDigits(totalSeconds % 60)}`;
 }
 
 /** Gives seconds to one decimal place: `4.2 s`. */

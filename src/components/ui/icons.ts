@@ -1,7 +1,6 @@
 // Each icon is imported from its own module: the package root adds 6 MB to the bundle.
 export type { Icon } from 'phosphor-react-native';
 export { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
-export { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 export { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 export { BackspaceIcon } from 'phosphor-react-native/src/icons/Backspace';
 export { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
