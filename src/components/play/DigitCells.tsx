@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { toSpokenDigits } from '../../utils/speech';
-import { ThemedText } from '../ui/ThemedText';
+import { useThemedTextProps } from '../ui/ThemedText';
 
 interface DigitCellProps {
   digit: string;
@@ -21,19 +21,16 @@ const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCe
         outlineColor: colors.accent,
       }
     : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
+  const textProps = useThemedTextProps({
+    variant: isLargeText ? 'prompt' : 'title',
+    isCentered: true,
+    isTabular: true,
+    maxFontSizeMultiplier: FONT_SCALE_LIMIT[isEditable ? 'default' : 'timed'],
+    style: [styles.cell, isNext && styles.nextCell, colorStyle],
+  });
 
-  return (
-    <ThemedText
-      variant={isLargeText ? 'prompt' : 'title'}
-      isCentered
-      isTabular
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT[isEditable ? 'default' : 'timed']}
-      style={[styles.cell, isNext && styles.nextCell, colorStyle]}
-    >
-      {/* A no-break space gives an empty cell the line height of a digit. */}
-      {digit || '\u00A0'}
-    </ThemedText>
-  );
+  // A no-break space gives an empty cell the line height of a digit.
+  return <Text {...textProps}>{digit || '\u00A0'}</Text>;
 });
 
 interface DigitCellsProps {

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { FONT_SCALE_LIMIT, TEXT_VARIANTS } from '../../constants/theme';
@@ -14,7 +14,8 @@ export interface ThemedTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function ThemedText({
+/** Text that changes on a key press passes these to `Text`, to render one component fewer. */
+export function useThemedTextProps({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -23,21 +24,23 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const { colors } = useTheme();
-  return (
-    <Text
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT.default}
-      style={[
-        styles.text,
-        TEXT_VARIANTS[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
-      {...textProps}
-    />
-  );
+  return {
+    maxFontSizeMultiplier: FONT_SCALE_LIMIT.default,
+    style: [
+      styles.text,
+      TEXT_VARIANTS[variant],
+      { color: colors[color] },
+      isCentered && styles.centered,
+      isTabular && styles.tabular,
+      style,
+    ],
+    ...textProps,
+  };
 }
+
+export const ThemedText = memo(function ThemedText(props: ThemedTextProps) {
+  return <Text {...useThemedTextProps(props)} />;
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
 import { getUnitAffixes } from '../../../games/answerFormat';
@@ -7,7 +7,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { SessionState } from '../../../session/state';
 import { formatNumber } from '../../../utils/numberFormat';
 import { toSpokenMath } from '../../../utils/speech';
-import { ThemedText } from '../../ui/ThemedText';
+import { ThemedText, useThemedTextProps } from '../../ui/ThemedText';
 
 // Each part selects its own text, so that a key press renders only the part that changes.
 
@@ -18,34 +18,31 @@ function selectInputText({ question, input }: SessionState): string {
 function InputText({ isActive }: { isActive: boolean }) {
   const { isCompact } = useTheme();
   const text = useSessionState(selectInputText);
+  const textProps = useThemedTextProps({
+    variant: isCompact ? 'prompt' : 'title',
+    isTabular: true,
+    'aria-label': `Your answer: ${toSpokenMath(text) || 'empty'}`,
+  });
   if (text === '' && !isActive)
     return (
       <ThemedText color="textSecondary" style={styles.placeholder}>
         Tap to enter your answer
       </ThemedText>
     );
-  return (
-    <ThemedText
-      variant={isCompact ? 'prompt' : 'title'}
-      isTabular
-      aria-label={`Your answer: ${toSpokenMath(text) || 'empty'}`}
-    >
-      {/* A no-break space gives the empty field its line height. */}
-      {text || '\u00A0'}
-    </ThemedText>
-  );
+  // A no-break space gives the empty field its line height.
+  return <Text {...textProps}>{text || '\u00A0'}</Text>;
 }
 
 function UnitText({ side }: { side: 'prefix' | 'suffix' }) {
   const text = useSessionState(({ question, input }) =>
     getUnitAffixes(question, input)[side].trim(),
   );
-  if (text === '') return null;
-  return (
-    <ThemedText variant="heading" color="textSecondary" aria-label={toSpokenMath(text)}>
-      {text}
-    </ThemedText>
-  );
+  const textProps = useThemedTextProps({
+    variant: 'heading',
+    color: 'textSecondary',
+    'aria-label': toSpokenMath(text),
+  });
+  return text === '' ? null : <Text {...textProps}>{text}</Text>;
 }
 
 export function AnswerField({ isActive }: { isActive: boolean }) {
