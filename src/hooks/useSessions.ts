@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import type { FinishedSession } from '../session/records';
 import { useHistoryStore } from './useStores';
@@ -11,5 +11,6 @@ export function useSessions(): readonly FinishedSession[] | null {
     void loadSessions();
   }, [loadSessions]);
 
-  return useHistoryStore((state) => state.sessions);
+  // A store update renders in one block. A deferred render of the list yields to the event loop.
+  return useDeferredValue(useHistoryStore((state) => state.sessions));
 }
