@@ -21,7 +21,7 @@ export function insertSession(
   sessions: readonly FinishedSession[],
   session: FinishedSession,
 ): readonly FinishedSession[] {
-  const nextSessions = sessions.filter(({ id }) => id !== session.id);
+  const nextSessions = sessions.slice();
   insertNewestFirst(nextSessions, session);
   return nextSessions;
 }

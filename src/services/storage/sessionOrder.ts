@@ -8,7 +8,7 @@ function isNewer(session: FinishedSession, other: FinishedSession): boolean {
     : session.endedAt > other.endedAt;
 }
 
-/** Mutates `sessions`, which must be ordered newest first. */
+/** Mutates `sessions`, which must be ordered newest first, unless it already has `session`. */
 export function insertNewestFirst(sessions: FinishedSession[], session: FinishedSession): void {
   let lowIndex = 0;
   let highIndex = sessions.length;
@@ -17,5 +17,5 @@ export function insertNewestFirst(sessions: FinishedSession[], session: Finished
     if (isNewer(session, getElement(sessions, middleIndex))) highIndex = middleIndex;
     else lowIndex = middleIndex + 1;
   }
-  sessions.splice(lowIndex, 0, session);
+  if (sessions[lowIndex - 1]?.id !== session.id) sessions.splice(lowIndex, 0, session);
 }
