@@ -13,6 +13,17 @@ export function roundToPercent(probability: Fraction): Fraction {
   return probability.mul(100).round(PERCENT_DECIMAL_PLACES);
 }
 
+/**
+ * Compares at one decimal place. An input that is correctly rounded to more places also matches,
+ * because rounding it again can change the digit: 54.545…% is 54.55, which rounds to 54.6.
+ */
+function matchesPercent(givenPercent: Fraction, probability: Fraction): boolean {
+  if (givenPercent.round(PERCENT_DECIMAL_PLACES).equals(roundToPercent(probability))) return true;
+  let decimalPlaces = PERCENT_DECIMAL_PLACES;
+  while (!givenPercent.round(decimalPlaces).equals(givenPercent)) decimalPlaces += 1;
+  return givenPercent.equals(probability.mul(100).round(decimalPlaces));
+}
+
 function toGrade(isCorrect: boolean): Grade {
   return isCorrect ? 'correct' : 'incorrect';
 }
@@ -27,10 +38,7 @@ export function gradeAnswer(expected: AnswerSpec, input: string): Grade {
   if (expected.kind === 'digits') return toGrade(input === expected.value);
 
   const expectedValue = new Fraction(expected.value);
-  if (parsedAnswer.isPercent) {
-    const givenPercent = parsedAnswer.value.round(PERCENT_DECIMAL_PLACES);
-    return toGrade(givenPercent.equals(roundToPercent(expectedValue)));
-  }
+  if (parsedAnswer.isPercent) return toGrade(matchesPercent(parsedAnswer.value, expectedValue));
   return toGrade(parsedAnswer.value.equals(expectedValue));
 }
 

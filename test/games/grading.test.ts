@@ -120,6 +120,19 @@ test.each([
   expect(gradeAnswer(createProbability('1/2', format), input)).toBe('invalid');
 });
 
+test.each([
+  ['54.55', '6/11'],
+  ['53.85', '7/13'],
+  ['78.950', '15/19'],
+  ['54.545', '6/11'],
+])('accepts %s, which is %s correctly rounded to more than one decimal place', (input, value) => {
+  expect(gradeAnswer(createProbability(value), input)).toBe('correct');
+});
+
+test.each(['54.56', '54.6', '54.551', '55'])('grades %s against 6/11 as incorrect', (input) => {
+  expect(gradeAnswer(createProbability('6/11'), input)).toBe('incorrect');
+});
+
 test('offers both readings of a chance typed as a decimal', () => {
   expect(parseAnswer(createProbability('3/8'), '0.375').message).toBe(
     'Enter 37.5 for 37.5%, or tap % for 0.375%',
