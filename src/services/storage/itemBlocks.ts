@@ -5,7 +5,7 @@ import { selectValidValues, type RecordReader } from './recordReader';
 import { itemBlockSchema } from './schemas';
 import type { Write } from './writeOrder';
 
-const ITEM_BLOCK_SIZE = 50;
+export const ITEM_BLOCK_SIZE = 50;
 
 /** Returns the index of the first item in the block that holds `itemIndex`. */
 export function getBlockStartIndex(itemIndex: number): number {
