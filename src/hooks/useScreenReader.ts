@@ -7,17 +7,20 @@ import { useServices } from './useStores';
 // A view takes focus only after it is mounted natively, which follows React's commit.
 const FOCUS_DELAY_MS = 100;
 
-/** Moves the screen reader's focus to the element that holds the returned ref, once, on mount. */
-export function useInitialFocus<Element extends HostInstance>(): RefObject<Element | null> {
+/** Moves the screen reader's focus to the returned ref's element each time `isEnabled` turns true. */
+export function useInitialFocus<Element extends HostInstance>(
+  isEnabled = true,
+): RefObject<Element | null> {
   const { accessibilityService } = useServices();
   const elementRef = useRef<Element>(null);
 
   useEffect(() => {
+    if (!isEnabled) return undefined;
     const timerId = setTimeout(() => {
       if (elementRef.current) accessibilityService.moveFocus(elementRef.current);
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timerId);
-  }, [accessibilityService]);
+  }, [accessibilityService, isEnabled]);
 
   return elementRef;
 }

@@ -14,9 +14,9 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { ThemedText } from '../ui/ThemedText';
 import { SessionOverline } from './SessionOverline';
 
-export function PausedView({ onEnd }: { onEnd(): void }) {
+export function PausedView({ isCovered, onEnd }: { isCovered: boolean; onEnd(): void }) {
   const dispatchEvent = useDispatchEvent();
-  const titleRef = useInitialFocus<Text>();
+  const titleRef = useInitialFocus<Text>(!isCovered);
   const progress = useProgress();
   const durationMs = useSessionState(({ session }) => session.durationMs);
 

@@ -40,7 +40,11 @@ export function PlayScreen() {
 
   return (
     <ScreenFrame header={<PlayHeader hasButtons={!isSessionPaused} onEnd={requestEnd} />}>
-      {isSessionPaused ? <PausedView onEnd={requestEnd} /> : <CurrentPhaseView />}
+      {isSessionPaused ? (
+        <PausedView isCovered={isEndRequested} onEnd={requestEnd} />
+      ) : (
+        <CurrentPhaseView />
+      )}
       {isEndRequested && <EndDialog onCancel={() => setIsEndRequested(false)} />}
     </ScreenFrame>
   );

@@ -1,7 +1,7 @@
-import type { Ref } from 'react';
 import { StyleSheet, View, type Text } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useSessionState } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { MathText } from '../ui/MathText';
@@ -9,7 +9,8 @@ import { SessionOverline } from './SessionOverline';
 
 const LONG_PROMPT_LENGTH = 90;
 
-export function Prompt({ textRef }: { textRef?: Ref<Text> }) {
+export function Prompt({ takesFocus = false }: { takesFocus?: boolean }) {
+  const textRef = useInitialFocus<Text>(takesFocus);
   const { isCompact, isLargeText } = useTheme();
   const prompt = useSessionState(({ question }) => question.prompt);
   const [shortVariant, longVariant] = isCompact

@@ -1,6 +1,3 @@
-import type { Text } from 'react-native';
-
-import { useInitialFocus } from '../../../hooks/useScreenReader';
 import { useSessionState } from '../../../hooks/useStores';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Prompt } from '../Prompt';
@@ -9,13 +6,11 @@ import { TypedQuestion } from './TypedQuestion';
 
 export function QuestionView() {
   const answer = useSessionState(({ question }) => question.answer);
-  const promptRef = useInitialFocus<Text>();
-  const prompt = <Prompt textRef={promptRef} />;
 
-  if (answer.kind !== 'choice') return <TypedQuestion prompt={prompt} answer={answer} />;
+  if (answer.kind !== 'choice') return <TypedQuestion answer={answer} />;
   return (
     <ScrollBody isFooterTall footer={<ChoiceButtons choices={answer.choices} />}>
-      {prompt}
+      <Prompt takesFocus />
     </ScrollBody>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { SPACE } from '../../../constants/theme';
@@ -10,6 +10,7 @@ import { Overline } from '../../ui/Overline';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../../hooks/useTheme';
+import { Prompt } from '../Prompt';
 import { AnswerField } from './AnswerField';
 import { AnswerHint } from './AnswerHint';
 import { AnswerKeypad } from './AnswerKeypad';
@@ -29,7 +30,7 @@ function useScrollOnInput() {
   return scrollRef;
 }
 
-export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: TypedAnswerSpec }) {
+export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
   const { isCompact } = useTheme();
   const [openTool, setOpenTool] = useState<Tool | null>(null);
   const scrollRef = useScrollOnInput();
@@ -39,7 +40,7 @@ export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: T
     return (
       <>
         <ScrollBody>
-          {prompt}
+          <Prompt />
           <Touchable aria-label="Enter your answer" onPress={closeTool}>
             <AnswerField isActive={false} />
           </Touchable>
@@ -50,7 +51,7 @@ export function TypedQuestion({ prompt, answer }: { prompt: ReactNode; answer: T
   }
   return (
     <ScrollBody ref={scrollRef} isFooterTall footer={<AnswerKeypad answer={answer} />}>
-      {prompt}
+      <Prompt takesFocus />
       <View style={styles.answer}>
         {answer.kind === 'digits' ? (
           <DigitField cellCount={answer.value.length} />
