@@ -46,7 +46,12 @@ export default function LayoutRoute() {
             },
           })}
         />
-        <Stack.Screen name="play" dangerouslySingular />
+        <Stack.Screen
+          name="play"
+          dangerouslySingular
+          // From iOS 26, a rightward drag anywhere, such as across the keypad, is a back swipe by default.
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack>
       <ResumePrompt />
     </GestureHandlerRootView>

@@ -118,9 +118,8 @@ export const FONT_SCALE_LIMIT = {
   default: 2,
   /** For text that shares the screen with a timed stimulus, which must fit without scrolling. */
   timed: 1.4,
-  /** The score and the stimulus character are already several times the body size. */
+  /** The score is already several times the body size. */
   score: 1.5,
-  stimulus: 1,
 } as const;
 
 export const FONT = {

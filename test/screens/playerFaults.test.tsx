@@ -259,3 +259,15 @@ describe('records', () => {
     expectSummary();
   });
 });
+
+test('a finger that leaves Match and returns in the next trial does not answer that trial', async () => {
+  await launchGame('nback');
+  await waitUntilAnswerable();
+  await fireTouchEvent(getButton('Match'), 'responderGrant');
+  await advanceQuestion();
+
+  await fireTouchEvent(getButton('Match'), 'responderMove', 200);
+  await fireTouchEvent(getButton('Match'), 'responderMove', 0);
+
+  expect(getSessionState().items).toHaveLength(1);
+});

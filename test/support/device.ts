@@ -78,12 +78,12 @@ export async function triggerSystemBack() {
   await advanceClock();
 }
 
-/** `responderGrant` is touch-down, and `responderRelease` is touch-up. */
-export async function fireTouchEvent(element, eventName) {
+/** `responderGrant` is touch-down, and `responderRelease` is touch-up. The element is at the origin. */
+export async function fireTouchEvent(element, eventName, pageY = 0) {
   fireEvent(element, eventName, {
     persist() {},
-    currentTarget: { measure() {} },
-    nativeEvent: { timestamp: performance.now() },
+    currentTarget: { measure: (onMeasure) => onMeasure(0, 0, 44, 44, 0, 0) },
+    nativeEvent: { pageX: 0, pageY, timestamp: performance.now() },
   });
   await advanceClock();
 }
@@ -92,9 +92,9 @@ export function listAnnouncements() {
   return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 }
 
-/** The name of each element that was given the focus, in order. */
+/** The name of each element that was given the focus, in order. Android ignores an inaccessible one. */
 export function listFocusedNames() {
-  return AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(
-    ([{ props }]) => props.accessibilityLabel ?? props['aria-label'] ?? props.children,
-  );
+  return AccessibilityInfo.sendAccessibilityEvent.mock.calls
+    .filter(([{ props }]) => props.accessible)
+    .map(([{ props }]) => props.accessibilityLabel ?? props['aria-label'] ?? props.children);
 }

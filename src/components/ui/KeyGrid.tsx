@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH.hairline,
   },
   tall: { minHeight: SIZE.control },
-  emptyCell: { opacity: 0 },
+  // Yoga starts each cell at its minWidth, so an empty cell needs a key's to get an equal share.
+  emptyCell: { minWidth: SIZE.touchTarget, opacity: 0 },
 });

@@ -44,6 +44,8 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
         overDragResistanceFactor={0}
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
         animateOnMount={!isReducedMotion}
         overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
         // The default background and handle are announced as sliders that do nothing.

@@ -25,6 +25,8 @@ export function useThemedTextProps({
 }: ThemedTextProps) {
   const { colors } = useTheme();
   return {
+    // Headings receive the screen reader's focus, which Android gives only to an accessible view.
+    accessible: textProps.role === 'heading' ? true : undefined,
     maxFontSizeMultiplier: FONT_SCALE_LIMIT.default,
     style: [
       styles.text,

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { FONT_SCALE_LIMIT } from '../../../constants/theme';
 import type { FrameContent } from '../../../games/types';
 import { Panel } from '../../ui/Panel';
 import { ThemedText } from '../../ui/ThemedText';
@@ -17,7 +16,8 @@ export function FrameView({ content }: { content: FrameContent }) {
             testID="stimulus-character"
             variant="stimulus"
             color="accent"
-            maxFontSizeMultiplier={FONT_SCALE_LIMIT.stimulus}
+            // On Android, `maxFontSizeMultiplier` would not limit the line height.
+            allowFontScaling={false}
           >
             {content.character}
           </ThemedText>
