@@ -54,6 +54,7 @@ function createState(
     isInputOverLimit: false,
     responseStartMs: 0,
     debounceEndMs: 0,
+    keypadDebounceEndMs: 0,
     lastEventAt: now,
   };
   return enterStimulus(state, 0, session.durationMs);

@@ -4,12 +4,9 @@ import { selectCurrentItem, type Phase, type SessionState, type StimulusPhase } 
 
 export const DEBOUNCE_MS = 300;
 
-export function startDebounce(state: SessionState): SessionState {
-  return { ...state, debounceEndMs: state.session.durationMs + DEBOUNCE_MS };
-}
-
 export function enterPhase(state: SessionState, phase: Phase): SessionState {
-  return startDebounce({ ...state, phase, responseStartMs: state.session.durationMs });
+  const { durationMs } = state.session;
+  return { ...state, phase, responseStartMs: durationMs, debounceEndMs: durationMs + DEBOUNCE_MS };
 }
 
 function createFramePhase(

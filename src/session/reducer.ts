@@ -1,6 +1,6 @@
 import { getMaxInputLength } from '../games/answerParsing';
 import { recordAnswer } from './answers';
-import { enterNextFrame, enterNextQuestion, enterPhase, startDebounce } from './phases';
+import { DEBOUNCE_MS, enterNextFrame, enterNextQuestion, enterPhase } from './phases';
 import {
   isPaused,
   selectCurrentItem,
@@ -36,7 +36,12 @@ function isDebouncing(state: SessionState): boolean {
   return state.session.durationMs < state.debounceEndMs;
 }
 
+function isKeypadDebouncing(state: SessionState): boolean {
+  return state.session.durationMs < state.keypadDebounceEndMs;
+}
+
 function setInput(state: SessionState, input: string): SessionState {
+  if (isKeypadDebouncing(state)) return state;
   const { answer } = state.question;
   if (state.phase.kind !== 'answer' || answer.kind === 'choice') return state;
   if (input.length > getMaxInputLength(answer)) return { ...state, isInputOverLimit: true };
@@ -77,6 +82,16 @@ function handleTimeout(state: SessionState): SessionState {
   return enterNextFrame(state, phase, isStalled ? session.durationMs : phase.deadlineMs);
 }
 
+function handleResume(state: SessionState): SessionState {
+  const debounceEndMs = state.session.durationMs + DEBOUNCE_MS;
+  return {
+    ...state,
+    session: { ...state.session, status: 'inProgress' },
+    debounceEndMs,
+    keypadDebounceEndMs: debounceEndMs,
+  };
+}
+
 function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
   switch (event.type) {
     case 'typeCharacter':
@@ -84,7 +99,7 @@ function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
     case 'deleteCharacter':
       return setInput(state, state.input.slice(0, -1));
     case 'submit':
-      return submitAnswer(state, state.input);
+      return isKeypadDebouncing(state) ? state : submitAnswer(state, state.input);
     case 'selectChoice':
       return selectChoice(state, event.choice);
     case 'ready':
@@ -108,7 +123,7 @@ export function reduceSession(
     case 'pause':
       return { ...state, session: { ...state.session, status: 'paused' } };
     case 'resume':
-      return startDebounce({ ...state, session: { ...state.session, status: 'inProgress' } });
+      return handleResume(state);
     case 'end':
       return enterPhase(state, { kind: 'finished' });
     default:

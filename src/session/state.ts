@@ -1,4 +1,5 @@
 import type { Frame, Item, Question, Stimulus } from '../games/types';
+import { computeSum } from '../utils/arrays';
 import type { Session } from './records';
 
 /** Durations use `monotonicMs`; `isoTime` only labels records, because the wall clock can jump. */
@@ -35,6 +36,8 @@ export interface SessionState {
   responseStartMs: number;
   /** The play time before which Next, Ready and a choice count as the second tap of a double tap. */
   debounceEndMs: number;
+  /** The same for the keypad. Only Resume sets it, so that a fast first digit is never dropped. */
+  keypadDebounceEndMs: number;
   lastEventAt: Instant;
 }
 
@@ -73,7 +76,7 @@ export function selectTimeoutMs(state: SessionState): number | null {
 }
 
 export function sumFrameDurations(frames: readonly Frame[]): number {
-  return frames.reduce((totalMs, frame) => totalMs + (frame.durationMs ?? 0), 0);
+  return computeSum(frames.map((frame) => frame.durationMs ?? 0));
 }
 
 /** The time left in the current stimulus, as of the last event. */

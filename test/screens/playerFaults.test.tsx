@@ -271,3 +271,16 @@ test('a finger that leaves Match and returns in the next trial does not answer t
 
   expect(getSessionState().items).toHaveLength(1);
 });
+
+test('a double tap on the last Next stays on Results', async () => {
+  await launchGame('percentage');
+  await answerQuestions(9);
+  await submitAnswer();
+  await advanceClock(1000);
+
+  await pressButton('Next');
+  await advanceClock(80);
+  await pressButton('Home');
+
+  expect(screen).toHavePathname('/results');
+});

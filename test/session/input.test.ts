@@ -180,3 +180,17 @@ describe('calculator value', () => {
     expect(getCalculatorStore().calculator.entry).toBe('');
   });
 });
+
+test.each(['typeCharacter', 'deleteCharacter', 'submit'])(
+  'a double tap on Resume causes no %s',
+  (eventType) => {
+    startSession('percentage');
+    typeCharacters('39');
+    dispatchEvent('pause');
+    dispatchEvent('resume');
+
+    dispatchEvent(eventType, { character: '0', delayMs: DOUBLE_TAP_MS });
+
+    expect(getSessionState()).toMatchObject({ input: '39', items: [] });
+  },
+);

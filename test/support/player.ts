@@ -67,6 +67,10 @@ export async function submitAnswer({ isCorrect = true } = {}) {
   }
 }
 
+async function waitForResultsDebounce() {
+  if (getSessionState().phase.kind === 'finished') await advanceClock(DEBOUNCE_MS);
+}
+
 /** Taps Next, or waits out the rest of an N-back trial. */
 export async function advanceQuestion() {
   const stimulus = selectStimulus(getSessionState());
@@ -76,6 +80,7 @@ export async function advanceQuestion() {
     await advanceClock(DEBOUNCE_MS);
     await pressButton('Next');
   }
+  await waitForResultsDebounce();
 }
 
 export async function answerQuestions(count, { isCorrect = true } = {}) {
@@ -94,4 +99,5 @@ export async function playToResults({ correctCount }) {
 export async function endSession() {
   await pressButton('End');
   await pressButton('End now');
+  await waitForResultsDebounce();
 }

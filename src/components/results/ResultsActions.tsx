@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useIsDebouncing } from '../../hooks/useIsDebouncing';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
 import type { SessionWithItems } from '../../session/records';
@@ -9,15 +10,17 @@ import { formatShareLine } from '../../session/sessionText';
 import { navigateHome } from '../shell/HomeRedirect';
 import { ActionButton } from '../ui/ActionButton';
 import { ArrowClockwiseIcon, CheckCircleIcon, ExportIcon, HouseIcon } from '../ui/icons';
+import { layoutStyles } from '../ui/layoutStyles';
 import { PracticeButton } from './PracticeButton';
 
 export function ResultsActions({ record }: { record: SessionWithItems }) {
+  const isDebouncing = useIsDebouncing();
   const { shareService } = useServices();
   const startSession = useStartSession();
   const rowButtonProps = { variant: 'secondary', isSmall: true, style: styles.rowButton } as const;
 
   return (
-    <>
+    <View style={[layoutStyles.stack, isDebouncing && styles.inert]}>
       <ActionButton
         label="Play again"
         icon={ArrowClockwiseIcon}
@@ -40,11 +43,12 @@ export function ResultsActions({ record }: { record: SessionWithItems }) {
         />
         <ActionButton label="Home" icon={HouseIcon} onPress={navigateHome} {...rowButtonProps} />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   rowButton: { flexGrow: 1 },
+  inert: { pointerEvents: 'none' },
 });
