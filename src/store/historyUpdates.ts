@@ -1,6 +1,6 @@
 import type { DerivedRecords } from '../services/storage/historyReads';
 import { insertNewestFirst } from '../services/storage/sessionOrder';
-import { computeBests, updateBest } from '../session/bests';
+import { computeBests, isNewBest, updateBest } from '../session/bests';
 import { computeConditionSummaries, updateConditionSummary } from '../session/conditionSummaries';
 import type { FinishedSession } from '../session/records';
 
@@ -36,8 +36,12 @@ export function addToDerivedRecords(
 ): DerivedRecords {
   const { conditionKey } = session;
   const summary = updateConditionSummary(conditionSummaries[conditionKey], session);
+  const best = bests[conditionKey];
   return {
-    bests: replaceEntry(bests, conditionKey, updateBest(bests[conditionKey], session)),
+    // A tie keeps the holder even if the wall clock was set back.
+    bests: isNewBest(best, session)
+      ? replaceEntry(bests, conditionKey, updateBest(best, session))
+      : bests,
     conditionSummaries: replaceEntry(conditionSummaries, conditionKey, summary),
   };
 }

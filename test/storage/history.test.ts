@@ -52,14 +52,26 @@ describe('saveFinishedSession', () => {
     expect(stores.getHistory().sessions).toEqual([HIGH_RECORD.session, LOW_RECORD.session]);
   });
 
-  test('stores the bests that a rebuild would compute, however the wall clock moves', async () => {
+  test('a tie keeps the best after the wall clock is set back', async () => {
+    const firstRecord = createFinishedRecord({ score: 5, endedAt: '2027-01-02T10:00:00.000Z' });
+    const secondRecord = createFinishedRecord({ score: 5, endedAt: '2027-01-01T10:00:00.000Z' });
+
+    const { bests } = await loadAllRecords(
+      await createStorageWithHistory([firstRecord, secondRecord]),
+    );
+
+    expect(Object.values(bests)).toMatchObject([{ sessionId: firstRecord.session.id }]);
+  });
+
+  test('stores the best scores that a rebuild would compute, however the wall clock moves', async () => {
+    const listBestScores = (bests) => Object.values(bests).map((best) => best.bestScore);
     const resultArbitrary = fc.record({ score: fc.nat(3), day: fc.integer({ min: 1, max: 4 }) });
     const property = fc.asyncProperty(fc.array(resultArbitrary), async (results) => {
       const records = results.map(({ score, day }) =>
         createFinishedRecord({ score, endedAt: `2027-01-0${day}T10:00:00.000Z` }),
       );
       const { bests, sessions } = await loadAllRecords(await createStorageWithHistory(records));
-      expect(bests).toEqual(computeBests(sessions));
+      expect(listBestScores(bests)).toEqual(listBestScores(computeBests(sessions)));
     });
 
     await fc.assert(property, { seed: 1, numRuns: 50 });
