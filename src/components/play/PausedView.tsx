@@ -1,10 +1,10 @@
 import { StyleSheet, View, type Text } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
-import { useProgress } from '../../hooks/useProgress';
 import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useDispatchEvent, useSessionState } from '../../hooks/useStores';
 import { formatDuration } from '../../utils/dateFormat';
+import { formatNumber } from '../../utils/numberFormat';
 import { ActionButton } from '../ui/ActionButton';
 import { IconPlate } from '../ui/IconPlate';
 import { PauseIcon, PlayIcon } from '../ui/icons';
@@ -17,7 +17,7 @@ import { SessionOverline } from './SessionOverline';
 export function PausedView({ isCovered, onEnd }: { isCovered: boolean; onEnd(): void }) {
   const dispatchEvent = useDispatchEvent();
   const titleRef = useInitialFocus<Text>(!isCovered);
-  const progress = useProgress();
+  const answeredCount = useSessionState(({ session }) => session.answered);
   const durationMs = useSessionState(({ session }) => session.durationMs);
 
   const footer = (
@@ -44,7 +44,7 @@ export function PausedView({ isCovered, onEnd }: { isCovered: boolean; onEnd(): 
         <View style={styles.metrics}>
           <MetricPanel
             metrics={[
-              { label: progress.noun, value: progress.text },
+              { label: 'Answered', value: formatNumber(answeredCount) },
               { label: 'Time played', value: formatDuration(durationMs) },
             ]}
           />

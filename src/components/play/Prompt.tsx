@@ -11,7 +11,7 @@ const LONG_PROMPT_LENGTH = 90;
 
 export function Prompt({ takesFocus = false }: { takesFocus?: boolean }) {
   const textRef = useInitialFocus<Text>(takesFocus);
-  const { isCompact, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const prompt = useSessionState(({ question }) => question.prompt);
   const [shortVariant, longVariant] = isCompact
     ? (['heading', 'button'] as const)
@@ -19,7 +19,7 @@ export function Prompt({ takesFocus = false }: { takesFocus?: boolean }) {
 
   return (
     <View style={styles.prompt}>
-      {!isLargeText && <SessionOverline />}
+      <SessionOverline />
       <MathText
         ref={textRef}
         role="heading"

@@ -1,6 +1,7 @@
 import { GAME_METADATA } from '../../constants/games';
 import { findTypeLabel } from '../../games/definitions';
 import { useSessionState } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { MODE_LABELS } from '../../session/sessionText';
 import { isPaused, type SessionState } from '../../session/state';
 import { Overline } from '../ui/Overline';
@@ -18,7 +19,12 @@ function selectOverlineText(state: SessionState): string {
 export function SessionOverline(
   props: Pick<ThemedTextProps, 'isCentered' | 'maxFontSizeMultiplier'>,
 ) {
-  const text = useSessionState(selectOverlineText);
+  const { isLargeText } = useTheme();
+  // At large text only the mode is shown, which leaves the room to the prompt.
+  const text = useSessionState((state) =>
+    isLargeText ? MODE_LABELS[state.session.mode] : selectOverlineText(state),
+  );
+  if (text === undefined) return null;
   return (
     <Overline color="accent" {...props}>
       {text}

@@ -1,7 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BottomInset } from './BottomInset';
 import { layoutStyles } from './layoutStyles';
@@ -16,8 +16,12 @@ interface ScrollBodyProps {
 }
 
 export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyProps) {
-  const { canPinTallFooter } = useTheme();
+  const { colors, canPinTallFooter } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const isFooterPinned = footer !== undefined && (canPinTallFooter || !isFooterTall);
+  // The line shows that content continues behind the footer.
+  const hasDivider = isFooterPinned && contentHeight - viewportHeight > SPACE.md;
   const footerView = (
     <>
       {footer !== undefined && (
@@ -34,10 +38,13 @@ export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyPr
         alwaysBounceVertical={false}
         style={layoutStyles.fill}
         contentContainerStyle={styles.container}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         <View style={[layoutStyles.contentColumn, styles.content]}>{children}</View>
         {!isFooterPinned && footerView}
       </ScrollView>
+      {hasDivider && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
       {isFooterPinned && footerView}
     </>
   );
@@ -46,5 +53,6 @@ export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyPr
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  divider: { height: BORDER_WIDTH.hairline, marginBottom: -BORDER_WIDTH.hairline },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
 });

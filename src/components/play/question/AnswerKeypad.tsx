@@ -8,6 +8,7 @@ import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { ActionButton } from '../../ui/ActionButton';
 import { KeyGrid } from '../../ui/KeyGrid';
+import { AnswerHint } from './AnswerHint';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -31,7 +32,7 @@ function SubmitButton() {
 }
 
 export function AnswerKeypad({ answer }: { answer: TypedAnswerSpec }) {
-  const { isCompact } = useTheme();
+  const { isCompact, canPinTallFooter } = useTheme();
   const dispatchEvent = useDispatchEvent();
   const { topRow, cornerKey } = getSymbolKeys(answer);
 
@@ -49,6 +50,8 @@ export function AnswerKeypad({ answer }: { answer: TypedAnswerSpec }) {
         isShort={isCompact}
         onKeyPress={handleKeyPress}
       />
+      {/* Above a scrolling keypad, a hint that changes its line count would move the keys. */}
+      {!canPinTallFooter && <AnswerHint answer={answer} />}
       <SubmitButton />
     </>
   );

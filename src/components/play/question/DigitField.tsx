@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../../constants/theme';
 import { useSessionState } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
 import { layoutStyles } from '../../ui/layoutStyles';
 import { ThemedText } from '../../ui/ThemedText';
 import { DigitCells } from '../DigitCells';
@@ -12,9 +13,10 @@ function TypedDigits({ cellCount }: { cellCount: number }) {
 }
 
 export function DigitField({ cellCount }: { cellCount: number }) {
+  const { isLargeText } = useTheme();
   const statusNotes = useSessionState(({ question }) => question.statusNotes);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isLargeText && styles.cellsLast]}>
       <TypedDigits cellCount={cellCount} />
       <View style={layoutStyles.splitRow}>
         {statusNotes?.map((note) => (
@@ -29,4 +31,6 @@ export function DigitField({ cellCount }: { cellCount: number }) {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
+  // Keeps the cells next to the keypad.
+  cellsLast: { flexDirection: 'column-reverse' },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import type { TypedAnswerSpec } from '../../../games/types';
 import { useStores } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
 import { ToolButtons, type Tool } from '../../tools/ToolButtons';
 import { ToolSheet } from '../../tools/ToolSheet';
 import { Overline } from '../../ui/Overline';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Touchable } from '../../ui/Touchable';
-import { useTheme } from '../../../hooks/useTheme';
 import { Prompt } from '../Prompt';
 import { AnswerField } from './AnswerField';
 import { AnswerHint } from './AnswerHint';
@@ -31,7 +31,7 @@ function useScrollOnInput() {
 }
 
 export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
-  const { isCompact } = useTheme();
+  const { isCompact, canPinTallFooter } = useTheme();
   const [openTool, setOpenTool] = useState<Tool | null>(null);
   const scrollRef = useScrollOnInput();
   const closeTool = () => setOpenTool(null);
@@ -64,7 +64,7 @@ export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
             <AnswerField isActive />
           </>
         )}
-        <AnswerHint answer={answer} />
+        {canPinTallFooter && <AnswerHint answer={answer} />}
       </View>
     </ScrollBody>
   );

@@ -5,6 +5,7 @@ import { SPACE } from '../../../constants/theme';
 import type { Stimulus } from '../../../games/types';
 import { useInitialFocus } from '../../../hooks/useScreenReader';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
+import { useTheme } from '../../../hooks/useTheme';
 import { selectFrame } from '../../../session/state';
 import { ActionButton } from '../../ui/ActionButton';
 import { ScrollBody } from '../../ui/ScrollBody';
@@ -12,14 +13,17 @@ import { ThemedText } from '../../ui/ThemedText';
 import { SessionOverline } from '../SessionOverline';
 
 function Instruction({ stimulus }: { stimulus: Stimulus }) {
+  const { isLargeText } = useTheme();
   const instructionRef = useInitialFocus<Text>();
   return (
     <View style={styles.instruction}>
       <SessionOverline />
-      <ThemedText ref={instructionRef} role="heading" variant="prompt">
+      <ThemedText ref={instructionRef} role="heading" variant={isLargeText ? 'button' : 'prompt'}>
         {stimulus.instruction}
       </ThemedText>
-      <ThemedText color="textSecondary">{stimulus.note}</ThemedText>
+      <ThemedText variant={isLargeText ? 'caption' : 'body'} color="textSecondary">
+        {stimulus.note}
+      </ThemedText>
     </View>
   );
 }
@@ -44,7 +48,7 @@ export function SelfPacedStimulus({
   children: ReactNode;
 }) {
   return (
-    <ScrollBody key={stimulus.instruction} footer={<ReadyButton />}>
+    <ScrollBody key={stimulus.instruction} isFooterTall footer={<ReadyButton />}>
       <Instruction stimulus={stimulus} />
       {children}
       <ThemedText variant="caption" color="textSecondary" isCentered style={styles.reminder}>
