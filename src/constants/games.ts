@@ -17,7 +17,7 @@ export function isGameId(value: unknown): value is GameId {
 
 interface GameMetadata {
   name: string;
-  theme: string;
+  category: string;
   tagline: string;
   /** What this game calls one question. */
   questionNoun: string;
@@ -29,7 +29,7 @@ interface GameMetadata {
 export const GAME_METADATA: Record<GameId, GameMetadata> = {
   digitSpan: {
     name: 'Digit Span',
-    theme: 'Memory',
+    category: 'Memory',
     tagline: 'Hold a run of digits in mind.',
     questionNoun: 'Round',
     instructions:
@@ -45,7 +45,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
   },
   nback: {
     name: 'N-back',
-    theme: 'Focus',
+    category: 'Focus',
     tagline: 'Spot the digit that comes back.',
     questionNoun: 'Trial',
     instructions:
@@ -60,7 +60,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
   },
   percentage: {
     name: 'Percentage',
-    theme: 'Mental math',
+    category: 'Mental math',
     tagline: 'Work out parts, rates and prices.',
     questionNoun: 'Question',
     instructions: 'Solve each problem at your own pace. Every answer is a whole number.',
@@ -74,7 +74,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
   },
   planning: {
     name: 'Planning',
-    theme: 'Order and priority',
+    category: 'Order and priority',
     tagline: 'Keep track of a changing plan.',
     questionNoun: 'Question',
     instructions:
@@ -89,7 +89,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
   },
   probability: {
     name: 'Probability',
-    theme: 'Chance and odds',
+    category: 'Chance and odds',
     tagline: 'Work out chances and compare odds.',
     questionNoun: 'Question',
     instructions: 'Type or choose each answer at your own pace. Fractions need not be reduced.',
@@ -103,7 +103,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
   },
   magnitude: {
     name: 'Magnitude',
-    theme: 'Large numbers',
+    category: 'Large numbers',
     tagline: 'Get the zeros in the right place.',
     questionNoun: 'Question',
     instructions:

@@ -18,7 +18,7 @@ const LIGHT_PALETTE = {
   magnitude: '#4A650F',
 };
 
-export type Palette = typeof LIGHT_PALETTE;
+type Palette = typeof LIGHT_PALETTE;
 export type ColorScheme = 'light' | 'dark';
 
 export const PALETTES: Record<ColorScheme, Palette> = {

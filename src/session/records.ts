@@ -2,7 +2,7 @@ import type { GameId } from '../constants/games';
 import type { Condition, GameOptions, Item, PracticeTarget, ScoreTotals } from '../games/types';
 
 export const SESSION_STATUSES = ['inProgress', 'paused', 'completed', 'abandoned'] as const;
-export type SessionStatus = (typeof SESSION_STATUSES)[number];
+type SessionStatus = (typeof SESSION_STATUSES)[number];
 
 /** Only `standard` sessions count toward bests, trends, level suggestions and play counts. */
 export const SESSION_MODES = ['standard', 'replay', 'practice'] as const;

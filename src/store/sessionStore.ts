@@ -4,16 +4,14 @@ import { readClock } from '../services/clock';
 import type { IdService } from '../services/ids';
 import { finishSession } from '../session/completion';
 import { createSessionState, restoreSessionState } from '../session/initialState';
-import type { Best, FinishedSession, SessionWithItems } from '../session/records';
+import type { FinishedSession, SessionWithItems } from '../session/records';
 import { reduceSession, type SessionEvent } from '../session/reducer';
 import type { SessionRequest } from '../session/requests';
 import { isPaused, isUnfinished, type SessionState } from '../session/state';
+import type { BestComparison } from './historyStore';
 import type { RecordStores } from './recordStores';
 
-export interface SessionResult extends SessionWithItems<FinishedSession> {
-  isNewBest: boolean;
-  previousBest: Best | undefined;
-}
+export type SessionResult = SessionWithItems<FinishedSession> & BestComparison;
 
 export interface SessionStoreState {
   /** A finished state stays until the next start, so that Play can read it while it unmounts. */

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/services/storage/keyValueStorage';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   entries: Map<string, string>;
 }
 

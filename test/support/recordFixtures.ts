@@ -51,7 +51,7 @@ export function createSessionFixture(overrides: SessionOverrides = {}) {
   } as FinishedSession;
 }
 
-export function createItemFixture(overrides: Partial<Item> = {}): Item {
+function createItemFixture(overrides: Partial<Item> = {}): Item {
   const { sessionId = 'fixture', index = 0 } = overrides;
   return {
     id: `${sessionId}:${index}`,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSessionStore } from '../../hooks/useStores';
 import type { FinishedSession } from '../../session/records';
 import { DeleteSessionDialog } from '../history/DeleteSessionDialog';
-import { navigateHome } from '../shell/HomeRedirect';
+import { navigateHome } from '../shell/navigation';
 import { IconButton } from '../ui/ActionButton';
 import { TrashIcon } from '../ui/icons';
 

@@ -1,4 +1,4 @@
-import { navigateHome } from '../shell/HomeRedirect';
+import { navigateHome } from '../shell/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyState } from '../ui/EmptyState';
 import { HouseIcon, WarningCircleIcon } from '../ui/icons';

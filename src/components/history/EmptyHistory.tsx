@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { GAME_METADATA, type GameId } from '../../constants/games';
-import { navigateHome } from '../shell/HomeRedirect';
+import { navigateHome } from '../shell/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyState } from '../ui/EmptyState';
 import { GAME_ICONS } from '../ui/gameIcons';

@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 
 function GameTile({ gameId, today }: { gameId: GameId; today: Date }) {
   const { colors, isLargeText } = useTheme();
-  const { name, theme } = GAME_METADATA[gameId];
+  const { name, category } = GAME_METADATA[gameId];
   const lastPlayedAt = useHistoryStore((state) =>
     selectLastPlayedAt(state.conditionSummaries, gameId),
   );
@@ -24,7 +24,7 @@ function GameTile({ gameId, today }: { gameId: GameId; today: Date }) {
 
   return (
     <Touchable
-      aria-label={`${name}, ${theme}, ${dateText ? `last played ${dateText}` : 'not played yet'}`}
+      aria-label={`${name}, ${category}, ${dateText ? `last played ${dateText}` : 'not played yet'}`}
       style={[
         styles.tile,
         isLargeText ? styles.fullWidth : styles.halfWidth,
@@ -40,7 +40,7 @@ function GameTile({ gameId, today }: { gameId: GameId; today: Date }) {
       </View>
       <ThemedText variant="button">{name}</ThemedText>
       <ThemedText variant="caption" color="textSecondary">
-        {theme}
+        {category}
       </ThemedText>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { toSpokenDigits } from '../../utils/speech';
 import { useThemedTextProps } from '../ui/ThemedText';
 
@@ -30,7 +31,7 @@ const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCe
   });
 
   // A no-break space gives an empty cell the line height of a digit.
-  return <Text {...textProps}>{digit || '\u00A0'}</Text>;
+  return <Text {...textProps}>{digit || NO_BREAK_SPACE}</Text>;
 });
 
 interface DigitCellsProps {

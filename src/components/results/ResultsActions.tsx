@@ -7,7 +7,7 @@ import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
 import type { SessionWithItems } from '../../session/records';
 import { formatShareLine } from '../../session/sessionText';
-import { navigateHome } from '../shell/HomeRedirect';
+import { navigateHome } from '../shell/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { ArrowClockwiseIcon, CheckCircleIcon, ExportIcon, HouseIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';

@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/theme';
 import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { Session, TypeTotals } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
-import { formatAccuracy } from '../../utils/numberFormat';
+import { formatAccuracy, NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Panel } from '../ui/Panel';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -15,7 +15,10 @@ import { ThemedText } from '../ui/ThemedText';
 function TypeRow({ label, totals }: { label: string; totals: TypeTotals }) {
   const { correct, answered, totalResponseMs } = totals;
   const accuracyText = formatAccuracy(totals);
-  const meanTimeText = `${formatSeconds(totalResponseMs / answered)} avg`.replaceAll(' ', '\u00A0');
+  const meanTimeText = `${formatSeconds(totalResponseMs / answered)} avg`.replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
 
   return (
     <View

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useStores } from '../../hooks/useStores';
-import { navigateHome } from '../shell/HomeRedirect';
+import { navigateHome } from '../shell/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { Dialog } from '../ui/Dialog';
 import { TrashIcon } from '../ui/icons';

@@ -1,9 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 
-/** Pops back to Home; `Redirect` would put a second Home on the stack. */
-export function navigateHome() {
-  router.dismissTo('/');
-}
+import { navigateHome } from './navigation';
 
 export function HomeRedirect() {
   useFocusEffect(navigateHome);

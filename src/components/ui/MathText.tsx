@@ -1,4 +1,5 @@
 import { useTheme } from '../../hooks/useTheme';
+import { NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { toSpokenMath } from '../../utils/speech';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
 
@@ -11,7 +12,7 @@ export function MathText({ children, ...textProps }: ThemedTextProps & { childre
   // No-break spaces keep an expression on one line, unless large text needs it to wrap.
   const text = isLargeText
     ? children
-    : children.replace(OPERATOR_SPACING_PATTERN, '\u00A0$1\u00A0');
+    : children.replace(OPERATOR_SPACING_PATTERN, `${NO_BREAK_SPACE}$1${NO_BREAK_SPACE}`);
   return (
     <ThemedText aria-label={toSpokenMath(children)} {...textProps}>
       {text}

@@ -7,7 +7,7 @@ import { parseRecord } from './schemas';
 import type { Write } from './writeOrder';
 
 /** An `invalid` value is corrupt. An `unreadable` one may be intact: its read rejected. */
-export type ReadResult<T> =
+type ReadResult<T> =
   | { key: string; status: 'valid'; value: T }
   | { key: string; status: 'missing' | 'invalid' | 'unreadable'; value?: undefined };
 

@@ -1,4 +1,4 @@
-export type SerialExecutor = <T>(task: () => Promise<T>) => Promise<T>;
+type SerialExecutor = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that starts each task after every earlier task has settled. */
 export function createSerialExecutor(): SerialExecutor {

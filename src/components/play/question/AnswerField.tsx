@@ -5,7 +5,7 @@ import { getUnitAffixes } from '../../../games/answerFormat';
 import { useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import type { SessionState } from '../../../session/state';
-import { formatNumber } from '../../../utils/numberFormat';
+import { formatNumber, NO_BREAK_SPACE } from '../../../utils/numberFormat';
 import { toSpokenMath } from '../../../utils/speech';
 import { ThemedText, useThemedTextProps } from '../../ui/ThemedText';
 
@@ -30,7 +30,7 @@ function InputText({ isActive }: { isActive: boolean }) {
       </ThemedText>
     );
   // A no-break space gives the empty field its line height.
-  return <Text {...textProps}>{text || '\u00A0'}</Text>;
+  return <Text {...textProps}>{text || NO_BREAK_SPACE}</Text>;
 }
 
 function UnitText({ side }: { side: 'prefix' | 'suffix' }) {
