@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
+import { DEBOUNCE_MS } from '../../src/session/phases';
 import { advanceClock, launchApp, pressButton, relaunchApp } from '../support/app';
 import { openNotificationShade, setAppState, triggerSystemBack } from '../support/device';
 import {
@@ -122,6 +123,7 @@ describe('ending', () => {
     await doubleTapButton('End now');
     expect(screen.getByText('Ended early')).toBeOnTheScreen();
 
+    await advanceClock(DEBOUNCE_MS);
     await pressButton('Home');
     expect(screen.getByText('No best yet')).toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ export class ReferenceModel {
   durationMs = 0;
   pausedMs = 0;
   savedDurations = { durationMs: 0, pausedMs: 0 };
+  resumeMs = -Infinity;
   isPaused = false;
   isFinished = false;
 
@@ -75,7 +76,10 @@ export class ReferenceModel {
     if (this.isPaused || this.isAnswered) return;
     const [frame] = this.frames;
     const isTyped = this.question.answer.kind !== 'choice';
-    if (frame ? frame.acceptsAnswer : isTyped || this.acceptsTap()) this.recordAnswer(isCorrect);
+    const acceptsInput = isTyped
+      ? this.durationMs - this.resumeMs >= DEBOUNCE_MS
+      : this.acceptsTap();
+    if (frame ? frame.acceptsAnswer : acceptsInput) this.recordAnswer(isCorrect);
   }
 
   handleReady() {
@@ -100,6 +104,7 @@ export class ReferenceModel {
   }
 
   handleResume() {
+    this.resumeMs = this.durationMs;
     this.isPaused = false;
     this.debounceStartMs = this.durationMs;
   }

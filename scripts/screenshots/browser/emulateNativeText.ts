@@ -10,7 +10,7 @@ export function emulateNativeText(fontScale: number): void {
 
   interface Fiber {
     return: Fiber | null;
-    memoizedProps: { maxFontSizeMultiplier?: number } | null;
+    memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
   }
 
   /** react-native-web does not forward the prop to the DOM, so it is read from React's tree. */
@@ -18,6 +18,7 @@ export function emulateNativeText(fontScale: number): void {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
     if (!fiberKey) throw new Error(`text "${element.textContent}" has no React fiber`);
     for (let fiber: Fiber | null = Reflect.get(element, fiberKey); fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
       const maxMultiplier = fiber.memoizedProps?.maxFontSizeMultiplier;
       if (maxMultiplier) return maxMultiplier;
     }
