@@ -4,7 +4,7 @@ import { createCondition, createSession, findLongestPromptSession } from '../ses
 test('scratch calculator', ALL_SIZES, async ({ player }) => {
   await player.resumeSession(createSession(createCondition('percentage', 3, { calculator: true })));
   await player.pressButton('Calculator');
-  await player.captureScreen('calculator-empty', 'It never fills in your answer.');
+  await player.captureScreen('calculator-empty', 'Scratch calculator');
   await player.pressLabels('1250');
   await player.pressButton('Times');
   await player.pressLabels('35');
@@ -23,5 +23,5 @@ test('combination guide and calculation support', ALL_SIZES, async ({ player }) 
   await player.captureScreen('combination-guide', /nCr/);
   await player.pressButton('Close');
   await player.pressButton('Calculation support');
-  await player.captureScreen('combination-support', 'It never fills in your answer.');
+  await player.captureScreen('combination-support', 'Tap to enter your answer');
 });

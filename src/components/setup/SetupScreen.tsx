@@ -5,8 +5,10 @@ import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { OptionField, OptionValue } from '../../games/types';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useHistoryStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { buildConditionKey, getDefaultCondition, parseConditionKey } from '../../session/condition';
 import { selectLastPlayedConditionKey } from '../../session/conditionSummaries';
+import { ActionButton } from '../ui/ActionButton';
 import { BackHeader } from '../ui/BackHeader';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -15,14 +17,15 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { ThemedText } from '../ui/ThemedText';
 import { ConditionBest } from './ConditionBest';
 import { GameTitle } from './GameTitle';
+import { GuideButton } from './GuideButton';
 import { LevelSuggestion } from './LevelSuggestion';
 import { OptionControl } from './OptionControl';
-import { SetupActions } from './SetupActions';
 
 const LEVEL_SEGMENTS = LEVELS.map((level) => ({ value: level, label: String(level) }));
 
 export function SetupScreen({ gameId }: { gameId: GameId }) {
   const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
+  const { canPinTallFooter } = useTheme();
   const startSession = useStartSession();
   const lastConditionKey = useHistoryStore((state) =>
     selectLastPlayedConditionKey(state.conditionSummaries, gameId),
@@ -42,15 +45,18 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
   return (
     <ScreenFrame header={<BackHeader />}>
       <ScrollBody
-        isFooterTall
         footer={
-          <SetupActions
-            gameId={gameId}
-            onStart={() => startSession({ condition, mode: 'standard' })}
-          />
+          <>
+            {canPinTallFooter && <GuideButton gameId={gameId} />}
+            <ActionButton
+              label="Start"
+              onPress={() => startSession({ condition, mode: 'standard' })}
+            />
+          </>
         }
       >
         <GameTitle gameId={gameId} />
+        {!canPinTallFooter && <GuideButton gameId={gameId} />}
         <Section title="Level">
           <SegmentedControl
             label="Level"

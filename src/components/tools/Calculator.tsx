@@ -25,7 +25,9 @@ const COMPACT_KEY_ROWS = [
   ['.', '0', '='],
 ];
 
+/** At large text it keeps to one line where it can, so that every key stays in view. */
 function CalculatorDisplay() {
+  const { isLargeText } = useTheme();
   const calculator = useCalculatorStore((state) => state.calculator);
   const { result, errorMessage } = calculator;
   const expression = formatExpression(calculator);
@@ -34,8 +36,8 @@ function CalculatorDisplay() {
   if (result) {
     return (
       <>
-        <MathText color="textSecondary">{`${expression} =`}</MathText>
-        <MathText variant="prompt" isTabular>
+        {!isLargeText && <MathText color="textSecondary">{`${expression} =`}</MathText>}
+        <MathText variant={isLargeText ? 'heading' : 'prompt'} isTabular>
           {result.text}
         </MathText>
       </>
@@ -55,7 +57,7 @@ function CalculatorDisplay() {
       )}
       {expression === '' && errorMessage === undefined && (
         <ThemedText variant="caption" color="textSecondary">
-          It never fills in your answer.
+          {isLargeText ? 'For rough work only.' : 'It never fills in your answer.'}
         </ThemedText>
       )}
     </>

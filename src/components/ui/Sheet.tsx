@@ -12,7 +12,7 @@ import { CaretDownIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
-const HEIGHT_RATIO = 0.6;
+const HEIGHT_RATIO = 0.62;
 const FULL_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {

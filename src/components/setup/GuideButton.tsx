@@ -9,28 +9,27 @@ import { ActionButton } from '../ui/ActionButton';
 import { IconNote } from '../ui/IconNote';
 import { BookOpenIcon, InfoIcon } from '../ui/icons';
 
-export function SetupActions({ gameId, onStart }: { gameId: GameId; onStart(): void }) {
-  const hasGuide = GUIDE_LESSONS[gameId] !== undefined;
+/** Renders nothing for a game without a guide. */
+export function GuideButton({ gameId }: { gameId: GameId }) {
   const isFirstRun = useHistoryStore(
     (state) => selectLastPlayedAt(state.conditionSummaries, gameId) === undefined,
   );
 
+  if (!GUIDE_LESSONS[gameId]) return null;
+
   return (
     <>
-      {hasGuide && isFirstRun && (
+      {isFirstRun && (
         <View style={styles.reminder}>
           <IconNote icon={InfoIcon}>First run? Review the guide before you start.</IconNote>
         </View>
       )}
-      {hasGuide && (
-        <ActionButton
-          label="Review guide"
-          icon={BookOpenIcon}
-          variant="secondary"
-          onPress={() => router.navigate(`/guide/${gameId}`)}
-        />
-      )}
-      <ActionButton label="Start" onPress={onStart} />
+      <ActionButton
+        label="Review guide"
+        icon={BookOpenIcon}
+        variant="secondary"
+        onPress={() => router.navigate(`/guide/${gameId}`)}
+      />
     </>
   );
 }
