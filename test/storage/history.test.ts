@@ -173,7 +173,7 @@ describe('history size', () => {
   test('a small history loads without a timer', async () => {
     jest.useFakeTimers();
 
-    expect((await loadAllRecords(await createStorageOfSize(200))).sessions).toHaveLength(200);
+    expect((await loadAllRecords(await createStorageOfSize(100))).sessions).toHaveLength(100);
   });
 
   test('a delete from loaded sessions reads nothing', async () => {

@@ -1,5 +1,5 @@
 // `multiGet` is quadratic in its key count, and validating one batch must fit in a frame.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
