@@ -107,6 +107,7 @@ export const SIZE = {
   switchThumb: 26,
   stimulusMaxHeight: 340,
   dialogMaxWidth: 400,
+  sheetCompactHeight: 360,
   sheetMaxHeight: 420,
   contentMaxWidth: 560,
 } as const;

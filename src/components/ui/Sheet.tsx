@@ -25,11 +25,12 @@ interface SheetProps {
 
 /** Open for as long as it is mounted. It is not a Modal, which would pause play on Android. */
 export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
-  const { colors, isReducedMotion, isLargeText } = useTheme();
+  const { colors, isReducedMotion, isLargeText, isCompact } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const titleRef = useInitialFocus<Text>();
-  const reservedHeight = Math.min(SIZE.sheetMaxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
+  const maxHeight = isCompact ? SIZE.sheetCompactHeight : SIZE.sheetMaxHeight;
+  const reservedHeight = Math.min(maxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
   const sheetHeight = isFullHeight ? windowHeight * FULL_HEIGHT_RATIO : reservedHeight;
 
   return (
