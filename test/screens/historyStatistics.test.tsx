@@ -101,9 +101,9 @@ describe('the trend', () => {
   });
 
   test('says when its points are averages', async () => {
-    await openGameHistory('percentage', Array(120).fill({}));
+    await openGameHistory('percentage', Array(2000).fill({}));
 
-    expect(screen.getByText('120 sessions, averaged into 50 points')).toBeOnTheScreen();
+    expect(screen.getByText('2,000 sessions, averaged into 50 points')).toBeOnTheScreen();
   });
 
   test('gives way to a note when the game has no standard session', async () => {

@@ -2,13 +2,15 @@ import { screen } from 'expo-router/testing-library';
 
 import { generateQuestionSeries } from '../../scripts/questionSeries';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
-import { getAppContext, launchApp, pressButton } from './app';
+import { advanceClock, getAppContext, launchApp, pressButton } from './app';
 import { startGame } from './player';
 import {
   createItemFixtures,
   createSessionFixture,
   createStorageWithHistory,
 } from './recordFixtures';
+
+const BATCH_TIMERS_MS = 50;
 
 const MAX_SEED = 10_000;
 
@@ -26,7 +28,11 @@ export function createHistoryStorage(overridesList) {
 }
 
 export async function launchWithHistory(overridesList, launchOptions = {}) {
-  return launchApp({ storage: await createHistoryStorage(overridesList), ...launchOptions });
+  const storage = await createHistoryStorage(overridesList);
+  const services = await launchApp({ storage, ...launchOptions });
+  // A large history waits for one timer per batch.
+  await advanceClock(BATCH_TIMERS_MS);
+  return services;
 }
 
 /** Launches a fresh install and starts the game from its Setup. */
