@@ -18,7 +18,7 @@ const MIN_TARGET_SIZE = 44;
 function expectAccessibleControls() {
   const controls = listControls().map(({ props }) => {
     const { minHeight } = StyleSheet.flatten(props.style) ?? {};
-    const { role, accessibilityLabel: name } = props;
+    const { role = props.accessibilityRole, accessibilityLabel: name } = props;
     return { path: screen.getPathname(), role, name, minHeight };
   });
   const isAccessible = ({ role, name, minHeight }) =>

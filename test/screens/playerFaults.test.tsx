@@ -5,6 +5,7 @@ import { DivideIcon, PlusIcon } from '../../src/components/ui/icons';
 import { GAME_IDS, GAME_METADATA } from '../../src/constants/games';
 import { advanceClock, launchApp, pressButton, pressControl } from '../support/app';
 import {
+  fireKeyEvent,
   fireTouchEvent,
   setAppState,
   setSystemPreferences,
@@ -107,9 +108,9 @@ describe('fast taps', () => {
   test('seven digits tapped 60 ms apart arrive in order', async () => {
     await launchGame('percentage');
     for (const digit of '4471190') {
-      await fireTouchEvent(getButton(digit), 'responderGrant');
+      fireKeyEvent(digit, 'down');
       await advanceClock(30);
-      await fireTouchEvent(getButton(digit), 'responderRelease');
+      fireKeyEvent(digit, 'up');
       await advanceClock(30);
     }
 

@@ -1,6 +1,7 @@
 // Stands in for the operating system: its preferences, and the events that it sends to the app.
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState, BackHandler, Dimensions, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 
 import { advanceClock } from './app';
 
@@ -86,6 +87,21 @@ export async function fireTouchEvent(element, eventName, pageY = 0) {
     nativeEvent: { pageX: 0, pageY, timestamp: performance.now() },
   });
   await advanceClock();
+}
+
+const KEY_TRANSITIONS = {
+  down: { oldState: State.UNDETERMINED, state: State.ACTIVE },
+  up: { oldState: State.ACTIVE, state: State.END },
+  cancel: { oldState: State.ACTIVE, state: State.CANCELLED },
+};
+
+/** Sends the state change of a key's native gesture handler for `down`, `up` or `cancel`. */
+export function fireKeyEvent(name, action) {
+  const key = screen.getByRole('button', { name });
+  const { handlerTag } = key.props;
+  fireEvent(key, 'gestureHandlerStateChange', {
+    nativeEvent: { handlerTag, pointerInside: true, ...KEY_TRANSITIONS[action] },
+  });
 }
 
 export function listAnnouncements() {

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// jestSetup replaces BaseButton with a responder-based touchable; the keypad needs the real one.
+jest.dontMock('react-native-gesture-handler/src/components/GestureButtons');
+
 // expo-router's testing library replaces Reanimated with this module; the sheet needs the real one.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 

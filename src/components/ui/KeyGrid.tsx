@@ -13,9 +13,9 @@ import {
   XIcon,
   type Icon,
 } from './icons';
+import { KeyButton } from './KeyButton';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
-import { Touchable } from './Touchable';
 
 interface KeyAppearance {
   name: string;
@@ -66,8 +66,8 @@ function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string
   const { fill, border, content } = isOperator ? KEY_COLORS.operator : baseColors;
 
   return (
-    <Touchable
-      aria-label={name}
+    <KeyButton
+      label={name}
       style={[
         styles.key,
         !isShort && styles.tall,
@@ -87,7 +87,7 @@ function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string
       ) : (
         <ThemedText variant={isCompact ? 'heading' : 'prompt'}>{text}</ThemedText>
       )}
-    </Touchable>
+    </KeyButton>
   );
 }
 
@@ -101,13 +101,11 @@ export const KeyGrid = memo(function KeyGrid({ rows, ...keyProps }: KeyGridProps
     <View style={layoutStyles.stack}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map((value, columnIndex) =>
-            value === null ? (
-              <View key={columnIndex} style={[styles.key, styles.emptyCell]} />
-            ) : (
-              <Key key={columnIndex} value={value} {...keyProps} />
-            ),
-          )}
+          {row.map((value, columnIndex) => (
+            <View key={columnIndex} style={layoutStyles.fill}>
+              {value !== null && <Key value={value} {...keyProps} />}
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -116,13 +114,6 @@ export const KeyGrid = memo(function KeyGrid({ rows, ...keyProps }: KeyGridProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    borderRadius: RADIUS.key,
-    borderWidth: BORDER_WIDTH.hairline,
-  },
+  key: { borderRadius: RADIUS.key, borderWidth: BORDER_WIDTH.hairline },
   tall: { minHeight: SIZE.control },
-  // Yoga starts each cell at its minWidth, so an empty cell needs a key's to get an equal share.
-  emptyCell: { minWidth: SIZE.touchTarget, opacity: 0 },
 });

@@ -7,15 +7,10 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { MOTION, OPACITY, SIZE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { OPACITY, SIZE } from '../../constants/theme';
+import { usePressStyle } from '../../hooks/usePressStyle';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -25,7 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** The base of every control. Its press state is drawn on the UI thread and renders nothing. */
+/** The base of every control except a key, which uses `KeyButton`. */
 export function Touchable({
   style,
   disabled,
@@ -33,20 +28,7 @@ export function Touchable({
   onPressOut,
   ...pressableProps
 }: TouchableProps) {
-  const { isReducedMotion } = useTheme();
-  const pressProgress = useSharedValue(0);
-  const restingOpacity = disabled ? OPACITY.disabled : 1;
-  const pressedScale = isReducedMotion ? 1 : MOTION.pressScale;
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(pressProgress.get(), [0, 1], [restingOpacity, OPACITY.pressed]),
-    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, pressedScale]) }],
-  }));
-
-  function setPressProgress(progress: number) {
-    pressProgress.set(
-      isReducedMotion ? progress : withTiming(progress, { duration: MOTION.pressMs }),
-    );
-  }
+  const { pressStyle, setIsPressed } = usePressStyle(disabled ? OPACITY.disabled : 1);
 
   return (
     <AnimatedPressable
@@ -54,11 +36,11 @@ export function Touchable({
       disabled={disabled}
       style={[styles.target, style, pressStyle]}
       onPressIn={(event) => {
-        setPressProgress(1);
+        setIsPressed(true);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        setPressProgress(0);
+        setIsPressed(false);
         onPressOut?.(event);
       }}
       {...pressableProps}
