@@ -97,10 +97,8 @@ const KEY_TRANSITIONS = {
 
 /** Sends the state change of a key's native gesture handler for `down`, `up` or `cancel`. */
 export function fireKeyEvent(name, action) {
-  const key = screen.getByRole('button', { name });
-  const { handlerTag } = key.props;
-  fireEvent(key, 'gestureHandlerStateChange', {
-    nativeEvent: { handlerTag, pointerInside: true, ...KEY_TRANSITIONS[action] },
+  fireEvent(screen.getByRole('button', { name }), 'handlerStateChange', {
+    nativeEvent: { pointerInside: true, ...KEY_TRANSITIONS[action] },
   });
 }
 
