@@ -17,7 +17,7 @@ export interface RecordReader {
   /** Returns one result per key, in order. Yields to the event loop between batches. */
   readRecords<T>(keys: readonly string[], schema: GenericSchema<T>): Promise<ReadResult<T>[]>;
   /** Returns null if the keys cannot be listed. */
-  listKeys(): Promise<string[] | null>;
+  listKeys(): Promise<readonly string[] | null>;
 }
 
 export function selectValidValues<T>(results: readonly ReadResult<T>[]): T[] {
@@ -79,7 +79,8 @@ export function createRecordReader(
     async listKeys() {
       const pendingWrites = getPendingWrites();
       const storedKeys = await storage.getAllKeys().catch(() => null);
-      if (!storedKeys) return null;
+      // The merge below visits every key without yielding to the event loop.
+      if (!storedKeys || pendingWrites.length === 0) return storedKeys;
       const pendingKeys = new Set(pendingWrites.map(({ key }) => key));
       return storedKeys
         .filter((key) => !pendingKeys.has(key))
