@@ -1,5 +1,5 @@
 import { nbackGame } from '../../src/games/nback';
-import { generateSequence } from '../../src/games/nback/sequence';
+import { generateTrialDigits } from '../../src/games/nback/sequence';
 import { isUnfinished, selectDisplayNumber, selectFrame } from '../../src/session/state';
 import { createRange } from '../../src/utils/arrays';
 import {
@@ -30,7 +30,7 @@ test.each(listConditions('nback'))(
   ({ level, options: { stepsBack, questionCount: trialCount } }) => {
     const lureDistances = stepsBack === 1 ? [2] : [stepsBack - 1, stepsBack + 1];
     for (const seed of createRange(1, 200)) {
-      const digits = generateSequence({ seed, level, stepsBack, trialCount });
+      const digits = generateTrialDigits({ seed, level, stepsBack, trialCount });
       const isRepeat = (index, distance) => digits[index] === digits[index - distance];
       const scoredIndexes = createRange(stepsBack, trialCount - 1);
       const nonTargets = scoredIndexes.filter((index) => !isRepeat(index, stepsBack));

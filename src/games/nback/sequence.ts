@@ -60,7 +60,7 @@ function sampleDigits(randomSource: RandomSource, stepsBack: number, kinds: Tria
 }
 
 /** Target and lure counts are exact, so that a best score does not depend on the seed. */
-export function generateSequence(parameters: SequenceParameters): number[] {
+export function generateTrialDigits(parameters: SequenceParameters): number[] {
   const randomSource = createRandomSource(parameters.seed, 'sequence', 0);
   const kinds = listScoredTrialKinds(parameters);
   return sampleUntil(

@@ -8,7 +8,7 @@ import {
   MATCH_CHOICE,
   NO_MATCH_CHOICE,
 } from './constants';
-import { generateSequence } from './sequence';
+import { generateTrialDigits } from './sequence';
 
 const LEAD_IN_MS = 1000;
 const DIGIT_MS = 2000;
@@ -54,7 +54,7 @@ export function generateTrialQuestion(context: QuestionContext): Question | null
   const trialIndex = stepsBack + items.length;
   if (trialIndex >= trialCount) return null;
 
-  const digits = generateSequence({ seed, level, stepsBack, trialCount });
+  const digits = generateTrialDigits({ seed, level, stepsBack, trialCount });
   const digit = getElement(digits, trialIndex);
   const earlierDigit = getElement(digits, trialIndex - stepsBack);
   const distanceText = `${formatCount(stepsBack, 'step')} earlier`;

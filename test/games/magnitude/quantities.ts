@@ -17,11 +17,11 @@ const QUANTITY_PATTERN = new RegExp(
 
 export const ONE = 10n ** BigInt(DECIMAL_PLACES);
 
-export function multiply(...factors) {
+export function multiplyQuantities(...factors) {
   return factors.reduce((product, factor) => (product * factor) / ONE);
 }
 
-export function divide(dividend, divisor) {
+export function divideQuantities(dividend, divisor) {
   return (dividend * ONE) / divisor;
 }
 

@@ -1,12 +1,12 @@
 // A solver takes the prompt's quantities and its text, and returns a value in base units.
-import { divide, multiply, ONE, parseQuantity } from './quantities';
+import { divideQuantities, multiplyQuantities, ONE, parseQuantity } from './quantities';
 
 const getFirst = ([value]) => value;
 const computeSum = (values) => values.reduce((sum, value) => sum + value);
 const computeDifference = ([minuend, subtrahend]) => minuend - subtrahend;
-const computeProduct = ([first, second]) => multiply(first, second);
-const computeQuotient = ([dividend, divisor]) => divide(dividend, divisor);
-const computeInverseQuotient = ([divisor, dividend]) => divide(dividend, divisor);
+const computeProduct = ([first, second]) => multiplyQuantities(first, second);
+const computeQuotient = ([dividend, divisor]) => divideQuantities(dividend, divisor);
+const computeInverseQuotient = ([divisor, dividend]) => divideQuantities(dividend, divisor);
 const findMaximum = (values) => values.reduce((max, value) => (value > max ? value : max));
 
 const computeLog10 = (value) => BigInt(String(value / ONE).length - 1);
@@ -20,7 +20,7 @@ const parseExponents = (prompt) =>
     .map(computeLog10);
 const parseScales = (prompt) =>
   prompt.match(/(?<=in )\w+(?=s\b)/g).map((word) => parseQuantity(`1 ${word}`));
-const applyTableScale = ([entry], prompt) => multiply(entry, parseScales(prompt)[0]);
+const applyTableScale = ([entry], prompt) => multiplyQuantities(entry, parseScales(prompt)[0]);
 
 function computeDigitValue([digit, value]) {
   const otherDigitPattern = new RegExp(`[^${digit / ONE}]`, 'g');
@@ -72,9 +72,9 @@ export const ANSWER_SOLVERS = {
   checkReportTotal: computeProduct,
   checkDuration: computeInverseQuotient,
   checkTileCount: ([tileWidth, width, length]) =>
-    divide(multiply(width, length), multiply(tileWidth, tileWidth)),
+    divideQuantities(multiplyQuantities(width, length), multiplyQuantities(tileWidth, tileWidth)),
   checkRateChain: ([population, dailyAmount, , dayCount]) =>
-    multiply(population, dailyAmount, dayCount),
+    multiplyQuantities(population, dailyAmount, dayCount),
 };
 
 /** The ratio of the mistaken unit factor to the true one: 1,000 for 100, or 100 for 1,000. */
@@ -84,7 +84,7 @@ function solveQuotientWithWrongExponent(_values, prompt, message) {
   const [dividend, , divisor] = parseFigures(prompt);
   const [first, second] = parseExponents(prompt);
   const exponent = message.startsWith('That divides') ? first / second : first + second;
-  return divide(dividend, divisor) * 10n ** exponent;
+  return divideQuantities(dividend, divisor) * 10n ** exponent;
 }
 
 function solveSumWithoutAligning(_values, prompt) {
@@ -117,21 +117,24 @@ export const MISTAKE_SOLVERS = {
   scientificQuotient: solveQuotientWithWrongExponent,
   scientificSum: solveSumWithoutAligning,
 
-  toSmallerUnit: ([amount], prompt) => multiply(amount, getUnitFactorError(prompt)),
-  toLargerUnit: ([amount], prompt) => divide(amount, getUnitFactorError(prompt)),
+  toSmallerUnit: ([amount], prompt) => multiplyQuantities(amount, getUnitFactorError(prompt)),
+  toLargerUnit: ([amount], prompt) => divideQuantities(amount, getUnitFactorError(prompt)),
   readReportScale: getFirst,
   mixedUnitSum: (_values, prompt) =>
-    multiply(computeSum(parseFigures(prompt)), parseQuantity(`1 ${prompt.split(' ').at(-1)}`)),
+    multiplyQuantities(
+      computeSum(parseFigures(prompt)),
+      parseQuantity(`1 ${prompt.split(' ').at(-1)}`),
+    ),
   changeReportScale: getFirst,
   portionCount: (values, prompt) =>
-    multiply(computeInverseQuotient(values), getUnitFactorError(prompt)),
+    multiplyQuantities(computeInverseQuotient(values), getUnitFactorError(prompt)),
   reportDifference: (values) => computeDifference(values) / 1000n,
-  squaredUnit: ([area], prompt) => divide(area, parseFigures(prompt)[1]),
+  squaredUnit: ([area], prompt) => divideQuantities(area, parseFigures(prompt)[1]),
   reportPerPerson: (_values, prompt) => computeQuotient(parseFigures(prompt)),
 
   checkProduct: (values) => computeProduct(values) / 10n,
   checkQuotient: ([projectCount], _prompt, message) =>
-    divide(parseQuantity(message.split(' as ')[1]), projectCount),
+    divideQuantities(parseQuantity(message.split(' as ')[1]), projectCount),
   checkPercent: (values) => computeProduct(values) / 10n,
   checkReportTotal: (_values, prompt) => computeProduct(parseFigures(prompt)),
   checkDuration: (_values, prompt) => computeInverseQuotient(parseFigures(prompt).slice(2)),
