@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -96,7 +95,7 @@ interface KeyGridProps extends KeyProps {
   rows: readonly (readonly (string | null)[])[];
 }
 
-export const KeyGrid = memo(function KeyGrid({ rows, ...keyProps }: KeyGridProps) {
+export function KeyGrid({ rows, ...keyProps }: KeyGridProps) {
   return (
     <View style={layoutStyles.stack}>
       {rows.map((row, rowIndex) => (
@@ -110,7 +109,7 @@ export const KeyGrid = memo(function KeyGrid({ rows, ...keyProps }: KeyGridProps
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },

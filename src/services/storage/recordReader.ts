@@ -8,8 +8,8 @@ import type { Write } from './writeOrder';
 
 /** An `invalid` value is corrupt. An `unreadable` one may be intact: its read rejected. */
 type ReadResult<T> =
-  | { key: string; status: 'valid'; value: T }
-  | { key: string; status: 'missing' | 'invalid' | 'unreadable'; value?: undefined };
+  | { status: 'valid'; value: T }
+  | { status: 'missing' | 'invalid' | 'unreadable'; value?: undefined };
 
 /** No method rejects, and each sees every write that was enqueued before it was called. */
 export interface RecordReader {
@@ -56,10 +56,10 @@ export function createRecordReader(
     const storedValues = await readStoredValues(storage, keys);
     return keys.map((key): ReadResult<T> => {
       const json = pendingValues.has(key) ? pendingValues.get(key) : storedValues.get(key);
-      if (json === undefined) return { key, status: 'unreadable' };
-      if (json === null) return { key, status: 'missing' };
+      if (json === undefined) return { status: 'unreadable' };
+      if (json === null) return { status: 'missing' };
       const value = parseRecord(json, schema);
-      return value === undefined ? { key, status: 'invalid' } : { key, status: 'valid', value };
+      return value === undefined ? { status: 'invalid' } : { status: 'valid', value };
     });
   }
 
