@@ -14,7 +14,7 @@ import {
   type SessionRequest,
 } from '../src/session/requests';
 import { createRecordStores } from '../src/store/recordStores';
-import { createInstant, playSampleSession, type SamplePlayer } from './samplePlayer';
+import { createInstant, playSampleSession, sampleChance, type SamplePlayer } from './samplePlayer';
 
 const HOUR_MS = 3_600_000;
 // At this interval, 10,000 sessions span ten years.
@@ -63,10 +63,6 @@ interface SampleHistoryOptions {
   seed: number;
   /** Every session ends before this time. */
   now: Date;
-}
-
-function sampleChance(randomSource: RandomSource, percent: number): boolean {
-  return sampleInteger(randomSource, 1, 100) <= percent;
 }
 
 function sampleFollowUpRequest(

@@ -28,6 +28,10 @@ export function createInstant(timeMs: number): Instant {
   return { monotonicMs: timeMs, isoTime: new Date(timeMs).toISOString() };
 }
 
+export function sampleChance(randomSource: RandomSource, percent: number): boolean {
+  return sampleInteger(randomSource, 1, 100) <= percent;
+}
+
 function applyEvent(state: SessionState, event: SessionEvent, delayMs: number): SessionState {
   return reduceSession(state, event, createInstant(state.lastEventAt.monotonicMs + delayMs));
 }
@@ -57,7 +61,7 @@ export function formatInput(answer: AnswerSpec, value: string): string {
 function sampleInput({ randomSource, accuracyPercent }: SamplePlayer, answer: AnswerSpec): string {
   const exceedsSpan =
     answer.kind === 'digits' && answer.value.length > (MAX_SPAN * accuracyPercent) / 100;
-  if (!exceedsSpan && sampleInteger(randomSource, 1, 100) <= accuracyPercent) {
+  if (!exceedsSpan && sampleChance(randomSource, accuracyPercent)) {
     return formatInput(answer, answer.value);
   }
   return sampleUntil(

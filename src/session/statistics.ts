@@ -1,5 +1,5 @@
 import type { Level } from '../constants/games';
-import { createRange } from '../utils/arrays';
+import { computeSum, createRange } from '../utils/arrays';
 import type { FinishedSession, Session, TypeTotals } from './records';
 import { addTypeTotals } from './typeTotals';
 
@@ -19,12 +19,10 @@ function computeAccuracy({ correct, answered }: AnswerCounts): number {
 }
 
 export function sumAnswerCounts(sessions: readonly AnswerCounts[]): AnswerCounts {
-  const totals = { answered: 0, correct: 0 };
-  for (const { answered, correct } of sessions) {
-    totals.answered += answered;
-    totals.correct += correct;
-  }
-  return totals;
+  return {
+    answered: computeSum(sessions.map(({ answered }) => answered)),
+    correct: computeSum(sessions.map(({ correct }) => correct)),
+  };
 }
 
 /** Groups by condition. The groups, and the sessions in each, keep the order of `sessions`. */

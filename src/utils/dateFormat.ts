@@ -63,10 +63,16 @@ export function formatRelativeDate(isoTime: string, now: Date): string {
   return formatShortDate(isoTime, now);
 }
 
+/** `570` gives `09:30`. */
+export function formatTime(minutesAfterMidnight: number): string {
+  const hours = Math.floor(minutesAfterMidnight / 60);
+  return `${padToTwoDigits(hours)}:${padToTwoDigits(minutesAfterMidnight % 60)}`;
+}
+
 /** Gives `Today, 09:32` or `5 Jan, 18:47`. */
 export function formatDateTime(isoTime: string, now: Date): string {
   const date = new Date(isoTime);
-  const timeText = `${padToTwoDigits(date.getHours())}:${padToTwoDigits(date.getMinutes())}`;
+  const timeText = formatTime(date.getHours() * 60 + date.getMinutes());
   return `${formatRelativeDate(isoTime, now)}, ${timeText}`;
 }
 

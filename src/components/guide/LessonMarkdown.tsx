@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, {
   MarkdownIt,
@@ -24,22 +25,22 @@ function extractText(node: ASTNode): string {
   return node.children.length > 0 ? node.children.map(extractText).join('') : node.content;
 }
 
+function renderHeading(node: ASTNode, children: ReactNode) {
+  return (
+    <View key={node.key} style={styles.heading}>
+      {children}
+    </View>
+  );
+}
+
 const RENDER_RULES: RenderRules = {
   body: (node, children) => (
     <View key={node.key} style={styles.body}>
       {children}
     </View>
   ),
-  heading2: (node, children) => (
-    <View key={node.key} style={styles.heading}>
-      {children}
-    </View>
-  ),
-  heading3: (node, children) => (
-    <View key={node.key} style={styles.heading}>
-      {children}
-    </View>
-  ),
+  heading2: renderHeading,
+  heading3: renderHeading,
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
   blockquote: (node, children) => (
     <Panel key={node.key} isTinted>

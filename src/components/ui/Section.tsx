@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { layoutStyles } from './layoutStyles';
 import { Overline } from './Overline';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View style={styles.section}>
+    <View style={layoutStyles.stack}>
       <Overline role="heading">{title}</Overline>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACE.sm },
-});

@@ -1,3 +1,4 @@
+import { formatTime } from '../../utils/dateFormat';
 import { sampleElement } from '../random';
 import type { QuestionContent } from '../types';
 import {
@@ -16,13 +17,7 @@ import {
   getEvent,
   listSameDayPairs,
 } from './eventQueries';
-import {
-  describeAdjacency,
-  describeBoundary,
-  describeGap,
-  formatGap,
-  formatTime,
-} from './textFormat';
+import { describeAdjacency, describeBoundary, describeGap, formatGap } from './textFormat';
 import type { PlanContext, PlanTemplate } from './types';
 
 function createOutdatedMistake(value: string): QuestionContent['mistake'] {

@@ -1,7 +1,8 @@
+import { formatTime } from '../../utils/dateFormat';
 import { sampleElements, sampleInteger, shuffleElements } from '../random';
 import type { AnswerSpec } from '../types';
 import { listGaps, listStartTimes } from './plan';
-import { formatGap, formatTime } from './textFormat';
+import { formatGap } from './textFormat';
 import type { PlanContext, ScheduledEvent } from './types';
 
 export const MAX_CHOICE_COUNT = 4;

@@ -1,4 +1,5 @@
 import { createRange, getElement } from '../../utils/arrays';
+import { formatTime } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { sampleElement, sampleInteger } from '../random';
 import type { QuestionContent } from '../types';
@@ -27,7 +28,6 @@ import {
   formatEventWithStart,
   formatLabels,
   formatOrdinal,
-  formatTime,
 } from './textFormat';
 import type { PlanContext, PlanTemplate } from './types';
 

@@ -1,6 +1,6 @@
+import { formatTime } from '../../utils/dateFormat';
 import type { Frame, FrameContent, Stimulus } from '../types';
 import { PRIORITY_LABELS } from './priorities';
-import { formatTime } from './textFormat';
 import type { Plan } from './types';
 
 const REVEAL_MS = 700;

@@ -1,16 +1,10 @@
+import { formatTime } from '../../utils/dateFormat';
 import { formatList } from '../../utils/listFormat';
 import { computeGapMinutes, getBoundaryEvent, type Boundary, type Direction } from './eventQueries';
 import { PRIORITY_LABELS } from './priorities';
 import type { ScheduledEvent } from './types';
 
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
-
-/** `570` gives `09:30`. */
-export function formatTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
-}
 
 /** Gives `45 min`, `2 h` or `2 h 30 min`. */
 export function formatGap(gapMinutes: number): string {
