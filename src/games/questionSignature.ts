@@ -1,5 +1,5 @@
 import { SUPERSCRIPT_DIGITS } from '../utils/numberFormat';
-import type { Item } from './types';
+import type { Item } from './item';
 
 // Numbers, exponents, and letter strings such as AABBC.
 const PARAMETER_PATTERN = new RegExp(`\\d+|[${SUPERSCRIPT_DIGITS}]+|[A-Z]{3,}`, 'g');

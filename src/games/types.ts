@@ -1,4 +1,5 @@
 import type { GameId, Level } from '../constants/games';
+import type { Item } from './item';
 
 export const PROBABILITY_FORMATS = ['fraction', 'percent', 'either'] as const;
 export type ProbabilityFormat = (typeof PROBABILITY_FORMATS)[number];
@@ -46,23 +47,6 @@ export interface Condition {
   gameId: GameId;
   level: Level;
   options: GameOptions;
-}
-
-/** One answered question. Both answers are stored as displayed, with unit and grouping. */
-export interface Item {
-  id: string;
-  sessionId: string;
-  index: number;
-  type: string;
-  templateId: string;
-  prompt: string;
-  correctAnswer: string;
-  /** Null when a timed question got no response. */
-  givenAnswer: string | null;
-  isCorrect: boolean;
-  explanation: string;
-  answeredAt: string;
-  responseMs: number;
 }
 
 /** 1 is the highest. */

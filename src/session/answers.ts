@@ -1,7 +1,7 @@
 import { formatCorrectAnswer, formatGivenAnswer } from '../games/answerFormat';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import { gradeAnswer } from '../games/grading';
-import type { Item } from '../games/types';
+import type { Item } from '../games/item';
 import { generateNextQuestion } from './questions';
 import type { SessionState } from './state';
 import { addTypeTotals } from './typeTotals';

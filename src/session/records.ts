@@ -1,5 +1,6 @@
 import type { GameId } from '../constants/games';
-import type { Condition, GameOptions, Item, PracticeTarget, ScoreTotals } from '../games/types';
+import type { Item } from '../games/item';
+import type { Condition, GameOptions, PracticeTarget, ScoreTotals } from '../games/types';
 
 export const SESSION_STATUSES = ['inProgress', 'paused', 'completed', 'abandoned'] as const;
 type SessionStatus = (typeof SESSION_STATUSES)[number];

@@ -1,4 +1,5 @@
-import type { Frame, Item, Question, Stimulus } from '../games/types';
+import type { Item } from '../games/item';
+import type { Frame, Question, Stimulus } from '../games/types';
 import { computeSum } from '../utils/arrays';
 import type { Session } from './records';
 

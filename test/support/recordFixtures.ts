@@ -1,4 +1,4 @@
-import type { Item } from '../../src/games/types';
+import type { Item } from '../../src/games/item';
 import { buildConditionKey, getDefaultCondition } from '../../src/session/condition';
 import type {
   FinishedSession,

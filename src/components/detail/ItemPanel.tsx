@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAME_METADATA } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { findTypeLabel } from '../../games/definitions';
-import type { Item } from '../../games/types';
+import type { Item } from '../../games/item';
 import type { Session } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
 import { AnswerLine } from '../ui/AnswerLine';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { findMistakeMessage } from '../../games/grading';
-import type { Item } from '../../games/types';
+import type { Item } from '../../games/item';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useSessionState } from '../../hooks/useStores';

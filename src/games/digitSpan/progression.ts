@@ -1,4 +1,4 @@
-import type { Item } from '../types';
+import type { Item } from '../item';
 
 export const MAX_MISSES_PER_LENGTH = 3;
 const CONSECUTIVE_MISSES_PER_DROP = 2;

@@ -1,4 +1,4 @@
-import type { Item } from '../../games/types';
+import type { Item } from '../../games/item';
 import { createRange } from '../../utils/arrays';
 import { buildItemBlockKey } from './keys';
 import { selectValidValues, type RecordReader } from './recordReader';

@@ -6,7 +6,8 @@ import {
   REDUCE_MOTION_MODES,
   type PlayerSettings,
 } from '../../constants/settings';
-import { PROBABILITY_FORMATS, type Condition, type Item } from '../../games/types';
+import { itemSchema, type Item } from '../../games/item';
+import { PROBABILITY_FORMATS, type Condition } from '../../games/types';
 import { buildConditionKey, extractCondition } from '../../session/condition';
 import {
   SESSION_MODES,
@@ -16,6 +17,7 @@ import {
   type FinishedSession,
   type Session,
 } from '../../session/records';
+import { countSchema, timestampSchema } from '../../utils/valueSchemas';
 
 export const FORMAT_VERSION = 1;
 
@@ -36,12 +38,6 @@ export function parseRecord<T>(json: string, schema: v.GenericSchema<T>): T | un
     return undefined;
   }
 }
-
-// Item block keys are enumerated from a count, so a corrupt count must not be unbounded.
-const MAX_COUNT = 1_000_000;
-
-const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_COUNT));
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 const gameOptionsSchema = v.object({
   questionCount: v.nullish(countSchema),
@@ -113,22 +109,7 @@ export const finishedSessionSchema: v.GenericSchema<FinishedSession> = v.pipe(
   v.check((session) => matchesConditionKey(session, session.conditionKey)),
 );
 
-export const itemBlockSchema: v.GenericSchema<readonly Item[]> = v.array(
-  v.object({
-    id: v.string(),
-    sessionId: v.string(),
-    index: countSchema,
-    type: v.string(),
-    templateId: v.string(),
-    prompt: v.string(),
-    correctAnswer: v.string(),
-    givenAnswer: v.nullable(v.string()),
-    isCorrect: v.boolean(),
-    explanation: v.string(),
-    answeredAt: timestampSchema,
-    responseMs: v.number(),
-  }),
-);
+export const itemBlockSchema: v.GenericSchema<readonly Item[]> = v.array(itemSchema);
 
 export const activeSessionSchema: v.GenericSchema<ActiveSessionRecord> = v.pipe(
   v.object({

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+import { countSchema, timestampSchema } from '../utils/valueSchemas';
+
+const promptTableSchema = v.object({
+  /** A scale note, such as `In thousands of dollars`. */
+  note: v.optional(v.string()),
+  /** The first row holds the column headings, and each row's first cell is its heading. */
+  rows: v.array(v.array(v.string())),
+});
+
+export type PromptTable = v.InferOutput<typeof promptTableSchema>;
+
+/** One answered question. Both answers are stored as displayed, with unit and grouping. */
+export const itemSchema = v.object({
+  id: v.string(),
+  sessionId: v.string(),
+  index: countSchema,
+  type: v.string(),
+  templateId: v.string(),
+  /** Absent in the games without templates, and in items of generator version 1. */
+  signature: v.optional(v.string()),
+  prompt: v.string(),
+  table: v.optional(promptTableSchema),
+  correctAnswer: v.string(),
+  /** Null when a timed question got no response. */
+  givenAnswer: v.nullable(v.string()),
+  isCorrect: v.boolean(),
+  explanation: v.string(),
+  answeredAt: timestampSchema,
+  responseMs: v.number(),
+});
+
+export type Item = v.InferOutput<typeof itemSchema>;
