@@ -2,6 +2,7 @@ import type { AccessibilityService } from './accessibility';
 import type { AdService } from './ads';
 import type { HapticsService } from './haptics';
 import type { IdService } from './ids';
+import type { LogService } from './log';
 import type { ShareService } from './share';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
@@ -12,5 +13,6 @@ export interface AppServices {
   adService: AdService;
   hapticsService: HapticsService;
   idService: IdService;
+  logService: LogService;
   shareService: ShareService;
 }

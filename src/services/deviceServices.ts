@@ -2,6 +2,7 @@ import { deviceAccessibilityService } from './accessibility';
 import type { AppServices } from './appServices';
 import { deviceHapticsService } from './haptics';
 import { deviceIdService } from './ids';
+import { deviceLogService } from './log';
 import { deviceShareService } from './share';
 import { deviceStorage } from './storage/deviceStorage';
 
@@ -10,5 +11,6 @@ export const deviceServices: Omit<AppServices, 'adService'> = {
   accessibilityService: deviceAccessibilityService,
   hapticsService: deviceHapticsService,
   idService: deviceIdService,
+  logService: deviceLogService,
   shareService: deviceShareService,
 };

@@ -8,6 +8,7 @@ import { deviceHapticsService } from '../../src/services/haptics';
 import { deviceShareService } from '../../src/services/share';
 import { createIdService } from './idService';
 import { createMemoryStorage } from './memoryStorage';
+import { connectStorage } from './storageConnection';
 
 let appContext;
 
@@ -34,11 +35,13 @@ export async function launchApp({ initialUrl = '/', seed = 1, ...serviceOverride
     adService: noopAdService,
     hapticsService: deviceHapticsService,
     idService: createIdService(seed),
+    logService: { logError: jest.fn() },
     shareService: deviceShareService,
     ...serviceOverrides,
   };
+  const connectedServices = { ...services, storage: connectStorage(services.storage) };
   const wrapper = ({ children }) => (
-    <ServicesProvider services={services}>
+    <ServicesProvider services={connectedServices}>
       <AppContext.Consumer>{captureContext}</AppContext.Consumer>
       {children}
     </ServicesProvider>
@@ -48,10 +51,11 @@ export async function launchApp({ initialUrl = '/', seed = 1, ...serviceOverride
   return services;
 }
 
-/** Simulates a force-quit: only storage survives. */
+/** Simulates a force-quit: only storage survives, and nothing that unmounting writes reaches it. */
 export async function relaunchApp(options = {}) {
+  const storage = appContext.services.storage.disconnect();
   screen.unmount();
-  return launchApp({ ...appContext.services, ...options });
+  return launchApp({ ...appContext.services, storage, ...options });
 }
 
 export async function pressControl(role, name) {
