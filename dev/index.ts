@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { registerApp } from '../src/registerApp';
 import { deviceServices } from '../src/services/deviceServices';
 import { BANNER_SCENARIOS, CONSENT_SCENARIOS, createFakeAdService } from './fakeAdService';
+import { hasGalleryEntries, registerFigureGallery } from './figureGallery';
 import { previewAccessibilityService } from './previewAccessibilityService';
 import { createSampleStorage } from './sampleStorage';
 
@@ -15,11 +16,14 @@ const sampleSessionCount = Number(
   v.parse(v.pipe(v.string(), v.digits()), process.env.EXPO_PUBLIC_SAMPLE_SESSIONS ?? '0'),
 );
 
-registerApp({
+const services = {
   ...deviceServices,
   adService,
   ...(sampleSessionCount > 0 && {
     storage: createSampleStorage(deviceServices.storage, sampleSessionCount),
   }),
   ...(isPreview && { accessibilityService: previewAccessibilityService }),
-});
+};
+
+if (isPreview && hasGalleryEntries()) registerFigureGallery(services);
+else registerApp(services);

@@ -40,7 +40,7 @@ export function* iterateQuestionSeries(
     if (question) {
       yield question;
       generatedCount += 1;
-      items.push({ templateId: question.templateId, prompt: question.prompt, isCorrect: true });
+      items.push({ signature: question.signature, isCorrect: true });
     } else {
       seed += 1;
       items = [];

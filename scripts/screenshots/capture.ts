@@ -21,7 +21,7 @@ export interface CaptureOptions {
   displacedElement?: Locator;
 }
 
-function buildFilePath(name: string, pageNumber: number): string {
+export function buildFilePath(name: string, pageNumber: number): string {
   const fileName = pageNumber === 1 ? `${name}.png` : `${name}.page-${pageNumber}.png`;
   return path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, fileName);
 }

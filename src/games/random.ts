@@ -3,19 +3,11 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import { getElement } from '../utils/arrays';
+import { hashText } from '../utils/hash';
 
 export type RandomSource = RandomGenerator;
 
 const MAX_SAMPLE_ATTEMPTS = 10_000;
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-/** 32-bit FNV-1a. */
-function hashText(text: string): number {
-  let hash = FNV_OFFSET_BASIS;
-  for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME);
-  return hash;
-}
 
 /** Each (`seed`, `streamName`, `index`) has its own source, so no draw depends on an earlier one. */
 export function createRandomSource(seed: number, streamName: string, index: number): RandomSource {
@@ -33,8 +25,12 @@ export function sampleInteger(
   return min + step * uniformInt(randomSource, 0, Math.floor((max - min) / step));
 }
 
+export function sampleIndex(randomSource: RandomSource, elements: readonly unknown[]): number {
+  return sampleInteger(randomSource, 0, elements.length - 1);
+}
+
 export function sampleElement<T>(randomSource: RandomSource, elements: readonly T[]): T {
-  return getElement(elements, sampleInteger(randomSource, 0, elements.length - 1));
+  return getElement(elements, sampleIndex(randomSource, elements));
 }
 
 /** Draws `count` elements without replacement, in random order. */
@@ -46,7 +42,7 @@ export function sampleElements<T>(
   const remainingElements = [...elements];
   const sampledElements: T[] = [];
   while (sampledElements.length < count) {
-    const index = sampleInteger(randomSource, 0, remainingElements.length - 1);
+    const index = sampleIndex(randomSource, remainingElements);
     sampledElements.push(...remainingElements.splice(index, 1));
   }
   return sampledElements;

@@ -1,18 +1,7 @@
 import type { Level } from '../constants/games';
-import { getElement } from '../utils/arrays';
-import { hasReachedQuestionCount } from './options';
-import { buildQuestionSignature } from './questionSignature';
-import {
-  createRandomSource,
-  sampleElement,
-  sampleUntil,
-  shuffleElements,
-  type RandomSource,
-} from './random';
-import type { GameOptions, Question, QuestionContent, QuestionContext } from './types';
-
-const REPEAT_WINDOW_SIZE = 20;
-const MAX_REDRAW_COUNT = 100;
+import { hashText } from '../utils/hash';
+import type { RandomSource } from './random';
+import type { GameOptions, QuestionContent } from './types';
 
 export interface TemplateContext {
   randomSource: RandomSource;
@@ -20,12 +9,26 @@ export interface TemplateContext {
   options: GameOptions;
 }
 
-export interface QuestionTemplate {
+export interface TemplateContent extends QuestionContent {
+  steps: readonly string[];
+}
+
+export interface QuestionTemplate<
+  TemplateParameters extends object = object,
+  Context extends TemplateContext = TemplateContext,
+> {
+  /** Stored in items, so it never changes. */
   id: string;
   levels: readonly Level[];
-  /** Set by `expandByCorrectChoice`. */
-  correctChoice?: string;
-  generateContent(context: TemplateContext): QuestionContent;
+  /** The lesson that teaches this template. Absent in a game without a guide. */
+  lessonId?: string;
+  /**
+   * All of the randomness. The result is JSON data without display text. Whatever does not decide
+   * the answer, such as a setting's index or the order of choices, goes under the key `presentation`.
+   */
+  sampleParameters(context: Context): TemplateParameters;
+  /** No randomness. */
+  buildContent(parameters: TemplateParameters): TemplateContent;
 }
 
 export interface QuestionType {
@@ -34,82 +37,25 @@ export interface QuestionType {
   templates: readonly QuestionTemplate[];
 }
 
-interface FixedChoiceTemplate<Choice extends string> {
-  id: string;
-  levels: readonly Level[];
-  /** The choices that this template can make the correct one. */
-  correctChoices: readonly Choice[];
-  generateContent(context: TemplateContext, correctChoice: Choice): QuestionContent;
+/** Questions that differ only in wording or in `parameters.presentation` have equal signatures. */
+export function buildSignature(templateId: string, parameters: object): string {
+  const json = JSON.stringify({ ...parameters, presentation: undefined });
+  return `${templateId}:${(hashText(json) >>> 0).toString(36)}`;
 }
 
-/**
- * For a type whose buttons never change: lists each template once per correct choice, so that the
- * correct choice is drawn uniformly before the template.
- */
-export function expandByCorrectChoice<Choice extends string>(
-  templates: readonly FixedChoiceTemplate<Choice>[],
-): QuestionTemplate[] {
-  return templates.flatMap(({ id, levels, correctChoices, generateContent }) =>
-    correctChoices.map((correctChoice) => ({
-      id,
-      levels,
-      correctChoice,
-      generateContent: (context: TemplateContext) => generateContent(context, correctChoice),
-    })),
-  );
-}
-
-/** Returns the next question's type, with only the templates that the question may use. */
-function selectQuestionType(
+/** The types that `level` offers, each with only that level's templates. */
+export function listLevelTypes(
   questionTypes: readonly QuestionType[],
-  { seed, level, items, practiceTargets }: QuestionContext,
-): QuestionType {
-  const practiceTarget = practiceTargets?.[items.length];
-  const isEligible = ({ id, levels }: QuestionTemplate) =>
-    levels.includes(level) && (!practiceTarget || id === practiceTarget.templateId);
-  const eligibleTypes = questionTypes
-    .map((type) => ({ ...type, templates: type.templates.filter(isEligible) }))
-    .filter((type) => type.templates.length > 0);
-
-  // Each cycle of questions is one permutation of the types.
-  const cycleIndex = Math.floor(items.length / eligibleTypes.length);
-  const typeOrder = shuffleElements(createRandomSource(seed, 'types', cycleIndex), eligibleTypes);
-  return getElement(typeOrder, items.length % eligibleTypes.length);
+  level: Level,
+): QuestionType[] {
+  return questionTypes
+    .map((type) => ({
+      ...type,
+      templates: type.templates.filter(({ levels }) => levels.includes(level)),
+    }))
+    .filter(({ templates }) => templates.length > 0);
 }
 
-function sampleQuestion({ id, templates }: QuestionType, context: TemplateContext): Question {
-  const correctChoices = [...new Set(templates.map((template) => template.correctChoice))];
-  const correctChoice = sampleElement(context.randomSource, correctChoices);
-  const template = sampleElement(
-    context.randomSource,
-    templates.filter((candidate) => candidate.correctChoice === correctChoice),
-  );
-  return { type: id, templateId: template.id, stimuli: [], ...template.generateContent(context) };
-}
-
-export function generateTemplateQuestion(
-  questionTypes: readonly QuestionType[],
-  context: QuestionContext,
-): Question | null {
-  const { seed, level, options, items, practiceTargets = [] } = context;
-  if (hasReachedQuestionCount(context)) return null;
-
-  const questionType = selectQuestionType(questionTypes, context);
-  const randomSource = createRandomSource(seed, 'question', items.length);
-  const sampleCandidate = () => sampleQuestion(questionType, { randomSource, level, options });
-  const usedSignatures = new Set([
-    ...items.slice(-REPEAT_WINDOW_SIZE).map(buildQuestionSignature),
-    ...practiceTargets.map((target) => target.signature),
-  ]);
-
-  for (let redrawCount = 0; redrawCount < MAX_REDRAW_COUNT; redrawCount++) {
-    const question = sampleCandidate();
-    if (!usedSignatures.has(buildQuestionSignature(question))) return question;
-  }
-  // Practice can exhaust a template that has few variants; only the missed numbers stay excluded.
-  const missedSignature = practiceTargets[items.length]?.signature;
-  return sampleUntil(
-    sampleCandidate,
-    (question) => buildQuestionSignature(question) !== missedSignature,
-  );
+export function listTemplates(questionTypes: readonly QuestionType[]): QuestionTemplate[] {
+  return questionTypes.flatMap((type) => type.templates);
 }

@@ -8,6 +8,8 @@ export interface Theme {
   colorScheme: ColorScheme;
   isHighContrast: boolean;
   isReducedMotion: boolean;
+  /** The system's text scale, up to `FONT_SCALE_LIMIT.default`. */
+  fontScale: number;
   /** Text is large for the window's width, so side-by-side content stacks. */
   isLargeText: boolean;
   /** The window is short for the text size, so keys and prompts use their compact size. */

@@ -1,5 +1,4 @@
 import { GAME_DEFINITIONS } from '../games/definitions';
-import { buildQuestionSignature } from '../games/questionSignature';
 import type { Condition, PracticeTarget } from '../games/types';
 import { hasCurrentGenerator } from './questions';
 import type { Session, SessionMode, SessionWithItems } from './records';
@@ -28,5 +27,5 @@ export function listPracticeTargets({ session, items }: SessionWithItems): Pract
   return items
     .filter((item) => !item.isCorrect)
     .slice(0, MAX_PRACTICE_QUESTIONS)
-    .map((item) => ({ templateId: item.templateId, signature: buildQuestionSignature(item) }));
+    .map((item) => ({ templateId: item.templateId }));
 }

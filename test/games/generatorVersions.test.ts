@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 
 import { GAME_IDS } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
-import { buildQuestionSignature } from '../../src/games/questionSignature';
 import { listConditions } from '../support/conditions';
 
 // Restore and replay regenerate questions from a stored seed. When a game's output changes,
@@ -37,7 +36,7 @@ function generatePracticeQuestions(condition, seed, items) {
   if (GAME_DEFINITIONS[condition.gameId].questionTypes.length === 0) return [];
   const practiceTargets = items
     .filter((item) => !item.isCorrect)
-    .map((item) => ({ templateId: item.templateId, signature: buildQuestionSignature(item) }));
+    .map((item) => ({ templateId: item.templateId }));
   return generateQuestions(condition, seed, practiceTargets);
 }
 

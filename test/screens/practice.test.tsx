@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildQuestionSignature } from '../../src/games/questionSignature';
 import { pressButton, pressControl, relaunchApp } from '../support/app';
 import { answerQuestions, endSession, getSessionState } from '../support/player';
 import { deleteFromHistory, launchGame } from '../support/scenarios';
@@ -47,9 +46,9 @@ describe('Practise misses', () => {
   });
 
   test.each([
-    ['percentage', buildQuestionSignature],
-    ['probability', buildQuestionSignature],
-    ['magnitude', buildQuestionSignature],
+    ['percentage', (question) => question.signature],
+    ['probability', (question) => question.signature],
+    ['magnitude', (question) => question.signature],
     ['planning', (question) => question.stimuli],
   ])('in %s asks the missed template with new numbers', async (gameId, getParameters) => {
     await launchGame(gameId);

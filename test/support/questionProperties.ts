@@ -3,7 +3,6 @@ import { LEVELS } from '../../src/constants/games';
 import { findMistakeMessage, gradeAnswer } from '../../src/games/grading';
 import { getSymbolKeys } from '../../src/games/keypadLayout';
 import { getDefaultOptions } from '../../src/games/options';
-import { buildQuestionSignature } from '../../src/games/questionSignature';
 import { computeSum, countMatches } from '../../src/utils/arrays';
 import { getCorrectInput, getIncorrectInput } from './answers';
 
@@ -100,9 +99,9 @@ function registerQuestionTests({ game, level, options, questions }) {
   });
 
   test('no text has an unformatted value or a glyph that the font lacks', () => {
-    const hasDefect = ({ prompt, explanation, mistake, supportFormula }) =>
-      /undefined|NaN|Infinity|\[object|\d\.\d{7}|\de[+-]\d|[ⁿ⁻⁺✓✗]/.test(
-        [prompt, explanation, mistake?.message, supportFormula].join(' '),
+    const hasDefect = ({ prompt, table, explanation, steps, mistake, supportFormula }) =>
+      /undefined|NaN|Infinity|\[object|\d\.\d{7}|\de[+-]\d|[ⁿ⁺✓✗]/.test(
+        [prompt, table?.rows, explanation, steps, mistake?.message, supportFormula].join(' '),
       );
 
     expect(questions.filter(hasDefect)).toEqual([]);
@@ -123,15 +122,14 @@ function generatePracticeQuestion(game, level, options, missedQuestion) {
     seed: SEED,
     questionCount: 1,
     items: [],
-    practiceTargets: [
-      { templateId: missedQuestion.templateId, signature: buildQuestionSignature(missedQuestion) },
-    ],
+    practiceTargets: [{ templateId: missedQuestion.templateId }],
+    excludedSignatures: [missedQuestion.signature],
   });
 }
 
 /** The properties that hold for the games built on `generateTemplateQuestion`. */
 function registerTemplateTests({ game, level, options, questions }) {
-  const signatures = questions.map(buildQuestionSignature);
+  const signatures = questions.map((question) => question.signature);
 
   test('1,000 questions include at least 500 with distinct numbers', () => {
     expect(new Set(signatures).size).toBeGreaterThanOrEqual(500);
@@ -149,7 +147,7 @@ function registerTemplateTests({ game, level, options, questions }) {
       const question = generatePracticeQuestion(game, level, options, missedQuestion);
 
       expect(question.templateId).toBe(missedQuestion.templateId);
-      expect(buildQuestionSignature(question)).not.toBe(buildQuestionSignature(missedQuestion));
+      expect(question.signature).not.toBe(missedQuestion.signature);
     }
   });
 }

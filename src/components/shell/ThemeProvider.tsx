@@ -4,7 +4,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useSystemPreferences } from '../../hooks/useSystemPreferences';
 import { ThemeContext, type Theme } from '../../hooks/useTheme';
-import { SIZE } from '../../constants/theme';
+import { FONT_SCALE_LIMIT, SIZE } from '../../constants/theme';
 import { buildColorSet } from '../../utils/colors';
 
 // Breakpoints, in points divided by the font scale.
@@ -20,6 +20,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     useSettingsStore(({ settings }) => settings.highContrast) || system.isHighContrast;
   const isReducedMotion =
     useSettingsStore(({ settings }) => settings.reduceMotion === 'on') || system.isReducedMotion;
+  const fontScale = Math.min(system.fontScale, FONT_SCALE_LIMIT.default);
   const isLargeText = Math.min(width, SIZE.contentMaxWidth) / system.fontScale < LARGE_TEXT_WIDTH;
   const isCompact = height / system.fontScale < COMPACT_HEIGHT;
   const canPinTallFooter = height / system.fontScale >= PINNED_FOOTER_HEIGHT;
@@ -30,11 +31,20 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       colorScheme,
       isHighContrast,
       isReducedMotion,
+      fontScale,
       isLargeText,
       isCompact,
       canPinTallFooter,
     }),
-    [colorScheme, isHighContrast, isReducedMotion, isLargeText, isCompact, canPinTallFooter],
+    [
+      colorScheme,
+      isHighContrast,
+      isReducedMotion,
+      fontScale,
+      isLargeText,
+      isCompact,
+      canPinTallFooter,
+    ],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -1,6 +1,8 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { generateTemplateQuestion, type QuestionType } from '../templates';
+import { adaptLegacyType } from '../legacyTemplates';
+import { generateTemplateQuestion } from '../templateQuestions';
+import type { QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
 import { ESTIMATE_CHECK_TYPE } from './estimateCheck';
 import { POWER_OF_TEN_TYPE } from './powerOfTen';
@@ -12,10 +14,10 @@ const QUESTION_TYPES: readonly QuestionType[] = [
   POWER_OF_TEN_TYPE,
   UNIT_ALIGNMENT_TYPE,
   ESTIMATE_CHECK_TYPE,
-];
+].map(adaptLegacyType);
 
 export const magnitudeGame: GameDefinition = {
-  generatorVersion: 1,
+  generatorVersion: 2,
   optionFields: [createQuestionCountField([10, 20, null])],
   questionTypes: QUESTION_TYPES,
   generateQuestion: (context) => generateTemplateQuestion(QUESTION_TYPES, context),

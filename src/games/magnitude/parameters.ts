@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Level } from '../../constants/games';
 import { sampleInteger, sampleUntil, type RandomSource } from '../random';
-import type { TemplateContext } from '../templates';
+import type { TemplateContext } from '../legacyTemplates';
 import { shiftPoint } from './decimals';
 
 /** `min` and `max` are in units of the last decimal place. */

@@ -1,6 +1,6 @@
 import type { Level } from '../../constants/games';
 import { sampleElement, type RandomSource } from '../random';
-import type { TemplateContext } from '../templates';
+import type { TemplateContext } from '../legacyTemplates';
 
 export interface Scale {
   word: string;

@@ -1,5 +1,5 @@
 import { sampleInteger } from '../random';
-import type { QuestionTemplate, TemplateContext } from '../templates';
+import type { QuestionTemplate, TemplateContext } from '../legacyTemplates';
 import type { QuestionContent } from '../types';
 import { ADDED_NESTED_RATES_MESSAGE, describeBase } from './explanations';
 import {

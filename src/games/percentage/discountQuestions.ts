@@ -1,5 +1,5 @@
 import { sampleElement } from '../random';
-import type { QuestionTemplate, TemplateContext } from '../templates';
+import type { QuestionTemplate, TemplateContext } from '../legacyTemplates';
 import type { QuestionContent } from '../types';
 import { describeBase, describePart, describeRate } from './explanations';
 import {

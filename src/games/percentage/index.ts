@@ -1,6 +1,8 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { generateTemplateQuestion, type QuestionType } from '../templates';
+import { adaptLegacyType } from '../legacyTemplates';
+import { generateTemplateQuestion } from '../templateQuestions';
+import type { QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
 import { BASE_AMOUNT_TEMPLATES } from './baseAmountQuestions';
 import { CHANGE_TEMPLATES } from './changeQuestions';
@@ -14,10 +16,10 @@ const QUESTION_TYPES: readonly QuestionType[] = [
   { id: 'rate', label: 'Rate', templates: RATE_TEMPLATES },
   { id: 'discount', label: 'Discount', templates: DISCOUNT_TEMPLATES },
   { id: 'change', label: 'Change', templates: CHANGE_TEMPLATES },
-];
+].map(adaptLegacyType);
 
 export const percentageGame: GameDefinition = {
-  generatorVersion: 1,
+  generatorVersion: 2,
   optionFields: [
     createQuestionCountField([10, 20, null]),
     {

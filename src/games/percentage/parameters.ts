@@ -1,7 +1,7 @@
 import type { Level } from '../../constants/games';
 import { createRange } from '../../utils/arrays';
 import { sampleElement } from '../random';
-import type { TemplateContext } from '../templates';
+import type { TemplateContext } from '../legacyTemplates';
 
 type Predicate = (value: number) => boolean;
 

@@ -1,6 +1,6 @@
 import { formatCount } from '../../utils/numberFormat';
 import { sampleElement, sampleInteger, sampleUntil } from '../random';
-import type { QuestionTemplate, TemplateContext } from '../templates';
+import type { QuestionTemplate, TemplateContext } from '../legacyTemplates';
 import type { QuestionContent } from '../types';
 import { describeRate } from './explanations';
 import {

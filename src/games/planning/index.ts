@@ -5,9 +5,9 @@ import { generatePlanQuestion } from './questions';
 import { QUESTION_TYPES } from './questionTypes';
 
 export const planningGame: GameDefinition = {
-  generatorVersion: 1,
+  generatorVersion: 2,
   optionFields: [createQuestionCountField([10, 20])],
-  questionTypes: QUESTION_TYPES,
+  questionTypes: QUESTION_TYPES as unknown as GameDefinition['questionTypes'],
   generateQuestion: generatePlanQuestion,
   scoring: countedScoring,
 };

@@ -1,6 +1,7 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { generateTemplateQuestion, type QuestionType } from '../templates';
+import { generateTemplateQuestion } from '../templateQuestions';
+import type { QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
 import { COMBINATION_TYPE } from './combination';
 import { EXACT_CHANCE_TYPE } from './exactChance';
@@ -17,7 +18,7 @@ const QUESTION_TYPES: readonly QuestionType[] = [
 ];
 
 export const probabilityGame: GameDefinition = {
-  generatorVersion: 1,
+  generatorVersion: 2,
   optionFields: [
     createQuestionCountField([10, 20, null]),
     {

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { formatList } from '../../../utils/listFormat';
 import { sampleUntil } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { shiftPoint } from '../decimals';
 import { formatProse, formatReported, formatValue } from '../notation';

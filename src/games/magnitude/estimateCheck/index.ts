@@ -1,4 +1,4 @@
-import { expandByCorrectChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, type QuestionType } from '../../legacyTemplates';
 import {
   generateCheckPercentQuestion,
   generateCheckProductQuestion,

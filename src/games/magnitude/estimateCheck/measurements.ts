@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { sampleElement, sampleUntil } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { shiftPoint } from '../decimals';
 import {

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import { roundToSignificantDigits, shiftPoint } from '../decimals';
 import { formatProse } from '../notation';
 import { sampleDigit } from '../parameters';

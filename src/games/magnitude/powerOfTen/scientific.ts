@@ -1,6 +1,6 @@
 import { formatPower } from '../../../utils/numberFormat';
 import { sampleInteger } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { isWithinLimits, shiftPoint } from '../decimals';

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { formatCount } from '../../../utils/numberFormat';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { countTrailingZeros, isInteger, isWithinLimits, shiftPoint } from '../decimals';

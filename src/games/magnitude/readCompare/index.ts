@@ -1,4 +1,4 @@
-import type { QuestionType } from '../../templates';
+import type { QuestionType } from '../../legacyTemplates';
 import { generateScaleDifferenceQuestion, generateScaleRatioQuestion } from './mixedScales';
 import { generateLargestMixedQuestion, generateLargestScientificQuestion } from './ordering';
 import {

@@ -1,4 +1,4 @@
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { shiftPoint } from '../decimals';

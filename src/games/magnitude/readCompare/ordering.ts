@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { formatList } from '../../../utils/listFormat';
 import { createRange, getElement } from '../../../utils/arrays';
 import { sampleElements, sampleInteger, sampleUntil } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { shiftPoint } from '../decimals';
 import { formatNormalized, formatScaled, formatScientific, formatValue } from '../notation';

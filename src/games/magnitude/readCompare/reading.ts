@@ -1,7 +1,7 @@
 import { createRange, getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleElements, sampleInteger } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { countTrailingZeros, shiftPoint } from '../decimals';

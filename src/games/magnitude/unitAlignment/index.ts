@@ -1,4 +1,4 @@
-import type { QuestionType } from '../../templates';
+import type { QuestionType } from '../../legacyTemplates';
 import {
   generateMixedUnitSumQuestion,
   generatePortionCountQuestion,

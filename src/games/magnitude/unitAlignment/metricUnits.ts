@@ -1,6 +1,6 @@
 import { formatPower } from '../../../utils/numberFormat';
 import { sampleElement } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { shiftPoint } from '../decimals';

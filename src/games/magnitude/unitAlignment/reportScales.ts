@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { shiftPoint } from '../decimals';

@@ -1,4 +1,4 @@
-import type { QuestionType } from '../../templates';
+import { adaptLegacyType } from '../../legacyTemplates';
 import {
   generateAdjacentPairQuestion,
   generateArrangeAllQuestion,
@@ -34,8 +34,8 @@ const TEMPLATES: readonly CountTemplate[] = [
   { id: 'distributeIdentical', levels: [4], generateQuestion: generateDistributeIdenticalQuestion },
 ];
 
-export const COMBINATION_TYPE: QuestionType = {
+export const COMBINATION_TYPE = adaptLegacyType({
   id: 'combination',
   label: 'Combinations',
   templates: TEMPLATES.map(buildCountTemplate),
-};
+});

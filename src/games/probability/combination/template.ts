@@ -1,7 +1,7 @@
 import type { Level } from '../../../constants/games';
 import { formatNumber } from '../../../utils/numberFormat';
 import type { RandomSource } from '../../random';
-import type { QuestionTemplate } from '../../templates';
+import type { QuestionTemplate } from '../../legacyTemplates';
 
 export interface CountQuestion {
   prompt: string;

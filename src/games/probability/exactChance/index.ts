@@ -1,4 +1,4 @@
-import type { QuestionType } from '../../templates';
+import { adaptLegacyType } from '../../legacyTemplates';
 import {
   generateComplementDrawQuestion,
   generateDependentPairQuestion,
@@ -29,8 +29,8 @@ const TEMPLATES: readonly ChanceTemplate[] = [
   { id: 'reverseConditional', levels: [4], generateQuestion: generateReverseConditionalQuestion },
 ];
 
-export const EXACT_CHANCE_TYPE: QuestionType = {
+export const EXACT_CHANCE_TYPE = adaptLegacyType({
   id: 'exactChance',
   label: 'Exact chance',
   templates: TEMPLATES.map(buildChanceTemplate),
-};
+});

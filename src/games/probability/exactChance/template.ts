@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Level } from '../../../constants/games';
 import { sampleUntil, type RandomSource } from '../../random';
-import type { QuestionTemplate } from '../../templates';
+import type { QuestionTemplate } from '../../legacyTemplates';
 
 const MAX_SIMPLE_DENOMINATOR = 12;
 

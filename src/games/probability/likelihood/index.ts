@@ -1,4 +1,4 @@
-import { expandByCorrectChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, adaptLegacyType } from '../../legacyTemplates';
 import {
   generateMatchBandQuestion,
   generateSumBandQuestion,
@@ -44,8 +44,8 @@ const TEMPLATES: readonly BandTemplate[] = [
   },
 ];
 
-export const LIKELIHOOD_TYPE: QuestionType = {
+export const LIKELIHOOD_TYPE = adaptLegacyType({
   id: 'likelihood',
   label: 'Likelihood',
   templates: expandByCorrectChoice(TEMPLATES.map(buildBandTemplate)),
-};
+});

@@ -1,4 +1,4 @@
-import type { QuestionType } from '../../templates';
+import { adaptLegacyType } from '../../legacyTemplates';
 import {
   generateBestShareQuestion,
   generateLargestCountQuestion,
@@ -52,8 +52,8 @@ const TEMPLATES: readonly RankingTemplate[] = [
   },
 ];
 
-export const MOST_LIKELY_TYPE: QuestionType = {
+export const MOST_LIKELY_TYPE = adaptLegacyType({
   id: 'mostLikely',
   label: 'Most likely',
   templates: TEMPLATES.map(buildRankingTemplate),
-};
+});

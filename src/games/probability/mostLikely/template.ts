@@ -1,7 +1,7 @@
 import type { Level } from '../../../constants/games';
 import { getElement } from '../../../utils/arrays';
 import { sampleInteger, sampleUntil, shuffleElements, type RandomSource } from '../../random';
-import type { QuestionTemplate } from '../../templates';
+import type { QuestionTemplate } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 
 export interface RankingQuestion extends Pick<

@@ -1,4 +1,4 @@
-import { expandByCorrectChoice, type QuestionType } from '../../templates';
+import { expandByCorrectChoice, adaptLegacyType } from '../../legacyTemplates';
 import {
   generateCompareSharesQuestion,
   generateExpectedPointsQuestion,
@@ -22,8 +22,8 @@ const TEMPLATES: readonly StrategyTemplate[] = [
   { id: 'majorityVersusOne', levels: [4], generateQuestion: generateMajorityVersusOneQuestion },
 ];
 
-export const STRATEGY_COMPARISON_TYPE: QuestionType = {
+export const STRATEGY_COMPARISON_TYPE = adaptLegacyType({
   id: 'strategyComparison',
   label: 'Strategies',
   templates: expandByCorrectChoice(TEMPLATES.map(buildStrategyTemplate)),
-};
+});

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Level } from '../../../constants/games';
 import { sampleUntil, type RandomSource } from '../../random';
-import type { TemplateContext } from '../../templates';
+import type { TemplateContext } from '../../legacyTemplates';
 import type { QuestionContent } from '../../types';
 
 const STRATEGY_CHOICES = ['A', 'B', 'Equal'] as const;

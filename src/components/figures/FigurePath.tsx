@@ -1,0 +1,37 @@
+import { Path } from 'react-native-svg';
+
+import { FIGURE_DASH_PATTERN } from '../../constants/figureTheme';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+const ARROWHEAD_SIZE = SPACE.xs + BORDER_WIDTH.hairline;
+
+/** Path data for an open arrowhead whose tip is at (`x`, `y`). */
+export function buildArrowhead(x: number, y: number, direction: 'right' | 'down'): string {
+  const size = ARROWHEAD_SIZE;
+  const end = direction === 'right' ? `${x - size} ${y + size}` : `${x + size} ${y - size}`;
+  return `M${x - size} ${y - size}L${x} ${y}L${end}`;
+}
+
+interface FigurePathProps {
+  /** SVG path data. One path can hold many lines, and is one native view. */
+  data: string;
+  /** Thicker, and in the accent colour. */
+  isEmphasized?: boolean;
+  isDashed?: boolean;
+}
+
+export function FigurePath({ data, isEmphasized, isDashed }: FigurePathProps) {
+  const { colors } = useTheme();
+  return (
+    <Path
+      d={data}
+      fill="none"
+      stroke={isEmphasized ? colors.accent : colors.controlBorder}
+      strokeWidth={isEmphasized ? BORDER_WIDTH.emphasis : BORDER_WIDTH.hairline}
+      strokeDasharray={isDashed ? FIGURE_DASH_PATTERN : undefined}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { BaseFigure } from './base';
+
+export interface BarFigure extends BaseFigure {
+  kind: 'bar';
+}

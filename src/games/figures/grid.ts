@@ -1,0 +1,5 @@
+import type { BaseFigure } from './base';
+
+export interface GridFigure extends BaseFigure {
+  kind: 'grid';
+}

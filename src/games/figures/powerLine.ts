@@ -1,0 +1,5 @@
+import type { BaseFigure } from './base';
+
+export interface PowerLineFigure extends BaseFigure {
+  kind: 'powerLine';
+}

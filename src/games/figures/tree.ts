@@ -1,0 +1,5 @@
+import type { BaseFigure } from './base';
+
+export interface TreeFigure extends BaseFigure {
+  kind: 'tree';
+}

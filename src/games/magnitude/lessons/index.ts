@@ -1,0 +1,3 @@
+import type { Lesson } from '../../lesson';
+
+export const MAGNITUDE_LESSONS: readonly Lesson[] = [];

@@ -1,0 +1,9 @@
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+/** 32-bit FNV-1a, as a signed integer. */
+export function hashText(text: string): number {
+  let hash = FNV_OFFSET_BASIS;
+  for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME);
+  return hash;
+}
