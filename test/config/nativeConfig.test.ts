@@ -7,6 +7,7 @@ const PROJECT_ROOT = path.join(__dirname, '..', '..');
 let config;
 let infoPlist;
 let androidManifest;
+let androidStyles;
 let gradleProperties;
 
 beforeAll(() => {
@@ -19,6 +20,7 @@ beforeAll(() => {
   const { ios, android } = config._internal.modResults;
   infoPlist = ios.infoPlist;
   androidManifest = android.manifest.manifest;
+  androidStyles = android.styles.resources.style;
   gradleProperties = android.gradleProperties;
 });
 
@@ -47,6 +49,26 @@ describe('both platforms', () => {
 });
 
 describe('iOS', () => {
+  test('adopts the scene life cycle, without which iOS 27 stops the launch', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  test('declares the launch screen that the iOS 27 SDK requires', () => {
+    expect(infoPlist.UILaunchStoryboardName).toBe('SplashScreen');
+  });
+
+  test('declares no non-exempt encryption', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  test('lets an iPad window resize', () => {
+    expect(infoPlist.UIRequiresFullScreen).toBe(false);
+  });
+
   test('follows the system color scheme', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
@@ -88,6 +110,28 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  test('wraps text by advance width, as React Native measures it', () => {
+    const appTheme = androidStyles.find((style) => style.$.name === 'AppTheme');
+
+    expect(appTheme.item).toContainEqual({
+      $: { name: 'android:useBoundsForWidth', 'tools:targetApi': '35' },
+      _: 'false',
+    });
+  });
+
+  test('disables predictive back, under which BackHandler can miss events', () => {
+    expect(androidManifest.application[0].$['android:enableOnBackInvokedCallback']).toBe('false');
+  });
+
+  test('runs R8 with optimization on release builds', () => {
+    expect(gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'android.enableMinifyInReleaseBuilds',
+      value: 'true',
+    });
+    expect(config.plugins).toContain('./plugins/withR8Optimization.ts');
+  });
+
   test('locks the main activity to portrait', () => {
     const [mainActivity] = androidManifest.application[0].activity;
 
