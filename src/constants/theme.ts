@@ -121,6 +121,10 @@ export const FONT_SCALE_LIMIT = {
   timed: 1.4,
   /** The score is already several times the body size. */
   score: 1.5,
+  /** For keys and the calculator's formula and display, which must all be in view together. */
+  keypad: 1.5,
+  /** An icon starts larger than the text beside it, and at this scale matches 200% body text. */
+  icon: 1.5,
 } as const;
 
 export const FONT = {
@@ -129,13 +133,14 @@ export const FONT = {
   semibold: 'Geist_600SemiBold',
 } as const;
 
+/** Each `lineHeight` is at least Geist's own, 1.3 em; iOS does not centre text in a shorter line. */
 export const TEXT_VARIANTS = {
-  stimulus: { fontFamily: FONT.medium, fontSize: 160, lineHeight: 168 },
-  score: { fontFamily: FONT.medium, fontSize: 64, lineHeight: 68, letterSpacing: -2 },
-  title: { fontFamily: FONT.medium, fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
+  stimulus: { fontFamily: FONT.medium, fontSize: 160, lineHeight: 208 },
+  score: { fontFamily: FONT.medium, fontSize: 64, lineHeight: 84, letterSpacing: -2 },
+  title: { fontFamily: FONT.medium, fontSize: 30, lineHeight: 39, letterSpacing: -0.8 },
   prompt: { fontFamily: FONT.medium, fontSize: 24, lineHeight: 32, letterSpacing: -0.5 },
   heading: { fontFamily: FONT.medium, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
-  button: { fontFamily: FONT.medium, fontSize: 17, lineHeight: 22 },
+  button: { fontFamily: FONT.medium, fontSize: 17, lineHeight: 23 },
   label: { fontFamily: FONT.medium, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
