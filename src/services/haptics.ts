@@ -1,7 +1,18 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 const HAPTIC_EFFECTS = {
-  selection: () => selectionAsync(),
+  // On Android, selectionAsync is a 50 ms vibration rather than a key tick.
+  selection: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap)
+      : selectionAsync(),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   failure: () => notificationAsync(NotificationFeedbackType.Error),
 };

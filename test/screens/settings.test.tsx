@@ -1,5 +1,12 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '../../src/constants/settings';
 import { HIGH_CONTRAST_PALETTES, PALETTES } from '../../src/constants/theme';
@@ -73,12 +80,27 @@ describe('high contrast', () => {
 });
 
 describe('haptics', () => {
-  test('mark keys, a correct answer and a miss', async () => {
+  const { keyHaptic, expectedArguments } = Platform.select({
+    ios: { keyHaptic: selectionAsync, expectedArguments: [] },
+    android: {
+      keyHaptic: performAndroidHapticsAsync,
+      expectedArguments: [AndroidHaptics.Keyboard_Tap],
+    },
+  });
+
+  test("mark a key with the platform's tick", async () => {
+    await launchGame('percentage');
+    keyHaptic.mockClear();
+    await pressButton('1');
+
+    expect(keyHaptic.mock.calls).toEqual([expectedArguments]);
+  });
+
+  test('mark a correct answer and a miss', async () => {
     await launchGame('percentage');
     await answerQuestions(1);
     await answerQuestions(1, { isCorrect: false });
 
-    expect(selectionAsync).toHaveBeenCalled();
     expect(notificationAsync.mock.calls).toEqual([
       [NotificationFeedbackType.Success],
       [NotificationFeedbackType.Error],
@@ -92,13 +114,13 @@ describe('haptics', () => {
     await startGame('percentage', { choices: ['Level: 2'] });
     await submitAnswer();
 
-    expect(selectionAsync).not.toHaveBeenCalled();
+    expect(keyHaptic).not.toHaveBeenCalled();
     expect(notificationAsync).not.toHaveBeenCalled();
   });
 
   test('a rejected call does not affect play', async () => {
     await launchGame('percentage');
-    selectionAsync.mockRejectedValueOnce(new Error('no vibrator'));
+    keyHaptic.mockRejectedValueOnce(new Error('no vibrator'));
     await submitAnswer();
 
     expect(screen.getByText('Correct')).toBeOnTheScreen();

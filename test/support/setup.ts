@@ -9,6 +9,7 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
 
