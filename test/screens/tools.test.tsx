@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { pressButton } from '../support/app';
-import { listHostElements } from '../support/device';
+import { listHostElements, triggerSystemBack } from '../support/device';
 import { answerQuestions, getSessionState, typeCharacters } from '../support/player';
 import { findSeed, launchGame } from '../support/scenarios';
 
@@ -96,6 +97,31 @@ describe('a combination question', () => {
     await pressButton('Close');
     expect(screen.getByLabelText('Your answer: empty')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test.each(['Guide', 'Calculation support'])('Back closes only the %s sheet', async (name) => {
+      await pressButton(name);
+      await triggerSystemBack();
+
+      expect(screen.queryByText('End this session?')).toBeNull();
+      expect(listButtonNames(/^(Close|Submit)$/)).toEqual(['Submit']);
+    });
+
+    test('Back asks to end the session once the sheet is closed', async () => {
+      await pressButton('Guide');
+      await triggerSystemBack();
+      await triggerSystemBack();
+
+      expect(screen.getByText('End this session?')).toBeOnTheScreen();
+    });
+  } else {
+    test("VoiceOver's escape gesture closes a sheet", async () => {
+      await pressButton('Calculation support');
+      fireEvent(screen.getByRole('button', { name: 'Close' }), 'accessibilityEscape');
+
+      expect(listButtonNames(/^(Close|Submit)$/)).toEqual(['Submit']);
+    });
+  }
 
   test('Pause hides the support formula', async () => {
     await pressButton('Calculation support');

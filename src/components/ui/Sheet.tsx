@@ -5,6 +5,7 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './ActionButton';
@@ -32,6 +33,7 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
   const maxHeight = isCompact ? SIZE.sheetCompactHeight : SIZE.sheetMaxHeight;
   const reservedHeight = Math.min(maxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
   const sheetHeight = isFullHeight ? windowHeight * FULL_HEIGHT_RATIO : reservedHeight;
+  useHardwareBack(onClose);
 
   return (
     <>
@@ -55,6 +57,7 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
         onClose={onClose}
       >
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.surface,
             { backgroundColor: colors.surface, borderColor: colors.controlBorder },
