@@ -49,8 +49,8 @@ export default function LayoutRoute() {
         <Stack.Screen
           name="play"
           dangerouslySingular
-          // From iOS 26, a rightward drag anywhere, such as across the keypad, is a back swipe by default.
-          options={{ fullScreenGestureEnabled: false }}
+          // The iOS back swipe removes the screen before `usePreventRemove` can pause the session.
+          options={{ gestureEnabled: false }}
         />
       </Stack>
       <ResumePrompt />

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DEBOUNCE_MS } from '../../src/session/phases';
+import { TAP_GUARD_MS } from '../../src/services/tapGuard';
 
 const STEP_MS = 100;
 
@@ -25,7 +25,7 @@ export async function advanceClock(page: Page, durationMs = STEP_MS): Promise<vo
   }
 }
 
-/** Completes pending layout, and outlasts the double-tap debounce. */
+/** Completes pending layout, and outlasts the tap guard. */
 export function settlePage(page: Page): Promise<void> {
-  return advanceClock(page, DEBOUNCE_MS);
+  return advanceClock(page, TAP_GUARD_MS);
 }

@@ -53,8 +53,6 @@ function createState(
     input: '',
     isInputOverLimit: false,
     responseStartMs: 0,
-    debounceEndMs: 0,
-    keypadDebounceEndMs: 0,
     lastEventAt: now,
   };
   return enterStimulus(state, 0, session.durationMs);

@@ -2,11 +2,8 @@ import { getElement } from '../utils/arrays';
 import { recordAnswer } from './answers';
 import { selectCurrentItem, type Phase, type SessionState, type StimulusPhase } from './state';
 
-export const DEBOUNCE_MS = 300;
-
 export function enterPhase(state: SessionState, phase: Phase): SessionState {
-  const { durationMs } = state.session;
-  return { ...state, phase, responseStartMs: durationMs, debounceEndMs: durationMs + DEBOUNCE_MS };
+  return { ...state, phase, responseStartMs: state.session.durationMs };
 }
 
 function createFramePhase(

@@ -1,6 +1,6 @@
 import { getMaxInputLength } from '../games/answerParsing';
 import { recordAnswer } from './answers';
-import { DEBOUNCE_MS, enterNextFrame, enterNextQuestion, enterPhase } from './phases';
+import { enterNextFrame, enterNextQuestion, enterPhase } from './phases';
 import {
   isPaused,
   selectCurrentItem,
@@ -32,16 +32,7 @@ function advanceClock(state: SessionState, now: Instant): SessionState {
   return { ...state, lastEventAt: now, session: { ...session, ...durations } };
 }
 
-function isDebouncing(state: SessionState): boolean {
-  return state.session.durationMs < state.debounceEndMs;
-}
-
-function isKeypadDebouncing(state: SessionState): boolean {
-  return state.session.durationMs < state.keypadDebounceEndMs;
-}
-
 function setInput(state: SessionState, input: string): SessionState {
-  if (isKeypadDebouncing(state)) return state;
   const { answer } = state.question;
   if (state.phase.kind !== 'answer' || answer.kind === 'choice') return state;
   if (input.length > getMaxInputLength(answer)) return { ...state, isInputOverLimit: true };
@@ -59,17 +50,17 @@ function selectChoice(state: SessionState, choice: string): SessionState {
     // The first response stands, and the stimulus keeps its deadline.
     return selectCurrentItem(state) ? state : recordAnswer(state, choice);
   }
-  return isDebouncing(state) ? state : submitAnswer(state, choice);
+  return submitAnswer(state, choice);
 }
 
 function handleReady(state: SessionState): SessionState {
   const { phase, session } = state;
-  if (phase.kind !== 'stimulus' || phase.deadlineMs !== null || isDebouncing(state)) return state;
+  if (phase.kind !== 'stimulus' || phase.deadlineMs !== null) return state;
   return enterNextFrame(state, phase, session.durationMs);
 }
 
 function handleNext(state: SessionState): SessionState {
-  if (state.phase.kind !== 'feedback' || isDebouncing(state)) return state;
+  if (state.phase.kind !== 'feedback') return state;
   return enterNextQuestion(state, state.session.durationMs);
 }
 
@@ -82,16 +73,6 @@ function handleTimeout(state: SessionState): SessionState {
   return enterNextFrame(state, phase, isStalled ? session.durationMs : phase.deadlineMs);
 }
 
-function handleResume(state: SessionState): SessionState {
-  const debounceEndMs = state.session.durationMs + DEBOUNCE_MS;
-  return {
-    ...state,
-    session: { ...state.session, status: 'inProgress' },
-    debounceEndMs,
-    keypadDebounceEndMs: debounceEndMs,
-  };
-}
-
 function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
   switch (event.type) {
     case 'typeCharacter':
@@ -99,7 +80,7 @@ function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
     case 'deleteCharacter':
       return setInput(state, state.input.slice(0, -1));
     case 'submit':
-      return isKeypadDebouncing(state) ? state : submitAnswer(state, state.input);
+      return submitAnswer(state, state.input);
     case 'selectChoice':
       return selectChoice(state, event.choice);
     case 'ready':
@@ -123,7 +104,7 @@ export function reduceSession(
     case 'pause':
       return { ...state, session: { ...state.session, status: 'paused' } };
     case 'resume':
-      return handleResume(state);
+      return { ...state, session: { ...state.session, status: 'inProgress' } };
     case 'end':
       return enterPhase(state, { kind: 'finished' });
     default:

@@ -35,10 +35,6 @@ export interface SessionState {
   isInputOverLimit: boolean;
   /** The play time from which `responseMs` is measured. */
   responseStartMs: number;
-  /** The play time before which Next, Ready and a choice count as the second tap of a double tap. */
-  debounceEndMs: number;
-  /** The same for the keypad. Only Resume sets it, so that a fast first digit is never dropped. */
-  keypadDebounceEndMs: number;
   lastEventAt: Instant;
 }
 

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { createFakeAdService } from '../../dev/fakeAdService';
 import { GAME_IDS } from '../../src/constants/games';
-import { DEBOUNCE_MS } from '../../src/session/phases';
 import { isWrite, rejectCalls } from '../storage/harness';
-import { advanceClock, launchApp, pressButton, pressControl, relaunchApp } from '../support/app';
+import { launchApp, pressButton, pressControl, relaunchApp } from '../support/app';
 import { setSystemPreferences, SMALL_WINDOW_WITH_LARGE_TEXT } from '../support/device';
 import { listControls } from '../support/elements';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -33,7 +32,6 @@ async function expectAccessibleFlow(buttonNames) {
   expectAccessibleControls();
   for (const name of buttonNames) {
     await pressButton(name);
-    await advanceClock(DEBOUNCE_MS);
     expectAccessibleControls();
   }
 }

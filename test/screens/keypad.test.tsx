@@ -1,17 +1,18 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { fireKeyEvent } from '../support/device';
+import { fireKeyEvent, touchControl, waitForTapGuard } from '../support/device';
 import { getSessionState } from '../support/player';
 import { launchGame } from '../support/scenarios';
 
 beforeEach(async () => {
   await launchGame('percentage');
+  await waitForTapGuard();
 });
 
-test('no digit key is exclusive, so the native side delivers overlapping touches', () => {
-  const keys = screen.getAllByRole('button', { name: /^\d$/ });
+test('no key is exclusive, so the native side delivers overlapping touches', () => {
+  const keys = screen.getAllByRole('button', { name: /^(\d|Submit)$/ });
 
-  expect(keys.map(({ props }) => props.exclusive)).toEqual(Array(10).fill(false));
+  expect(keys.map(({ props }) => props.exclusive)).toEqual(Array(11).fill(false));
 });
 
 test('a key touched before the previous key is released is typed after it', () => {
@@ -21,6 +22,22 @@ test('a key touched before the previous key is released is typed after it', () =
   fireKeyEvent('9', 'up');
 
   expect(screen.getByLabelText('Your answer: 49')).toBeOnTheScreen();
+});
+
+test('Submit accepts a touch that begins while the last digit is still down', () => {
+  fireKeyEvent('4', 'down');
+  fireKeyEvent('Submit', 'down');
+  fireKeyEvent('4', 'up');
+  fireKeyEvent('Submit', 'up');
+
+  expect(getSessionState().items).toMatchObject([{ givenAnswer: expect.stringMatching(/^4%?$/) }]);
+});
+
+test('a touch on the disabled Submit does not block the next key', async () => {
+  await touchControl('button', 'Submit');
+  await touchControl('button', '4');
+
+  expect(getSessionState().input).toBe('4');
 });
 
 test('a touch that a scroll cancels types nothing', () => {

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
-import { DEBOUNCE_MS } from '../../src/session/phases';
 import { advanceClock, launchApp, pressButton, relaunchApp } from '../support/app';
-import { openNotificationShade, setAppState, triggerSystemBack } from '../support/device';
+import {
+  listHostElements,
+  openNotificationShade,
+  setAppState,
+  triggerSystemBack,
+} from '../support/device';
 import {
   answerQuestions,
   endSession,
@@ -100,6 +104,10 @@ describe('ending', () => {
     expect(listStackRoutes()).toEqual(PLAY_STACK);
   });
 
+  test('the iOS back swipe is off, because it would hide Play while its timer runs', () => {
+    expect(listHostElements('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
+  });
+
   test('Cancel keeps the session and its typed input', async () => {
     await typeCharacters('12');
     await triggerSystemBack();
@@ -123,7 +131,6 @@ describe('ending', () => {
     await doubleTapButton('End now');
     expect(screen.getByText('Ended early')).toBeOnTheScreen();
 
-    await advanceClock(DEBOUNCE_MS);
     await pressButton('Home');
     expect(screen.getByText('No best yet')).toBeOnTheScreen();
   });

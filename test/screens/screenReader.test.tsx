@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { toSpokenMath } from '../../src/utils/speech';
 import { advanceClock, pressButton, relaunchApp } from '../support/app';
 import {
-  fireTouchEvent,
+  fireKeyEvent,
   listAnnouncements,
   listFocusedNames,
   listHostElements,
@@ -117,16 +117,15 @@ describe('focus', () => {
   });
 });
 
-test.each(['responderRelease', 'responderTerminate'])(
-  'an activation without a touch answers the N-back trial after a %s',
-  async (eventName) => {
+test.each(['up', 'cancel'])(
+  'an activation without a touch answers the N-back trial after a key %s',
+  async (action) => {
     await launchGame('nback');
     await waitUntilAnswerable();
-    const matchButton = screen.getByRole('button', { name: 'Match' });
-    await fireTouchEvent(matchButton, 'responderGrant');
-    await fireTouchEvent(matchButton, eventName);
+    fireKeyEvent('Match', 'down');
+    fireKeyEvent('Match', action);
     await advanceQuestion();
-    await pressButton('Match');
+    fireEvent(screen.getByRole('button', { name: 'Match' }), 'accessibilityAction');
 
     expect(getSessionState().items.map((item) => item.givenAnswer)).toEqual(['Match', 'Match']);
   },

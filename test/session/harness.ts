@@ -1,5 +1,4 @@
 import { getDefaultCondition } from '../../src/session/condition';
-import { DEBOUNCE_MS } from '../../src/session/phases';
 import {
   isUnfinished,
   selectFrame,
@@ -10,6 +9,8 @@ import { createAppStores } from '../../src/store/appStores';
 import { getCorrectInput, getIncorrectInput } from '../support/answers';
 import { createIdService } from '../support/idService';
 import { createMemoryStorage } from '../support/memoryStorage';
+
+const TAP_DELAY_MS = 300;
 
 let services;
 let stores;
@@ -64,7 +65,7 @@ export function getRemainingMs() {
 /** Waits out the current frame, or taps Ready. */
 export function advanceFrame({ timerDelayMs = 0 } = {}) {
   const remainingMs = getRemainingMs();
-  if (remainingMs === null) dispatchEvent('ready', { delayMs: DEBOUNCE_MS });
+  if (remainingMs === null) dispatchEvent('ready', { delayMs: TAP_DELAY_MS });
   else dispatchEvent('timeout', { delayMs: remainingMs + timerDelayMs });
 }
 
@@ -97,14 +98,14 @@ export function dispatchAnswer(isCorrect) {
 /** Answers the current question, and stops at its feedback or in its N-back trial. */
 export function submitAnswer({ isCorrect = true } = {}) {
   waitUntilAnswerable();
-  jest.advanceTimersByTime(DEBOUNCE_MS);
+  jest.advanceTimersByTime(TAP_DELAY_MS);
   dispatchAnswer(isCorrect);
 }
 
 /** Taps Next, or waits out the rest of an N-back trial. */
 export function advanceQuestion() {
   const stimulus = selectStimulus(getSessionState());
-  if (!stimulus) dispatchEvent('next', { delayMs: DEBOUNCE_MS });
+  if (!stimulus) dispatchEvent('next', { delayMs: TAP_DELAY_MS });
   else while (selectStimulus(getSessionState()) === stimulus) advanceFrame();
 }
 

@@ -1,7 +1,6 @@
 // A second implementation of the session rules. It reads only the condition and each question's
 // data, and imports nothing from the engine.
 
-const DEBOUNCE_MS = 300;
 const MAX_TIMER_DELAY_MS = 100;
 
 export class ReferenceModel {
@@ -9,7 +8,6 @@ export class ReferenceModel {
   durationMs = 0;
   pausedMs = 0;
   savedDurations = { durationMs: 0, pausedMs: 0 };
-  resumeMs = -Infinity;
   isPaused = false;
   isFinished = false;
 
@@ -33,7 +31,6 @@ export class ReferenceModel {
     this.deadlineMs = frame?.durationMs ? startMs + frame.durationMs : null;
     if (frame && !frame.isFirst) return;
     this.responseStartMs = this.durationMs;
-    this.debounceStartMs = this.durationMs;
   }
 
   endFrame(endMs) {
@@ -55,16 +52,11 @@ export class ReferenceModel {
     const responseMs = this.durationMs - this.responseStartMs;
     this.answers.push({ isCorrect, responseMs, expectedValue: this.question.answer.value });
     this.isAnswered = true;
-    this.debounceStartMs = this.durationMs;
     this.saveDurations();
   }
 
   saveDurations() {
     this.savedDurations = { durationMs: this.durationMs, pausedMs: this.pausedMs };
-  }
-
-  acceptsTap() {
-    return !this.isPaused && this.durationMs - this.debounceStartMs >= DEBOUNCE_MS;
   }
 
   advanceClock(elapsedMs) {
@@ -75,21 +67,17 @@ export class ReferenceModel {
   handleAnswer(isCorrect) {
     if (this.isPaused || this.isAnswered) return;
     const [frame] = this.frames;
-    const isTyped = this.question.answer.kind !== 'choice';
-    const acceptsInput = isTyped
-      ? this.durationMs - this.resumeMs >= DEBOUNCE_MS
-      : this.acceptsTap();
-    if (frame ? frame.acceptsAnswer : acceptsInput) this.recordAnswer(isCorrect);
+    if (!frame || frame.acceptsAnswer) this.recordAnswer(isCorrect);
   }
 
   handleReady() {
     const isWaiting = this.frames[0]?.durationMs === null;
-    if (isWaiting && this.acceptsTap()) this.endFrame(this.durationMs);
+    if (isWaiting && !this.isPaused) this.endFrame(this.durationMs);
   }
 
   handleNext() {
     const isFeedbackShown = this.isAnswered && this.frames.length === 0;
-    if (isFeedbackShown && this.acceptsTap()) this.endQuestion(this.durationMs);
+    if (isFeedbackShown && !this.isPaused) this.endQuestion(this.durationMs);
   }
 
   handleTimeout() {
@@ -104,9 +92,7 @@ export class ReferenceModel {
   }
 
   handleResume() {
-    this.resumeMs = this.durationMs;
     this.isPaused = false;
-    this.debounceStartMs = this.durationMs;
   }
 
   handleEnd() {

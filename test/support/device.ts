@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState, BackHandler, Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { TAP_GUARD_MS } from '../../src/services/tapGuard';
 import { advanceClock } from './app';
 
 const Linking = jest.requireMock('expo-linking');
@@ -66,7 +67,7 @@ export function listHostElements(type) {
   return screen.UNSAFE_root.findAll((element) => element.type === type);
 }
 
-/** Android's Back button, or the iOS back swipe. */
+/** Android's Back button, or a native dismissal on iOS, such as the back swipe. */
 export async function triggerSystemBack() {
   if (Platform.OS === 'android') {
     const listeners = listListeners(BackHandler, 'hardwareBackPress');
@@ -80,26 +81,49 @@ export async function triggerSystemBack() {
 }
 
 /** `responderGrant` is touch-down, and `responderRelease` is touch-up. The element is at the origin. */
-export async function fireTouchEvent(element, eventName, pageY = 0) {
+export async function fireTouchEvent(element, eventName) {
   fireEvent(element, eventName, {
     persist() {},
     currentTarget: { measure: (onMeasure) => onMeasure(0, 0, 44, 44, 0, 0) },
-    nativeEvent: { pageX: 0, pageY, timestamp: performance.now() },
+    nativeEvent: { pageX: 0, pageY: 0, timestamp: performance.now() },
   });
   await advanceClock();
 }
 
 const KEY_TRANSITIONS = {
   down: { oldState: State.UNDETERMINED, state: State.ACTIVE },
+  begin: { oldState: State.UNDETERMINED, state: State.BEGAN },
+  activate: { oldState: State.BEGAN, state: State.ACTIVE },
   up: { oldState: State.ACTIVE, state: State.END },
   cancel: { oldState: State.ACTIVE, state: State.CANCELLED },
 };
 
-/** Sends the state change of a key's native gesture handler for `down`, `up` or `cancel`. */
-export function fireKeyEvent(name, action) {
-  fireEvent(screen.getByRole('button', { name }), 'handlerStateChange', {
+function fireKeyTransition(key, action) {
+  fireEvent(key, 'handlerStateChange', {
     nativeEvent: { pointerInside: true, ...KEY_TRANSITIONS[action] },
   });
+}
+
+/** Sends a state change of a key's native gesture handler. `action` is in `KEY_TRANSITIONS`. */
+export function fireKeyEvent(name, action) {
+  fireKeyTransition(screen.getByRole('button', { name }), action);
+}
+
+/**
+ * Touches a control with a finger, so the tap guard applies. `pressControl` activates it without a
+ * touch, which the guard never ignores.
+ */
+export async function touchControl(role, name, { holdMs = 0 } = {}) {
+  const control = screen.getByRole(role, { name });
+  const isKey = control.props.onResponderGrant === undefined;
+  await (isKey ? fireKeyTransition(control, 'down') : fireTouchEvent(control, 'responderGrant'));
+  await advanceClock(holdMs);
+  await (isKey ? fireKeyTransition(control, 'up') : fireTouchEvent(control, 'responderRelease'));
+  await advanceClock();
+}
+
+export async function waitForTapGuard() {
+  await advanceClock(TAP_GUARD_MS);
 }
 
 export function listAnnouncements() {

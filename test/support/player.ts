@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
 import { GAME_METADATA } from '../../src/constants/games';
-import { DEBOUNCE_MS } from '../../src/session/phases';
 import { selectStimulus, selectTimeoutMs } from '../../src/session/state';
 import { getCorrectInput, getIncorrectInput } from './answers';
 import { advanceClock, getAppContext, pressButton, pressControl } from './app';
+
+const RESPONSE_MS = 300;
 
 const KEY_NAMES = {
   '.': 'Decimal point',
@@ -17,6 +18,10 @@ const KEY_NAMES = {
   '×': 'Times',
   '÷': 'Divided by',
   '=': 'Equals',
+  '(': 'Open bracket',
+  ')': 'Close bracket',
+  '!': 'Factorial',
+  '^': 'To the power of',
 };
 
 /** For reading the right answer and the next deadline. All input goes through the screen. */
@@ -43,8 +48,8 @@ export async function typeCharacters(text) {
 /** Waits out the current frame, or taps Ready. */
 export async function advanceFrame() {
   const timeoutMs = selectTimeoutMs(getSessionState());
-  await advanceClock(timeoutMs === null ? DEBOUNCE_MS : timeoutMs - performance.now());
   if (timeoutMs === null) await pressButton('Ready');
+  else await advanceClock(timeoutMs - performance.now());
 }
 
 export async function waitUntilAnswerable() {
@@ -56,7 +61,7 @@ export async function waitUntilAnswerable() {
 /** Answers the current question, and stops at its feedback or in its N-back trial. */
 export async function submitAnswer({ isCorrect = true } = {}) {
   await waitUntilAnswerable();
-  await advanceClock(DEBOUNCE_MS);
+  await advanceClock(RESPONSE_MS);
   const { answer } = getSessionState().question;
   const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
   if (answer.kind === 'choice') {
@@ -67,20 +72,15 @@ export async function submitAnswer({ isCorrect = true } = {}) {
   }
 }
 
-async function waitForResultsDebounce() {
-  if (getSessionState().phase.kind === 'finished') await advanceClock(DEBOUNCE_MS);
-}
-
 /** Taps Next, or waits out the rest of an N-back trial. */
 export async function advanceQuestion() {
   const stimulus = selectStimulus(getSessionState());
   if (stimulus) {
     while (selectStimulus(getSessionState()) === stimulus) await advanceFrame();
   } else {
-    await advanceClock(DEBOUNCE_MS);
+    await advanceClock(RESPONSE_MS);
     await pressButton('Next');
   }
-  await waitForResultsDebounce();
 }
 
 export async function answerQuestions(count, { isCorrect = true } = {}) {
@@ -99,5 +99,4 @@ export async function playToResults({ correctCount }) {
 export async function endSession() {
   await pressButton('End');
   await pressButton('End now');
-  await waitForResultsDebounce();
 }

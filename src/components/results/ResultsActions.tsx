@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
-import { useIsDebouncing } from '../../hooks/useIsDebouncing';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
 import type { SessionWithItems } from '../../session/records';
@@ -14,13 +13,12 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { PracticeButton } from './PracticeButton';
 
 export function ResultsActions({ record }: { record: SessionWithItems }) {
-  const isDebouncing = useIsDebouncing();
   const { shareService } = useServices();
   const startSession = useStartSession();
   const rowButtonProps = { variant: 'secondary', isSmall: true, style: styles.rowButton } as const;
 
   return (
-    <View style={[layoutStyles.stack, isDebouncing && styles.inert]}>
+    <View style={layoutStyles.stack}>
       <ActionButton
         label="Play again"
         icon={ArrowClockwiseIcon}
@@ -50,5 +48,4 @@ export function ResultsActions({ record }: { record: SessionWithItems }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   rowButton: { flexGrow: 1 },
-  inert: { pointerEvents: 'none' },
 });

@@ -18,7 +18,7 @@ export function ResetButton() {
     navigateHome();
   }
 
-  // The second dialog reverses the buttons, so that a double tap cannot confirm both.
+  // The second dialog reverses the buttons, so that erasing takes a second decision.
   const dialog =
     confirmation === 'first' ? (
       <Dialog

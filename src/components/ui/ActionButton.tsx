@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import type { Icon } from './icons';
+import { KeyButton, type KeyButtonProps } from './KeyButton';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -16,7 +17,7 @@ const VARIANT_COLORS = {
   danger: { fill: 'background', border: 'danger', content: 'danger' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonAppearance {
   label: string;
   icon?: Icon;
   variant?: keyof typeof VARIANT_COLORS;
@@ -24,9 +25,14 @@ export interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
   /** Shows only the icon; `label` remains the accessible name. */
   isLabelHidden?: boolean;
   maxFontSizeMultiplier?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({
+export type ActionButtonProps = ButtonAppearance & Omit<TouchableProps, 'children'>;
+export type ActionKeyProps = ButtonAppearance & Omit<KeyButtonProps, 'children'>;
+
+/** Replaces the appearance props with the `style` and `children` that draw them. */
+function useButtonProps<Props extends ButtonAppearance>({
   label,
   icon: LeadingIcon,
   variant = 'primary',
@@ -34,35 +40,46 @@ export function ActionButton({
   isLabelHidden,
   maxFontSizeMultiplier = FONT_SCALE_LIMIT.default,
   style,
-  ...touchableProps
-}: ActionButtonProps) {
+  ...controlProps
+}: Props) {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANT_COLORS[variant];
-  return (
-    <Touchable
-      aria-label={label}
-      style={[
-        styles.button,
-        !isSmall && styles.large,
-        !isLabelHidden && styles.labelled,
-        { backgroundColor: colors[fill], borderColor: colors[border] },
-        style,
-      ]}
-      {...touchableProps}
-    >
-      {LeadingIcon && <LeadingIcon size={SIZE.icon} color={colors[content]} />}
-      {!isLabelHidden && (
-        <ThemedText
-          variant={isSmall ? 'label' : 'button'}
-          color={content}
-          isCentered
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-        >
-          {label}
-        </ThemedText>
-      )}
-    </Touchable>
-  );
+  return {
+    ...controlProps,
+    style: [
+      styles.button,
+      !isSmall && styles.large,
+      !isLabelHidden && styles.labelled,
+      { backgroundColor: colors[fill], borderColor: colors[border] },
+      style,
+    ],
+    children: (
+      <>
+        {LeadingIcon && <LeadingIcon size={SIZE.icon} color={colors[content]} />}
+        {!isLabelHidden && (
+          <ThemedText
+            variant={isSmall ? 'label' : 'button'}
+            color={content}
+            isCentered
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
+            {label}
+          </ThemedText>
+        )}
+      </>
+    ),
+  };
+}
+
+export function ActionButton(props: ActionButtonProps) {
+  const buttonProps = useButtonProps(props);
+  return <Touchable aria-label={props.label} {...buttonProps} />;
+}
+
+/** An `ActionButton` that also accepts a touch while another finger is down. Not for a dialog. */
+export function ActionKey(props: ActionKeyProps) {
+  const buttonProps = useButtonProps(props);
+  return <KeyButton label={props.label} {...buttonProps} />;
 }
 
 export function IconButton(props: Pick<ActionButtonProps, 'label' | 'onPress'> & { icon: Icon }) {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BACKDROP_COLOR, GUTTER, SIZE, SPACE } from '../../constants/theme';
 import { useServices } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { layoutStyles } from './layoutStyles';
 import { Panel } from './Panel';
@@ -22,6 +23,7 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const { isReducedMotion } = useTheme();
   const { accessibilityService } = useServices();
+  const tapGuard = useTapGuard();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<Text>(null);
   const [isShown, setIsShown] = useState(false);
@@ -29,6 +31,9 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   useEffect(() => {
     if (isShown && titleRef.current) accessibilityService.moveFocus(titleRef.current);
   }, [accessibilityService, isShown, title]);
+
+  // A radio can close a dialog, and its own press does not start the guard.
+  useEffect(() => () => tapGuard.start(), [tapGuard]);
 
   return (
     <Modal

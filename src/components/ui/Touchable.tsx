@@ -9,40 +9,38 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { OPACITY, SIZE } from '../../constants/theme';
-import { usePressStyle } from '../../hooks/usePressStyle';
+import { SIZE } from '../../constants/theme';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'onPressIn' | 'onPressOut'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  onPress?(): void;
   children?: ReactNode;
 }
 
-/** The base of every control except a key, which uses `KeyButton`. */
-export function Touchable({
-  style,
-  disabled,
-  onPressIn,
-  onPressOut,
-  ...pressableProps
-}: TouchableProps) {
-  const { pressStyle, setIsPressed } = usePressStyle(disabled ? OPACITY.disabled : 1);
+/**
+ * The base of every control except a key, which uses `KeyButton`. A press starts the tap guard,
+ * unless the control is a toggle: one with `aria-checked` or `aria-expanded`.
+ */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+  const isToggle =
+    (pressableProps['aria-checked'] ?? pressableProps['aria-expanded']) !== undefined;
+  const { pressStyle, handleTouchDown, handleTouchUp, handlePress } = useGuardedPress({
+    isDisabled: pressableProps.disabled ?? false,
+    startsTapGuard: !isToggle,
+    onPress,
+  });
 
   return (
     <AnimatedPressable
       role="button"
-      disabled={disabled}
       style={[styles.target, style, pressStyle]}
-      onPressIn={(event) => {
-        setIsPressed(true);
-        onPressIn?.(event);
-      }}
-      onPressOut={(event) => {
-        setIsPressed(false);
-        onPressOut?.(event);
-      }}
+      onPressIn={handleTouchDown}
+      onPressOut={handleTouchUp}
+      onPress={handlePress}
       {...pressableProps}
     />
   );

@@ -6,7 +6,7 @@ import { getSymbolKeys } from '../../../games/keypadLayout';
 import type { TypedAnswerSpec } from '../../../games/types';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
-import { ActionButton } from '../../ui/ActionButton';
+import { ActionKey } from '../../ui/ActionButton';
 import { KeyGrid } from '../../ui/KeyGrid';
 import { AnswerHint } from './AnswerHint';
 
@@ -22,9 +22,10 @@ function SubmitButton() {
     ({ question, input }) => gradeAnswer(question.answer, input) === 'invalid',
   );
   return (
-    <ActionButton
+    <ActionKey
       label="Submit"
-      disabled={isInvalid}
+      isDisabled={isInvalid}
+      startsTapGuard
       style={styles.submit}
       onPress={() => dispatchEvent({ type: 'submit' })}
     />

@@ -6,31 +6,32 @@ import { useHaptics } from '../../../hooks/useHaptics';
 import { useInitialFocus } from '../../../hooks/useScreenReader';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
-import { useTouchDown } from '../../../hooks/useTouchDown';
-import { ActionButton, type ActionButtonProps } from '../../ui/ActionButton';
+import { ActionKey, type ActionKeyProps } from '../../ui/ActionButton';
 import { EqualsIcon, NotEqualsIcon } from '../../ui/icons';
+import { layoutStyles } from '../../ui/layoutStyles';
 
-function MatchButton({ label, icon, ...buttonProps }: ActionButtonProps) {
+function MatchButton({ label, icon, ...keyProps }: Omit<ActionKeyProps, 'onPress'>) {
   const { isLargeText } = useTheme();
   const dispatchEvent = useDispatchEvent();
   const triggerHaptic = useHaptics();
   const isSelected = useSessionState(({ input }) => input === label);
-  const pressHandlers = useTouchDown(() => {
-    dispatchEvent({ type: 'selectChoice', choice: label });
-    triggerHaptic('selection');
-  });
 
   return (
-    <ActionButton
-      label={label}
-      icon={isLargeText ? undefined : icon}
-      variant={isSelected ? 'primary' : 'accent'}
-      aria-selected={isSelected}
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
-      style={styles.button}
-      {...pressHandlers}
-      {...buttonProps}
-    />
+    <View style={layoutStyles.fill}>
+      <ActionKey
+        label={label}
+        icon={isLargeText ? undefined : icon}
+        variant={isSelected ? 'primary' : 'accent'}
+        isSelected={isSelected}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
+        pressesOnTouchDown
+        onPress={() => {
+          dispatchEvent({ type: 'selectChoice', choice: label });
+          triggerHaptic('selection');
+        }}
+        {...keyProps}
+      />
+    </View>
   );
 }
 
@@ -39,12 +40,12 @@ export function MatchButtons({ isEnabled }: { isEnabled: boolean }) {
   const matchButtonRef = useInitialFocus<View>();
   return (
     <View style={styles.row}>
-      <MatchButton label={NO_MATCH_CHOICE} icon={NotEqualsIcon} disabled={!isEnabled} />
+      <MatchButton label={NO_MATCH_CHOICE} icon={NotEqualsIcon} isDisabled={!isEnabled} />
       <MatchButton
         ref={matchButtonRef}
         label={MATCH_CHOICE}
         icon={EqualsIcon}
-        disabled={!isEnabled}
+        isDisabled={!isEnabled}
       />
     </View>
   );
@@ -52,5 +53,4 @@ export function MatchButtons({ isEnabled }: { isEnabled: boolean }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1 },
 });
