@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { describeCondition, parseConditionKey } from '../../session/condition';
 import type { ConditionGroup } from '../../session/statistics';
@@ -11,6 +11,7 @@ import { Dialog } from '../ui/Dialog';
 import { CaretDownIcon, CheckIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Overline } from '../ui/Overline';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
@@ -46,7 +47,7 @@ function ConditionOption({ group, isSelected, onPress }: ConditionOptionProps) {
           {countText}
         </ThemedText>
       </View>
-      {isSelected && <CheckIcon size={SIZE.icon} color={colors.accent} weight="bold" />}
+      {isSelected && <ThemedIcon icon={CheckIcon} color="accent" weight="bold" />}
     </Touchable>
   );
 }
@@ -78,7 +79,7 @@ export function ConditionPicker({ groups, selectedKey, onChange }: ConditionPick
           <Overline>Condition</Overline>
           <ThemedText variant="label">{conditionText}</ThemedText>
         </View>
-        <CaretDownIcon size={SIZE.icon} color={colors.text} />
+        <ThemedIcon icon={CaretDownIcon} />
       </Touchable>
       {isOpen && (
         <Dialog title="Choose a condition" onDismiss={closeDialog}>

@@ -18,16 +18,16 @@ import { Badge } from '../ui/Badge';
 import { CaretRightIcon, TrophyIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Overline } from '../ui/Overline';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete session' };
 
 function BestMark({ gameId }: { gameId: GameId }) {
-  const { colors } = useTheme();
   return (
     <View style={[layoutStyles.row, styles.bestMark]}>
-      <TrophyIcon size={SIZE.iconSmall} color={colors[gameId]} weight="fill" />
+      <ThemedIcon icon={TrophyIcon} size={SIZE.iconSmall} color={gameId} weight="fill" />
       <ThemedText variant="caption" color={gameId}>
         Best
       </ThemedText>
@@ -49,7 +49,7 @@ export function SessionButton({
   isGameShown,
   onRequestDelete,
 }: SessionButtonProps) {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const isBest = useIsBest(session);
   const gameName = GAME_METADATA[session.gameId].name;
   const dateText = formatDateTime(session.endedAt, today);
@@ -100,7 +100,7 @@ export function SessionButton({
           </ThemedText>
         </View>
       </View>
-      <CaretRightIcon size={SIZE.iconSmall} color={colors.textSecondary} />
+      <ThemedIcon icon={CaretRightIcon} size={SIZE.iconSmall} color="textSecondary" />
     </Touchable>
   );
 }

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
 
-import { SIZE, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { TrashIcon } from '../ui/icons';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
@@ -35,7 +36,7 @@ export function SwipeToDelete({ onRequestDelete, children }: SwipeToDeleteProps)
             onRequestDelete();
           }}
         >
-          <TrashIcon size={SIZE.icon} color={colors.textOnAccent} />
+          <ThemedIcon icon={TrashIcon} color="textOnAccent" />
           <ThemedText variant="label" color="textOnAccent">
             Delete
           </ThemedText>

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { GAME_IDS, GAME_METADATA } from '../../constants/games';
-import { SIZE } from '../../constants/theme';
 import { useHistoryStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { describeCondition, parseConditionKey } from '../../session/condition';
@@ -12,10 +11,11 @@ import { GAME_ICONS } from '../ui/gameIcons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Panel, RowPanel } from '../ui/Panel';
 import { Section } from '../ui/Section';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 
 function HighScoreRow({ conditionKey }: { conditionKey: string }) {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const best = useHistoryStore((state) => state.bests[conditionKey]);
   const condition = parseConditionKey(conditionKey);
   const { name } = GAME_METADATA[condition.gameId];
@@ -30,7 +30,7 @@ function HighScoreRow({ conditionKey }: { conditionKey: string }) {
       style={!isLargeText && layoutStyles.row}
     >
       <View style={[layoutStyles.row, styles.nameColumn]}>
-        <GameIcon size={SIZE.icon} color={colors[condition.gameId]} weight="duotone" />
+        <ThemedIcon icon={GameIcon} color={condition.gameId} weight="duotone" />
         <ThemedText variant="label">{name}</ThemedText>
       </View>
       <ThemedText variant="caption" color="textSecondary" style={!isLargeText && layoutStyles.fill}>

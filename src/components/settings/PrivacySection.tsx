@@ -1,21 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SIZE } from '../../constants/theme';
 import { useConsentState } from '../../hooks/useAds';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useServices } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { IconNote } from '../ui/IconNote';
 import { CaretRightIcon, InfoIcon, LockSimpleIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { RowPanel } from '../ui/Panel';
 import { Section } from '../ui/Section';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
 function AdPrivacyRow() {
-  const { colors } = useTheme();
   const { adService } = useServices();
   const [errorMessage, setErrorMessage] = useState<string>();
   useAnnouncement(errorMessage);
@@ -41,7 +39,7 @@ function AdPrivacyRow() {
           </ThemedText>
         )}
       </View>
-      <CaretRightIcon size={SIZE.icon} color={colors.textSecondary} />
+      <ThemedIcon icon={CaretRightIcon} color="textSecondary" />
     </Touchable>
   );
 }

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 
-import { SIZE } from '../../constants/theme';
 import { useHistoryStore } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { formatBestAccuracy, formatBestScore } from '../../session/sessionText';
 import { formatRelativeDate } from '../../utils/dateFormat';
@@ -10,10 +8,10 @@ import { toSpokenScore } from '../../utils/speech';
 import { TrophyIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { RowPanel } from '../ui/Panel';
+import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 
 export function ConditionBest({ conditionKey }: { conditionKey: string }) {
-  const { colors } = useTheme();
   const today = useToday();
   const best = useHistoryStore((state) => state.bests[conditionKey]);
 
@@ -30,7 +28,7 @@ export function ConditionBest({ conditionKey }: { conditionKey: string }) {
         </View>
         {best && (
           <View style={layoutStyles.row}>
-            <TrophyIcon size={SIZE.icon} color={colors.accent} weight="duotone" />
+            <ThemedIcon icon={TrophyIcon} color="accent" weight="duotone" />
             <ThemedText
               variant="button"
               isTabular

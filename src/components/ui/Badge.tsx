@@ -4,6 +4,7 @@ import { BORDER_WIDTH, FONT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import type { Icon } from './icons';
+import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 const VARIANT_COLORS = {
@@ -20,12 +21,12 @@ interface BadgeProps {
   icon?: Icon;
 }
 
-export function Badge({ label, variant = 'muted', icon: LeadingIcon }: BadgeProps) {
+export function Badge({ label, variant = 'muted', icon }: BadgeProps) {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANT_COLORS[variant];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-      {LeadingIcon && <LeadingIcon size={SIZE.iconSmall} color={colors[content]} weight="fill" />}
+      {icon && <ThemedIcon icon={icon} size={SIZE.iconSmall} color={content} weight="fill" />}
       <ThemedText variant="caption" color={content} style={styles.label}>
         {label}
       </ThemedText>

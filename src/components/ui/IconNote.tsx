@@ -1,17 +1,15 @@
 import { View } from 'react-native';
 
-import { SIZE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
 import type { Icon } from './icons';
 import { layoutStyles } from './layoutStyles';
+import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
-export function IconNote({ icon: NoteIcon, children }: { icon: Icon; children: string }) {
-  const { colors } = useTheme();
+export function IconNote({ icon, children }: { icon: Icon; children: string }) {
   return (
     <View style={layoutStyles.row}>
       <View>
-        <NoteIcon size={SIZE.icon} color={colors.textSecondary} />
+        <ThemedIcon icon={icon} color="textSecondary" />
       </View>
       <ThemedText variant="caption" color="textSecondary">
         {children}
