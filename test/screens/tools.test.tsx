@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { formatNumber } from '../../src/utils/numberFormat';
 import { pressButton } from '../support/app';
+import { listFormulaKeys } from '../support/calculatorKeys';
 import { listHostElements, triggerSystemBack } from '../support/device';
 import { answerQuestions, getSessionState, typeCharacters } from '../support/player';
 import { findSeed, launchGame } from '../support/scenarios';
@@ -55,6 +57,8 @@ describe('the calculator sheet', () => {
 
   test.each([
     ['.1+.2=', '0.3'],
+    ['−5+2=', '−3'],
+    ['7×6×5÷(3×2×1)=', '35'],
     ['1÷0=', 'You cannot divide by zero.'],
   ])('%s shows %j', async (keys, expectedText) => {
     await typeCharacters(keys);
@@ -73,6 +77,32 @@ describe('the calculator sheet', () => {
     await pressButton('Calculator');
     expect(screen.queryByText('6 × 7')).toBeNull();
   });
+});
+
+test.each([
+  ['a factorial', /!/],
+  ['brackets', /\(/],
+  ['a power', /[²³⁴-⁹]/],
+])('keying a support formula with %s shows the answer', async (_name, pattern) => {
+  // An answer of two or more digits cannot be confused with a key.
+  const seed = findSeed(
+    'probability',
+    2,
+    ({ supportFormula = '', answer }) => pattern.test(supportFormula) && answer.value.length > 1,
+  );
+  await launchGame('probability', {
+    seed,
+    choices: ['Level: 2'],
+    switches: ['Calculation support'],
+  });
+  const { supportFormula, answer } = getSessionState().question;
+  await pressButton('Calculation support');
+
+  for (const keys of listFormulaKeys(supportFormula)) {
+    await pressButton('Clear');
+    await typeCharacters(`${keys}=`);
+    expect(screen.getByText(formatNumber(answer.value))).toBeOnTheScreen();
+  }
 });
 
 describe('a combination question', () => {

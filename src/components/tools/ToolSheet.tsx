@@ -1,33 +1,21 @@
 import { findLesson } from '../../constants/guides';
 import { useSessionState } from '../../hooks/useStores';
 import { LessonMarkdown } from '../guide/LessonMarkdown';
-import { MathText } from '../ui/MathText';
 import { Sheet } from '../ui/Sheet';
-import { Calculator } from './Calculator';
+import { CalculatorSheet } from './CalculatorSheet';
 import type { Tool } from './ToolButtons';
 
 export function ToolSheet({ tool, onClose }: { tool: Tool; onClose(): void }) {
-  const supportFormula = useSessionState(({ question }) => question.supportFormula ?? '');
+  const supportFormula = useSessionState(({ question }) => question.supportFormula);
   const lesson = useSessionState(({ session, question }) =>
     findLesson(session.gameId, question.type),
   );
 
   switch (tool) {
     case 'calculator':
-      return (
-        <Sheet title="Scratch calculator" onClose={onClose}>
-          <Calculator />
-        </Sheet>
-      );
+      return <CalculatorSheet onClose={onClose} />;
     case 'support':
-      return (
-        <Sheet title="Calculation support" onClose={onClose}>
-          <MathText variant="button" color="accent">
-            {supportFormula}
-          </MathText>
-          <Calculator />
-        </Sheet>
-      );
+      return <CalculatorSheet formula={supportFormula} onClose={onClose} />;
     case 'guide':
       return (
         lesson && (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTheme } from '../../hooks/useTheme';
 import {
@@ -14,6 +14,7 @@ import {
 } from './icons';
 import { KeyButton } from './KeyButton';
 import { layoutStyles } from './layoutStyles';
+import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 interface KeyAppearance {
@@ -36,6 +37,10 @@ const KEY_APPEARANCES: Record<string, KeyAppearance> = {
   '−': { name: 'Minus', icon: MinusIcon, isOperator: true },
   '×': { name: 'Times', icon: XIcon, isOperator: true },
   '÷': { name: 'Divided by', icon: DivideIcon, isOperator: true },
+  '(': { name: 'Open bracket', isOperator: true },
+  ')': { name: 'Close bracket', isOperator: true },
+  '!': { name: 'Factorial', text: 'n!', isOperator: true },
+  '^': { name: 'To the power of', isOperator: true },
   '=': { name: 'Equals', icon: EqualsIcon, isOperator: true },
 };
 
@@ -55,12 +60,7 @@ interface KeyProps {
 function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string }) {
   const { colors, isCompact } = useTheme();
   const triggerHaptic = useHaptics();
-  const {
-    name,
-    text = value,
-    icon: KeyIcon,
-    isOperator,
-  } = KEY_APPEARANCES[value] ?? { name: value };
+  const { name, text = value, icon, isOperator } = KEY_APPEARANCES[value] ?? { name: value };
   const baseColors = isMuted ? KEY_COLORS.muted : KEY_COLORS.default;
   const { fill, border, content } = isOperator ? KEY_COLORS.operator : baseColors;
 
@@ -77,14 +77,21 @@ function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string
         triggerHaptic('selection');
       }}
     >
-      {KeyIcon ? (
-        <KeyIcon
+      {icon ? (
+        <ThemedIcon
+          icon={icon}
           size={isOperator ? SIZE.icon : SIZE.iconLarge}
           weight={isOperator ? 'bold' : 'regular'}
-          color={colors[content]}
+          color={content}
         />
       ) : (
-        <ThemedText variant={isCompact ? 'heading' : 'prompt'}>{text}</ThemedText>
+        <ThemedText
+          variant={isCompact ? 'heading' : 'prompt'}
+          color={content}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT.keypad}
+        >
+          {text}
+        </ThemedText>
       )}
     </KeyButton>
   );
@@ -93,13 +100,14 @@ function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string
 interface KeyGridProps extends KeyProps {
   /** Null leaves a cell empty. */
   rows: readonly (readonly (string | null)[])[];
+  gap?: number;
 }
 
-export function KeyGrid({ rows, ...keyProps }: KeyGridProps) {
+export function KeyGrid({ rows, gap = SPACE.sm, ...keyProps }: KeyGridProps) {
   return (
-    <View style={layoutStyles.stack}>
+    <View style={{ gap }}>
       {rows.map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, { gap }]}>
           {row.map((value, columnIndex) => (
             <View key={columnIndex} style={layoutStyles.fill}>
               {value !== null && <Key value={value} {...keyProps} />}
@@ -112,7 +120,7 @@ export function KeyGrid({ rows, ...keyProps }: KeyGridProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
+  row: { flexDirection: 'row' },
   key: { borderRadius: RADIUS.key, borderWidth: BORDER_WIDTH.hairline },
   tall: { minHeight: SIZE.control },
 });

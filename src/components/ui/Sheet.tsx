@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,24 +16,30 @@ import { CaretDownIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
-const HEIGHT_RATIO = 0.62;
+const HEIGHT_RATIO = 0.66;
 const FULL_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {
   title: string;
   /** Covers the screen's content. Otherwise that content shrinks to stay above the sheet. */
   isFullHeight?: boolean;
+  /** Keeps the regular height in a compact window. */
+  isTall?: boolean;
+  /** Pinned below `children`, which stay scrolled to their end as key presses extend them. */
+  keypad?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted. It is not a Modal, which would pause play on Android. */
-export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
+export function Sheet({ title, isFullHeight, isTall, keypad, onClose, children }: SheetProps) {
   const { colors, isReducedMotion, isLargeText, isCompact } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const titleRef = useInitialFocus<Text>();
-  const maxHeight = isCompact ? SIZE.sheetCompactHeight : SIZE.sheetMaxHeight;
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACE.md };
+  const maxHeight = isCompact && !isTall ? SIZE.sheetCompactHeight : SIZE.sheetMaxHeight;
   const reservedHeight = Math.min(maxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
   const sheetHeight = isFullHeight ? windowHeight * FULL_HEIGHT_RATIO : reservedHeight;
   useHardwareBack(onClose);
@@ -78,15 +87,20 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
             </View>
           </View>
           <BottomSheetScrollView
+            ref={scrollRef}
             // The library drops every element of a style array after the second.
             contentContainerStyle={StyleSheet.flatten([
               layoutStyles.contentColumn,
               styles.content,
-              { paddingBottom: insets.bottom + SPACE.md },
+              !keypad && bottomPadding,
             ])}
+            onContentSizeChange={() => {
+              if (keypad) scrollRef.current?.scrollToEnd({ animated: false });
+            }}
           >
             {children}
           </BottomSheetScrollView>
+          {keypad && <View style={[layoutStyles.contentColumn, bottomPadding]}>{keypad}</View>}
         </View>
       </BottomSheet>
     </>
@@ -109,5 +123,5 @@ const styles = StyleSheet.create({
     marginTop: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
-  content: { flexGrow: 1, gap: SPACE.xs, paddingTop: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
 });

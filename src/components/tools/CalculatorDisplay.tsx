@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FONT_SCALE_LIMIT } from '../../constants/theme';
+import { formatExpression } from '../../games/calculator';
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useCalculatorStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { layoutStyles } from '../ui/layoutStyles';
+import { MathText } from '../ui/MathText';
+import { ThemedText } from '../ui/ThemedText';
+
+const TEXT_PROPS = { maxFontSizeMultiplier: FONT_SCALE_LIMIT.keypad };
+
+/** At large text, a result replaces its expression, which leaves room for the formula above. */
+export function CalculatorDisplay() {
+  const { isLargeText } = useTheme();
+  const calculator = useCalculatorStore((state) => state.calculator);
+  const { result, errorMessage } = calculator;
+  const expression = formatExpression(calculator);
+  useAnnouncement(errorMessage ?? result?.text);
+
+  return (
+    <View style={[layoutStyles.splitRow, styles.display]}>
+      {result && !isLargeText && (
+        <MathText color="textSecondary" {...TEXT_PROPS}>{`${expression} =`}</MathText>
+      )}
+      {result && (
+        <MathText variant={isLargeText ? 'heading' : 'prompt'} isTabular {...TEXT_PROPS}>
+          {result.text}
+        </MathText>
+      )}
+      {!result && expression !== '' && (
+        <MathText variant={isLargeText ? 'button' : 'heading'} isTabular {...TEXT_PROPS}>
+          {expression}
+        </MathText>
+      )}
+      {(errorMessage !== undefined || expression === '') && (
+        <ThemedText
+          variant="caption"
+          color={errorMessage ? 'danger' : 'textSecondary'}
+          {...TEXT_PROPS}
+        >
+          {errorMessage ?? 'It never fills in your answer.'}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { flexGrow: 1, alignContent: 'center' },
+});
