@@ -6,6 +6,8 @@ import { Player } from './player';
 
 /** Also runs a test on the small phone and the tablet. */
 export const ALL_SIZES = { tag: '@all-sizes' };
+/** Also runs a test on the small phone at 125% and 200% text. */
+export const ALL_TEXT_SIZES = { tag: ['@all-sizes', '@all-text-sizes'] };
 
 export const test = baseTest.extend<DeviceOptions & { player: Player }>({
   fontScale: [1, { option: true }],

@@ -4,6 +4,7 @@ import type { DeviceOptions } from './device';
 import { launchOptions } from './launchOptions';
 
 const PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
 
 export default defineConfig<DeviceOptions>({
   testDir: 'specs',
@@ -30,7 +31,9 @@ export default defineConfig<DeviceOptions>({
     { name: 'high-contrast-light', use: { ...PHONE, isHighContrast: true } },
     { name: 'high-contrast-dark', use: { ...PHONE, isHighContrast: true, colorScheme: 'dark' } },
     { name: 'large-text', use: { viewport: { width: 320, height: 568 }, fontScale: 2 } },
-    { name: 'small-phone', grep: /@all-sizes/, use: { viewport: { width: 375, height: 667 } } },
+    { name: 'small-phone', grep: /@all-sizes/, use: SMALL_PHONE },
+    { name: 'small-phone-125', grep: /@all-text-sizes/, use: { ...SMALL_PHONE, fontScale: 1.25 } },
+    { name: 'small-phone-200', grep: /@all-text-sizes/, use: { ...SMALL_PHONE, fontScale: 2 } },
     { name: 'tablet', grep: /@all-sizes/, use: { viewport: { width: 820, height: 1180 } } },
   ],
 });

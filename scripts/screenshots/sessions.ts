@@ -26,17 +26,27 @@ export function createSession(condition: Condition, seed = 1): SessionState {
   );
 }
 
-/** Searches seeds for the longest first prompt whose question satisfies `isMatch`. */
+/** Searches seeds for the first question for which `selectText` gives the longest text. */
+export function findLongestTextSession(
+  condition: Condition,
+  selectText: (question: Question) => string | undefined,
+): SessionState {
+  const getLength = ({ question }: SessionState) => selectText(question)?.length ?? 0;
+  const [state] = createRange(1, SEARCH_SEED_COUNT)
+    .map((seed) => createSession(condition, seed))
+    .filter((candidate) => getLength(candidate) > 0)
+    .sort((first, second) => getLength(second) - getLength(first));
+  if (!state) throw new Error(`selectText gave no text for seeds 1 to ${SEARCH_SEED_COUNT}`);
+  return state;
+}
+
 export function findLongestPromptSession(
   condition: Condition,
   isMatch: (question: Question) => boolean,
 ): SessionState {
-  const [state] = createRange(1, SEARCH_SEED_COUNT)
-    .map((seed) => createSession(condition, seed))
-    .filter(({ question }) => isMatch(question))
-    .sort((first, second) => second.question.prompt.length - first.question.prompt.length);
-  if (!state) throw new Error(`no seed from 1 to ${SEARCH_SEED_COUNT} satisfies isMatch`);
-  return state;
+  return findLongestTextSession(condition, (question) =>
+    isMatch(question) ? question.prompt : undefined,
+  );
 }
 
 /** Prefers the question's common mistake, which has the longest feedback. */

@@ -10,11 +10,10 @@ import { useThemedTextProps } from '../ui/ThemedText';
 interface DigitCellProps {
   digit: string;
   isNext: boolean;
-  isEditable: boolean;
 }
 
-const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCellProps) {
-  const { colors, isLargeText } = useTheme();
+const DigitCell = memo(function DigitCell({ digit, isNext }: DigitCellProps) {
+  const { colors, isCompact, isLargeText } = useTheme();
   const colorStyle = isNext
     ? {
         backgroundColor: colors.accentPlate,
@@ -26,8 +25,8 @@ const DigitCell = memo(function DigitCell({ digit, isNext, isEditable }: DigitCe
     variant: isLargeText ? 'prompt' : 'title',
     isCentered: true,
     isTabular: true,
-    maxFontSizeMultiplier: FONT_SCALE_LIMIT[isEditable ? 'default' : 'timed'],
-    style: [styles.cell, isNext && styles.nextCell, colorStyle],
+    maxFontSizeMultiplier: FONT_SCALE_LIMIT.timed,
+    style: [styles.cell, isCompact && styles.shortCell, isNext && styles.nextCell, colorStyle],
   });
 
   // A no-break space gives an empty cell the line height of a digit.
@@ -49,7 +48,6 @@ export function DigitCells({ digits, cellCount, isEditable = false }: DigitCells
           key={index}
           digit={digits.charAt(index)}
           isNext={isEditable && index === digits.length}
-          isEditable={isEditable}
         />
       ))}
     </View>
@@ -64,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.plate,
     borderWidth: BORDER_WIDTH.hairline,
   },
+  shortCell: { paddingVertical: SPACE.xs },
   nextCell: { outlineStyle: 'solid', outlineWidth: BORDER_WIDTH.hairline },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, FONT_SCALE_LIMIT, SIZE, SPACE } from '../../constants/theme';
 import { useProgress } from '../../hooks/useProgress';
 import { useDispatchEvent } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
-import { ActionButton } from '../ui/ActionButton';
+import { ActionButton, type ActionButtonProps } from '../ui/ActionButton';
 import { PauseIcon, XIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -18,6 +18,7 @@ function ProgressText() {
       variant="button"
       isCentered
       isTabular
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
       style={layoutStyles.fill}
     >
       {text}
@@ -32,27 +33,39 @@ function SessionProgressBar() {
   return <ProgressBar label="Progress" progress={ratio} valueText={spokenText} />;
 }
 
-export function PlayHeader({ hasButtons, onEnd }: { hasButtons: boolean; onEnd(): void }) {
+/** At large text there is room for the label or the icon, and the label is the clearer. */
+function HeaderButton({
+  label,
+  icon,
+  onPress,
+}: Pick<ActionButtonProps, 'label' | 'icon' | 'onPress'>) {
   const { isLargeText } = useTheme();
+  return (
+    <ActionButton
+      label={label}
+      icon={isLargeText ? undefined : icon}
+      variant="plain"
+      isSmall
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
+      style={styles.button}
+      onPress={onPress}
+    />
+  );
+}
+
+export function PlayHeader({ hasButtons, onEnd }: { hasButtons: boolean; onEnd(): void }) {
   const dispatchEvent = useDispatchEvent();
-  const buttonProps = {
-    variant: 'plain',
-    isSmall: true,
-    isLabelHidden: isLargeText,
-    style: !isLargeText && styles.button,
-  } as const;
 
   return (
     <View style={styles.header}>
       <View style={[layoutStyles.row, styles.row]}>
-        {hasButtons && <ActionButton label="End" icon={XIcon} onPress={onEnd} {...buttonProps} />}
+        {hasButtons && <HeaderButton label="End" icon={XIcon} onPress={onEnd} />}
         <ProgressText />
         {hasButtons && (
-          <ActionButton
+          <HeaderButton
             label="Pause"
             icon={PauseIcon}
             onPress={() => dispatchEvent({ type: 'pause' })}
-            {...buttonProps}
           />
         )}
       </View>

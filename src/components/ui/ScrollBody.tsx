@@ -13,9 +13,11 @@ interface ScrollBodyProps {
   footer?: ReactNode;
   /** A tall footer scrolls with the content where pinning it would leave too little room. */
   isFooterTall?: boolean;
+  /** Called when the viewport or the content is laid out with a new size. */
+  onResize?(): void;
 }
 
-export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyProps) {
+export function ScrollBody({ ref, children, footer, isFooterTall, onResize }: ScrollBodyProps) {
   const { colors, canPinTallFooter } = useTheme();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -38,8 +40,14 @@ export function ScrollBody({ ref, children, footer, isFooterTall }: ScrollBodyPr
         alwaysBounceVertical={false}
         style={layoutStyles.fill}
         contentContainerStyle={styles.container}
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={(event) => {
+          setViewportHeight(event.nativeEvent.layout.height);
+          onResize?.();
+        }}
+        onContentSizeChange={(_width, height) => {
+          setContentHeight(height);
+          onResize?.();
+        }}
       >
         <View style={[layoutStyles.contentColumn, styles.content]}>{children}</View>
         {!isFooterPinned && footerView}

@@ -14,7 +14,6 @@ import { Prompt } from '../Prompt';
 import { AnswerField } from './AnswerField';
 import { AnswerHint } from './AnswerHint';
 import { AnswerKeypad } from './AnswerKeypad';
-import { DigitField } from './DigitField';
 
 /** A long prompt can push the field behind a pinned keypad; typing scrolls it into view. */
 function useScrollOnInput() {
@@ -53,17 +52,11 @@ export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
     <ScrollBody ref={scrollRef} isFooterTall footer={<AnswerKeypad answer={answer} />}>
       <Prompt takesFocus />
       <View style={styles.answer}>
-        {answer.kind === 'digits' ? (
-          <DigitField cellCount={answer.value.length} />
-        ) : (
-          <>
-            <View style={styles.labelRow}>
-              {!isCompact && <Overline aria-hidden>Your answer</Overline>}
-              <ToolButtons onOpen={setOpenTool} />
-            </View>
-            <AnswerField isActive />
-          </>
-        )}
+        <View style={styles.labelRow}>
+          {!isCompact && <Overline aria-hidden>Your answer</Overline>}
+          <ToolButtons onOpen={setOpenTool} />
+        </View>
+        <AnswerField isActive />
         {canPinTallFooter && <AnswerHint answer={answer} />}
       </View>
     </ScrollBody>
