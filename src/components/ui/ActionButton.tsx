@@ -5,6 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import type { Icon } from './icons';
 import { KeyButton, type KeyButtonProps } from './KeyButton';
+import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -34,7 +35,7 @@ export type ActionKeyProps = ButtonAppearance & Omit<KeyButtonProps, 'children'>
 /** Replaces the appearance props with the `style` and `children` that draw them. */
 function useButtonProps<Props extends ButtonAppearance>({
   label,
-  icon: LeadingIcon,
+  icon,
   variant = 'primary',
   isSmall,
   isLabelHidden,
@@ -55,7 +56,7 @@ function useButtonProps<Props extends ButtonAppearance>({
     ],
     children: (
       <>
-        {LeadingIcon && <LeadingIcon size={SIZE.icon} color={colors[content]} />}
+        {icon && <ThemedIcon icon={icon} color={content} />}
         {!isLabelHidden && (
           <ThemedText
             variant={isSmall ? 'label' : 'button'}

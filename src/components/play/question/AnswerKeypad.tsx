@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../../constants/theme';
@@ -8,7 +9,6 @@ import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { ActionKey } from '../../ui/ActionButton';
 import { KeyGrid } from '../../ui/KeyGrid';
-import { AnswerHint } from './AnswerHint';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -32,8 +32,15 @@ function SubmitButton() {
   );
 }
 
-export function AnswerKeypad({ answer }: { answer: TypedAnswerSpec }) {
-  const { isCompact, canPinTallFooter } = useTheme();
+/** `children` go between the keys and Submit. */
+export function AnswerKeypad({
+  answer,
+  children,
+}: {
+  answer: TypedAnswerSpec;
+  children?: ReactNode;
+}) {
+  const { isCompact } = useTheme();
   const dispatchEvent = useDispatchEvent();
   const { topRow, cornerKey } = getSymbolKeys(answer);
 
@@ -51,8 +58,7 @@ export function AnswerKeypad({ answer }: { answer: TypedAnswerSpec }) {
         isShort={isCompact}
         onKeyPress={handleKeyPress}
       />
-      {/* Above a scrolling keypad, a hint that changes its line count would move the keys. */}
-      {!canPinTallFooter && <AnswerHint answer={answer} />}
+      {children}
       <SubmitButton />
     </>
   );

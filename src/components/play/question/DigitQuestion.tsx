@@ -49,6 +49,7 @@ export function DigitQuestion({ answer }: { answer: TypedAnswerSpec }) {
       {!canPinTallFooter && <StatusNotes />}
       <Prompt takesFocus />
       <View style={styles.field}>
+        {!canPinTallFooter && <AnswerHint answer={answer} />}
         <TypedDigits cellCount={answer.value.length} />
         {canPinTallFooter && <StatusNotes />}
       </View>

@@ -49,7 +49,16 @@ export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
     );
   }
   return (
-    <ScrollBody ref={scrollRef} isFooterTall footer={<AnswerKeypad answer={answer} />}>
+    <ScrollBody
+      ref={scrollRef}
+      isFooterTall
+      footer={
+        <AnswerKeypad answer={answer}>
+          {/* Above a scrolling keypad, a hint that changes its line count would move the keys. */}
+          {!canPinTallFooter && <AnswerHint answer={answer} />}
+        </AnswerKeypad>
+      }
+    >
       <Prompt takesFocus />
       <View style={styles.answer}>
         <View style={styles.labelRow}>
