@@ -62,6 +62,7 @@ describe('the condition picker', () => {
 });
 
 describe('the trend', () => {
+  const ENDED_EARLY = { status: 'abandoned', isFullSet: false, score: 0, answered: 1 };
   const DATED_SESSIONS = [
     { score: 5, endedAt: new Date(2020, 0, 5, 12).toISOString() },
     { score: 0, endedAt: new Date(2020, 0, 6, 12).toISOString() },
@@ -104,6 +105,18 @@ describe('the trend', () => {
     await openGameHistory('percentage', Array(2000).fill({}));
 
     expect(screen.getByText('2,000 sessions, averaged into 50 points')).toBeOnTheScreen();
+  });
+
+  test('omits a session that ended early, and keeps a full one that scored 0', async () => {
+    await openGameHistory('percentage', [{ score: 0 }, { score: 9 }, ENDED_EARLY]);
+
+    expect(getChart()).toHaveAccessibleName(/over 2 sessions: 0% on .* to 90% on .* Average 45%/);
+  });
+
+  test('gives way to a note when every session of the condition ended early', async () => {
+    await openGameHistory('percentage', [ENDED_EARLY]);
+
+    expect(screen.getByText(/Sessions that ended early are not plotted/)).toBeOnTheScreen();
   });
 
   test('gives way to a note when the game has no standard session', async () => {

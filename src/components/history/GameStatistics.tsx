@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { isFullSession } from '../../session/completion';
 import { parseConditionKey } from '../../session/condition';
 import type { FinishedSession } from '../../session/records';
 import { groupStandardSessions } from '../../session/statistics';
@@ -33,6 +34,7 @@ export const GameStatistics = memo(function GameStatistics({
     );
   }
 
+  const fullSessions = group.sessions.filter(isFullSession);
   return (
     <>
       <View style={layoutStyles.stack}>
@@ -41,7 +43,13 @@ export const GameStatistics = memo(function GameStatistics({
           selectedKey={group.conditionKey}
           onChange={setSelectedKey}
         />
-        <TrendPanel sessions={group.sessions} today={today} />
+        {fullSessions.length > 0 ? (
+          <TrendPanel sessions={fullSessions} today={today} />
+        ) : (
+          <IconNote icon={InfoIcon}>
+            No trend yet. Sessions that ended early are not plotted.
+          </IconNote>
+        )}
       </View>
       <TypeStatistics
         condition={parseConditionKey(group.conditionKey)}
