@@ -1,6 +1,7 @@
 import type { GameId } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import { formatAccuracy, formatCount } from '../utils/numberFormat';
+import { isFullSession } from './completion';
 import { describeCondition } from './condition';
 import type { Best, Session, SessionMode } from './records';
 
@@ -30,14 +31,14 @@ export function describeSessionCondition(session: Session): string {
   return `L${session.level} · ${formatCount(practiceTargets.length, 'question')}`;
 }
 
-/** The labels that set a session apart from a completed standard one. */
-export function listSessionLabels({ mode, status }: Session): string[] {
-  const labels = [MODE_LABELS[mode], status === 'abandoned' ? 'Ended early' : undefined];
+/** The labels that set a session apart from a full standard one. */
+export function listSessionLabels(session: Session): string[] {
+  const isEndedEarly = session.endedAt !== null && !isFullSession(session);
+  const labels = [MODE_LABELS[session.mode], isEndedEarly ? 'Ended early' : undefined];
   return labels.filter((label) => label !== undefined);
 }
 
 export function formatShareLine(session: Session): string {
   const line = GAME_DEFINITIONS[session.gameId].scoring.formatShareLine(session, session);
-  const modeLabel = MODE_LABELS[session.mode];
-  return modeLabel ? `${line} · ${modeLabel}` : line;
+  return [line, ...listSessionLabels(session)].join(' · ');
 }

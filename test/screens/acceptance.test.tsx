@@ -178,7 +178,7 @@ test('acceptance 9: Share opens the system sheet with the summary line', async (
   await endSession();
   await pressButton('Share');
 
-  expect(shareSpy.mock.calls).toEqual([[{ message: 'Magnitude L3 · 1/2 (50%)' }]]);
+  expect(shareSpy.mock.calls).toEqual([[{ message: 'Magnitude L3 · 1/2 (50%) · Ended early' }]]);
 });
 
 describe('with larger text and reduced motion', () => {

@@ -241,7 +241,7 @@ describe('records', () => {
     expectSummary();
 
     await pressButton('Share');
-    expect(shareSpy).toHaveBeenCalledWith({ message: 'Percentage L1 · 2/3 (67%)' });
+    expect(shareSpy).toHaveBeenCalledWith({ message: 'Percentage L1 · 2/3 (67%) · Ended early' });
 
     await pressButton('Home');
     await pressButton('History');

@@ -7,6 +7,9 @@ import {
 } from '../../src/session/sessionText';
 import { createSessionFixture } from '../support/recordFixtures';
 
+const ONE_ANSWER = { isFullSet: false, score: 1, answered: 1 };
+const UNLIMITED = { ...ONE_ANSWER, options: { questionCount: null } };
+
 test.each([
   ['Magnitude L3 · 18/20 (90%)', { gameId: 'magnitude', level: 3, score: 18, answered: 20 }],
   ['Percentage L1 · 2/3 (67%)', { gameId: 'percentage', score: 2, answered: 3 }],
@@ -16,6 +19,11 @@ test.each([
   ['2-back L1 · score 5 (89%)', { gameId: 'nback', score: 5, correct: 16, answered: 18 }],
   ['Percentage L1 · 7/10 (70%) · Replay', { mode: 'replay' }],
   ['Percentage L1 · 7/10 (70%) · Practice', { mode: 'practice' }],
+  ['Percentage L1 · 1/1 (100%) · Ended early', ONE_ANSWER],
+  ['Percentage L1 · 1/1 (100%) · Replay · Ended early', { ...ONE_ANSWER, mode: 'replay' }],
+  ['Percentage L1 · 1/4 (25%) · Ended early', { ...UNLIMITED, answered: 4 }],
+  ['Percentage L1 · 1/5 (20%)', { ...UNLIMITED, answered: 5 }],
+  ['Digit Span L1 · span 3 · Ended early', { ...ONE_ANSWER, gameId: 'digitSpan', score: 3 }],
 ])('the share line reads %j', (expectedLine, overrides) => {
   expect(formatShareLine(createSessionFixture(overrides))).toBe(expectedLine);
 });
@@ -36,8 +44,9 @@ test("a best's accuracy rounds as its session's does", () => {
 
 test.each([
   [{}, []],
-  [{ status: 'abandoned' }, ['Ended early']],
-  [{ mode: 'practice', status: 'abandoned' }, ['Practice', 'Ended early']],
+  [{ isFullSet: false }, ['Ended early']],
+  [{ isFullSet: false, status: 'paused', endedAt: null }, []],
+  [{ mode: 'practice', isFullSet: false }, ['Practice', 'Ended early']],
 ])('a session with %j has the labels %j', (overrides, expectedLabels) => {
   expect(listSessionLabels(createSessionFixture(overrides))).toEqual(expectedLabels);
 });
