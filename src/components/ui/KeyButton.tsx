@@ -66,7 +66,9 @@ export function KeyButton({
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      // The native button reads only `accessibilityState`, and the preview only `aria-disabled`.
       accessibilityState={{ disabled: isDisabled, selected: isSelected }}
+      aria-disabled={isDisabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handlePress}
       onHandlerStateChange={({ nativeEvent }) => handleStateChange(nativeEvent.state)}
