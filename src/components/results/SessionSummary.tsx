@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { GAME_DEFINITIONS } from '../../games/definitions';
+import { useMissedBestText } from '../../hooks/useMissedBestText';
 import type { SessionWithItems } from '../../session/records';
 import { describeSessionCondition, listSessionLabels } from '../../session/sessionText';
 import { formatDuration } from '../../utils/dateFormat';
@@ -27,6 +28,7 @@ export function SessionSummary({
   children,
 }: SessionSummaryProps) {
   const { extraCounts } = GAME_DEFINITIONS[session.gameId].scoring.summarizeResult(items);
+  const missedBestText = useMissedBestText(session);
 
   return (
     <View style={styles.summary}>
@@ -46,6 +48,11 @@ export function SessionSummary({
           ))}
           {children}
         </View>
+        {missedBestText !== undefined && (
+          <ThemedText variant="caption" color="textSecondary" isCentered>
+            {missedBestText}
+          </ThemedText>
+        )}
       </View>
       <MetricPanel
         metrics={[
