@@ -10,6 +10,8 @@ export interface TreeBranch {
   branches?: readonly TreeBranch[];
   /** Leaves only: the path to this leaf counts towards the answer. */
   isMarked?: boolean;
+  /** Leaves only: a given fact rules this path out. */
+  isExcluded?: boolean;
 }
 
 /** At most 3 stages and 6 leaves fit a phone. Each leaf shows the product along its path. */

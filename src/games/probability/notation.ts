@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 
 import { computeSum } from '../../utils/arrays';
 import { formatPower } from '../../utils/numberFormat';
+import { roundToPercent } from '../grading';
 import { listFallingFactors } from './counting';
 import type { Share } from './parameters';
 
@@ -39,4 +40,22 @@ export function formatFallingProduct(itemCount: number, pickCount: number): stri
 /** Gives `(2/3)²`, or `2/3` when `exponent` is 1. */
 export function formatFractionPower(base: Fraction, exponent: number): string {
   return exponent === 1 ? base.toFraction() : formatPower(`(${base.toFraction()})`, exponent);
+}
+
+export function formatShare({ count, totalCount }: Share): string {
+  return `${count}/${totalCount}`;
+}
+
+/** Rounds to one decimal place. */
+export function formatPercent(chance: Fraction): string {
+  return `${roundToPercent(chance).toString()}%`;
+}
+
+export function isExactPercent(chance: Fraction): boolean {
+  return 1000 % Number(chance.d) === 0;
+}
+
+/** Gives ` = 37.5%` or ` ≈ 33.3%`. */
+export function formatPercentRelation(chance: Fraction): string {
+  return ` ${isExactPercent(chance) ? '=' : '≈'} ${formatPercent(chance)}`;
 }
