@@ -1,0 +1,93 @@
+import type { ComponentProps } from 'react';
+
+import { FIGURE_SIZE } from '../../../constants/figureTheme';
+import { SPACE } from '../../../constants/theme';
+import type { GridFigure } from '../../../games/figures/grid';
+import { getElement } from '../../../utils/arrays';
+import type { FigureLabel } from '../FigureLabel';
+import { OUTCOME_VARIANTS, type OutcomeCell } from '../itemArray/outcomeCell';
+import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
+
+const MAX_LABELLED_SIDE = 6;
+const MAX_CELLS_HEIGHT = 186;
+const CELL_GAP = SPACE.xs / 2;
+const LINE_HEIGHT = getLabelHeight();
+
+type Label = ComponentProps<typeof FigureLabel>;
+
+export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, width: number) {
+  const rowCount = cells.length;
+  const columnCount = getElement(cells, 0).length;
+  const canLabelCells = Math.max(rowCount, columnCount) <= MAX_LABELLED_SIDE;
+  const cellLabels = canLabelCells ? cells.flat().flatMap(({ label }) => label ?? []) : [];
+  const { labels: rowLabels = [] } = rowAxis;
+  const { labels: columnLabels = [], title: columnTitle } = columnAxis;
+  // One word per line keeps the row title narrow without rotating it.
+  const rowTitleWords = rowAxis.title?.split(' ') ?? [];
+
+  const measureMargin = (texts: readonly string[]) =>
+    texts.length > 0 ? estimateMaxLabelWidth(texts) + SPACE.sm : 0;
+  const rowTitleWidth = measureMargin(rowTitleWords);
+  const left = rowTitleWidth + measureMargin(rowLabels);
+  const top =
+    (columnTitle ? LINE_HEIGHT + CELL_GAP : 0) +
+    (columnLabels.length > 0 ? LINE_HEIGHT + CELL_GAP : 0);
+
+  const fittingPitch = Math.floor(
+    Math.min(FIGURE_SIZE.cellMedium, MAX_CELLS_HEIGHT / rowCount, (width - left) / columnCount),
+  );
+  const rowPitch = Math.max(
+    fittingPitch,
+    rowLabels.length > 0 ? LINE_HEIGHT : FIGURE_SIZE.dot,
+    cellLabels.length > 0 ? FIGURE_SIZE.cellSmall : 0,
+  );
+  const columnPitch = Math.max(
+    rowPitch,
+    estimateMaxLabelWidth(columnLabels) + SPACE.xs,
+    measureMargin(cellLabels),
+  );
+  const cellsWidth = columnCount * columnPitch;
+  const cellsHeight = Math.max(rowCount * rowPitch, rowTitleWords.length * LINE_HEIGHT);
+  const bodyWidth = Math.max(cellsWidth, estimateLabelWidth(columnTitle ?? ''));
+
+  const titles: Label[] = rowTitleWords.map((word, index) => ({
+    x: (rowTitleWidth - SPACE.sm) / 2,
+    y: top + cellsHeight / 2 + (index - (rowTitleWords.length - 1) / 2) * LINE_HEIGHT,
+    children: word,
+  }));
+  if (columnTitle)
+    titles.push({ x: left + bodyWidth / 2, y: LINE_HEIGHT / 2, children: columnTitle });
+
+  const axisLabels = [
+    ...rowLabels.map((label, index): Label => ({
+      x: left - SPACE.sm,
+      y: top + (index + 0.5) * rowPitch,
+      anchor: 'end',
+      children: label,
+    })),
+    ...columnLabels.map((label, index): Label => ({
+      x: left + (index + 0.5) * columnPitch,
+      y: top - CELL_GAP - LINE_HEIGHT / 2,
+      children: label,
+    })),
+  ];
+
+  return {
+    // A right margin of up to `left` centres the cells.
+    width: Math.max(left + bodyWidth, Math.min(width, 2 * left + bodyWidth)),
+    height: top + cellsHeight,
+    titles,
+    axisLabels,
+    cells: cells.flatMap((row, rowIndex) =>
+      row.map(({ state, label }, columnIndex): OutcomeCell => ({
+        x: left + columnIndex * columnPitch + CELL_GAP / 2,
+        y: top + rowIndex * rowPitch + CELL_GAP / 2,
+        width: columnPitch - CELL_GAP,
+        height: rowPitch - CELL_GAP,
+        // A label makes an unmarked cell visible without an outline.
+        variant: state === 'unmarked' && cellLabels.length > 0 ? 'muted' : OUTCOME_VARIANTS[state],
+        label: canLabelCells ? label : undefined,
+      })),
+    ),
+  };
+}
