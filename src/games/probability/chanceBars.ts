@@ -1,0 +1,19 @@
+import type { BarSegment } from '../figures/bar';
+import type { Share } from './parameters';
+
+const MAX_BLOCK_COUNT = 30;
+
+/** A bar of length 1, with one block per outcome unless the blocks would be too narrow. */
+export function buildShareSegments(
+  { count, totalCount }: Share,
+  variant: BarSegment['variant'] = 'solid',
+): BarSegment[] {
+  const buildSegment = (outcomeCount: number) => ({
+    value: outcomeCount / totalCount,
+    blockCount: totalCount <= MAX_BLOCK_COUNT ? outcomeCount : 1,
+  });
+  return [
+    { ...buildSegment(count), variant },
+    { ...buildSegment(totalCount - count), variant: 'muted' },
+  ];
+}
