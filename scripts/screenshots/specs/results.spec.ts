@@ -30,3 +30,17 @@ test('Results of N-back', async ({ player }) => {
   await player.waitForText('N-back results');
   await player.captureScreen('results-nback', 'False alarms');
 });
+
+test('A higher score that is not a best', async ({ player }) => {
+  const condition = createCondition('digitSpan', 1);
+  const bestState = answerQuestions(createSession(condition, 1), 5, [2, 3, 4]);
+  const state = answerQuestions(createSession(condition, 2), 4);
+  const reason = 'A best needs at least 5 answers.';
+  await player.resumeSession(state, { finishedSessions: [bestState] });
+  await player.pressButton('End');
+  await player.pressButton('End now');
+  await player.captureScreen('results-not-a-best', reason);
+  await player.pressButton('Home');
+  await player.pressButton('History');
+  await player.captureScreen('history-not-a-best', reason);
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAME_METADATA, type GameId } from '../../constants/games';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useIsBest } from '../../hooks/useIsBest';
+import { useMissedBestText } from '../../hooks/useMissedBestText';
 import { useTheme } from '../../hooks/useTheme';
 import type { FinishedSession } from '../../session/records';
 import {
@@ -51,6 +52,7 @@ export function SessionButton({
 }: SessionButtonProps) {
   const { isLargeText } = useTheme();
   const isBest = useIsBest(session);
+  const missedBestText = useMissedBestText(session);
   const gameName = GAME_METADATA[session.gameId].name;
   const dateText = formatDateTime(session.endedAt, today);
   const conditionText = describeSessionCondition(session);
@@ -65,6 +67,7 @@ export function SessionButton({
     accuracyText,
     ...(isBest ? ['Best'] : []),
     ...labels,
+    ...(missedBestText ? [missedBestText] : []),
   ];
 
   return (
@@ -90,6 +93,11 @@ export function SessionButton({
           <ThemedText variant="caption" color="textSecondary">
             {conditionText}
           </ThemedText>
+          {missedBestText !== undefined && (
+            <ThemedText variant="caption" color="textSecondary">
+              {missedBestText}
+            </ThemedText>
+          )}
         </View>
         <View style={isLargeText ? styles.wrappingRow : styles.scoreColumn}>
           <ThemedText variant="label" isTabular>
