@@ -12,6 +12,7 @@ import { storeRecords, type StoredRecords } from './storage';
 // Shorter than any frame that shows a stimulus, so that none is skipped.
 const WAIT_STEP_MS = 250;
 const MAX_WAIT_MS = 60_000;
+const DOUBLE_TAP_MS = 150;
 
 /** Drives the app through its controls. The page's clock advances only inside these methods. */
 export class Player {
@@ -34,6 +35,14 @@ export class Player {
 
   async pressElement(locator: Locator): Promise<void> {
     await locator.click();
+    await settlePage(this.page);
+  }
+
+  /** Taps one point twice, whatever the first tap puts under it. */
+  async doubleTapPoint({ x, y }: { x: number; y: number }): Promise<void> {
+    await this.page.mouse.click(x, y);
+    await this.page.clock.runFor(DOUBLE_TAP_MS);
+    await this.page.mouse.click(x, y);
     await settlePage(this.page);
   }
 
@@ -65,6 +74,13 @@ export class Player {
     await settlePage(this.page);
   }
 
+  /** Scrolls through a self-paced stimulus, then confirms it. */
+  async pressReady(): Promise<void> {
+    const showMoreButton = locateControl(this.page, 'button', 'Show more');
+    while (await showMoreButton.isVisible()) await this.pressElement(showMoreButton);
+    await this.pressButton('Ready');
+  }
+
   answerCorrectly(question: Question): Promise<void> {
     return this.submitInput(question, question.answer.value);
   }
@@ -86,7 +102,7 @@ export class Player {
     return this.waitUntilVisible(locateText(this.page, text));
   }
 
-  waitUntilEnabled(buttonName: string): Promise<void> {
+  waitUntilEnabled(buttonName: string | RegExp): Promise<void> {
     const button = locateControl(this.page, 'button', buttonName);
     return this.waitUntilVisible(button.and(this.page.locator(':enabled')));
   }

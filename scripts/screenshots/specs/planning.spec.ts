@@ -1,19 +1,21 @@
 import { ALL_SIZES, test } from '../fixtures';
 import { answerQuestions, createCondition, createSession } from '../sessions';
 
+const STIMULUS_BUTTON_NAME = /^(Ready|Show more)$/;
+
 test('Planning Level 1', async ({ player }) => {
   await player.startGame('planning', 1);
   await player.captureScreen('planning-level-1-reveal', 'Memorise this plan.');
-  await player.waitUntilEnabled('Ready');
+  await player.waitUntilEnabled(STIMULUS_BUTTON_NAME);
   await player.captureScreen('planning-level-1-plan', 'Memorise this plan.');
 });
 
 test('Planning Level 4 with changes', ALL_SIZES, async ({ player }) => {
   let state = createSession(createCondition('planning', 4));
   await player.resumeSession(state);
-  await player.waitUntilEnabled('Ready');
+  await player.waitUntilEnabled(STIMULUS_BUTTON_NAME);
   await player.captureScreen('planning-level-4-plan', 'Memorise this plan.');
-  await player.pressButton('Ready');
+  await player.pressReady();
   await player.captureScreen('planning-question', state.question.prompt);
 
   // The next question that has a stimulus is the one that follows the changes.
@@ -24,9 +26,9 @@ test('Planning Level 4 with changes', ALL_SIZES, async ({ player }) => {
     state = answerQuestions(state, 1);
   } while (state.question.stimuli.length === 0);
 
-  await player.waitUntilEnabled('Ready');
+  await player.waitUntilEnabled(STIMULUS_BUTTON_NAME);
   await player.captureScreen('planning-level-4-changes', 'Memorise these changes.');
-  await player.pressButton('Ready');
+  await player.pressReady();
   await player.captureScreen('planning-question-after-changes', state.question.prompt);
   await player.answerIncorrectly(state.question);
   await player.captureScreen('planning-incorrect', 'Incorrect');

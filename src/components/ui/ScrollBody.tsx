@@ -1,12 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BottomInset } from './BottomInset';
 import { layoutStyles } from './layoutStyles';
 
-interface ScrollBodyProps {
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ScrollView>;
   children: ReactNode;
   /** The screen's actions, pinned to the bottom. */
@@ -14,10 +14,17 @@ interface ScrollBodyProps {
   /** A tall footer scrolls with the content where pinning it would leave too little room. */
   isFooterTall?: boolean;
   /** Called when the viewport or the content is laid out with a new size. */
-  onResize?(): void;
+  onResize?(newHeight: { viewportHeight: number } | { contentHeight: number }): void;
 }
 
-export function ScrollBody({ ref, children, footer, isFooterTall, onResize }: ScrollBodyProps) {
+export function ScrollBody({
+  ref,
+  children,
+  footer,
+  isFooterTall,
+  onResize,
+  onScroll,
+}: ScrollBodyProps) {
   const { colors, canPinTallFooter } = useTheme();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -40,14 +47,15 @@ export function ScrollBody({ ref, children, footer, isFooterTall, onResize }: Sc
         alwaysBounceVertical={false}
         style={layoutStyles.fill}
         contentContainerStyle={styles.container}
-        onLayout={(event) => {
-          setViewportHeight(event.nativeEvent.layout.height);
-          onResize?.();
+        onLayout={({ nativeEvent: { layout } }) => {
+          setViewportHeight(layout.height);
+          onResize?.({ viewportHeight: layout.height });
         }}
         onContentSizeChange={(_width, height) => {
           setContentHeight(height);
-          onResize?.();
+          onResize?.({ contentHeight: height });
         }}
+        onScroll={onScroll}
       >
         <View style={[layoutStyles.contentColumn, styles.content]}>{children}</View>
         {!isFooterPinned && footerView}

@@ -6,8 +6,10 @@ import type { Stimulus } from '../../../games/types';
 import { useInitialFocus } from '../../../hooks/useScreenReader';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
+import { useUnseenContent } from '../../../hooks/useUnseenContent';
 import { selectFrame } from '../../../session/state';
 import { ActionButton } from '../../ui/ActionButton';
+import { CaretDownIcon } from '../../ui/icons';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { ThemedText } from '../../ui/ThemedText';
 import { SessionOverline } from '../SessionOverline';
@@ -28,27 +30,27 @@ function Instruction({ stimulus }: { stimulus: Stimulus }) {
   );
 }
 
-function ReadyButton() {
-  const dispatchEvent = useDispatchEvent();
-  const isWaiting = useSessionState((state) => selectFrame(state)?.durationMs === null);
-  return (
-    <ActionButton
-      label="Ready"
-      disabled={!isWaiting}
-      onPress={() => dispatchEvent({ type: 'ready' })}
-    />
-  );
-}
-
-export function SelfPacedStimulus({
-  stimulus,
-  children,
-}: {
+interface SelfPacedStimulusProps {
   stimulus: Stimulus;
   children: ReactNode;
-}) {
+}
+
+/** Ready cannot be undone, so its button scrolls on until all of the stimulus has been in view. */
+function StimulusBody({ stimulus, children }: SelfPacedStimulusProps) {
+  const dispatchEvent = useDispatchEvent();
+  const isWaiting = useSessionState((state) => selectFrame(state)?.durationMs === null);
+  const { scrollProps, hasUnseenContent, showNextPage } = useUnseenContent();
+  const buttonProps = hasUnseenContent
+    ? ({
+        label: 'Show more',
+        icon: CaretDownIcon,
+        variant: 'accent',
+        onPress: showNextPage,
+      } as const)
+    : { label: 'Ready', onPress: () => dispatchEvent({ type: 'ready' }) };
+
   return (
-    <ScrollBody key={stimulus.instruction} isFooterTall footer={<ReadyButton />}>
+    <ScrollBody {...scrollProps} footer={<ActionButton disabled={!isWaiting} {...buttonProps} />}>
       <Instruction stimulus={stimulus} />
       {children}
       <ThemedText variant="caption" color="textSecondary" isCentered style={styles.reminder}>
@@ -56,6 +58,10 @@ export function SelfPacedStimulus({
       </ThemedText>
     </ScrollBody>
   );
+}
+
+export function SelfPacedStimulus(props: SelfPacedStimulusProps) {
+  return <StimulusBody key={props.stimulus.instruction} {...props} />;
 }
 
 const styles = StyleSheet.create({
