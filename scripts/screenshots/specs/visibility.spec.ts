@@ -10,6 +10,13 @@ import {
   findLongestTextSession,
 } from '../sessions';
 
+const OPERATOR_NAMES: Record<string, string> = {
+  '×': 'Times',
+  '÷': 'Divided by',
+  '(': 'Open bracket',
+  ')': 'Close bracket',
+};
+
 /** Fails if the window or a scroll view cuts off part of any element. */
 async function expectInView(locators: Locator[]) {
   // A ratio of 1 would fail on fractional pixels.
@@ -60,24 +67,13 @@ test(
     );
     await player.resumeSession(state);
     await player.pressButton('Calculation support');
-    for (const name of [
-      '1',
-      '2',
-      'Factorial',
-      'Divided by',
-      'Open bracket',
-      '5',
-      'Factorial',
-      'Times',
-      '7',
-      'To the power of',
-      '2',
-    ]) {
-      await player.pressButton(name);
+    const expression = '10 × 9 × 8 × 7 × 6 ÷ (5 × 4 × 3 × 2 × 1)';
+    for (const key of expression.replaceAll(' ', '')) {
+      await player.pressButton(OPERATOR_NAMES[key] ?? key);
     }
 
     const formula = locateText(page, state.question.supportFormula ?? '');
-    await expectInView([formula, locateText(page, '12! ÷ (5! × 7²'), ...(await listButtons(page))]);
+    await expectInView([formula, locateText(page, expression), ...(await listButtons(page))]);
     await player.captureScreen('in-view-support', 'Calculation support');
 
     // A press fails if the field cannot be scrolled clear of the sheet.

@@ -13,7 +13,7 @@ const TEXT_PROPS = { maxFontSizeMultiplier: FONT_SCALE_LIMIT.keypad };
 
 /** At large text, a result replaces its expression, which leaves room for the formula above. */
 export function CalculatorDisplay() {
-  const { isLargeText } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const calculator = useCalculatorStore((state) => state.calculator);
   const { result, errorMessage } = calculator;
   const expression = formatExpression(calculator);
@@ -30,7 +30,7 @@ export function CalculatorDisplay() {
         </MathText>
       )}
       {!result && expression !== '' && (
-        <MathText variant={isLargeText ? 'button' : 'heading'} isTabular {...TEXT_PROPS}>
+        <MathText variant={isCompact ? 'button' : 'heading'} isTabular {...TEXT_PROPS}>
           {expression}
         </MathText>
       )}
