@@ -22,7 +22,7 @@ test('expo install keeps the Reanimated version that does not revert finished an
 
 // Introspection omits build.gradle, so this applies the mod to the template that prebuild unpacks.
 test('an Android release build uses the optimizing R8 rules', async () => {
-  const config: any = withR8Optimization({ name: 'Sixwit', slug: 'sixwit' });
+  const config = withR8Optimization({ name: 'Sixwit', slug: 'sixwit' });
 
   const { modResults } = await config.mods.android.appBuildGradle({
     ...config,
