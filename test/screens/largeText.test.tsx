@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import {
   listHostElements,
@@ -18,7 +19,9 @@ test('End and Pause keep their labels at 200% text', async () => {
 async function listIconWidths(initialUrl, fontScale) {
   setSystemPreferences({ window: { width: 820, height: 1180, fontScale } });
   await launchWithHistory([{ gameId: 'percentage', score: 9 }], { initialUrl });
-  const iconWidths = listHostElements('RNSVGSvgView')
+  const iconWidths = listHostElements(
+    Platform.select({ ios: 'RNSVGSvgView', android: 'RNSVGSvgViewAndroid' }),
+  )
     .filter(({ props }) => props.testID?.startsWith('phosphor'))
     .map(({ props }) => props.width);
   screen.unmount();
