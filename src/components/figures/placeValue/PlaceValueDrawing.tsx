@@ -1,6 +1,31 @@
-import type { PlaceValueFigure } from '../../../games/figures/placeValue';
-import type { DrawingProps } from '../FigureCanvas';
+import { View } from 'react-native';
 
-export function PlaceValueDrawing(_props: DrawingProps<PlaceValueFigure>) {
-  return null;
+import type { PlaceValueFigure } from '../../../games/figures/placeValue';
+import { layoutStyles } from '../../ui/layoutStyles';
+import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
+import { FigureCaption } from '../FigureCaption';
+import { FigureCell } from '../FigureCell';
+import { FigureLabel } from '../FigureLabel';
+import { FigurePath } from '../FigurePath';
+import { computePlaceValueLayout } from './placeValueLayout';
+
+export function PlaceValueDrawing({ figure, width }: DrawingProps<PlaceValueFigure>) {
+  const layout = computePlaceValueLayout(figure, width);
+  return (
+    <View style={layoutStyles.stack}>
+      <FigureCanvas width={layout.width} height={layout.height}>
+        {layout.cells.map((cell, index) => (
+          <FigureCell key={index} {...cell} />
+        ))}
+        {layout.arrowPath !== '' && <FigurePath data={layout.arrowPath} isEmphasized />}
+        {layout.roundingPath !== '' && <FigurePath data={layout.roundingPath} isEmphasized />}
+        {layout.labels.map((label, index) => (
+          <FigureLabel key={index} {...label} />
+        ))}
+      </FigureCanvas>
+      {figure.caption !== undefined && (
+        <FigureCaption color="accent">{figure.caption}</FigureCaption>
+      )}
+    </View>
+  );
 }

@@ -1,6 +1,45 @@
-import type { PowerLineFigure } from '../../../games/figures/powerLine';
-import type { DrawingProps } from '../FigureCanvas';
+import { View } from 'react-native';
 
-export function PowerLineDrawing(_props: DrawingProps<PowerLineFigure>) {
-  return null;
+import { SPACE } from '../../../constants/theme';
+import type { PowerLineFigure } from '../../../games/figures/powerLine';
+import { layoutStyles } from '../../ui/layoutStyles';
+import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
+import { FigureCaption } from '../FigureCaption';
+import { FigureCell } from '../FigureCell';
+import { FigureLabel } from '../FigureLabel';
+import { FigurePath } from '../FigurePath';
+import { computePowerLineLayout } from './powerLineLayout';
+
+// The dot is smaller than the square, so both show where the two points coincide.
+const START_MARKER_SIZE = SPACE.md;
+const END_MARKER_SIZE = SPACE.lg;
+
+export function PowerLineDrawing({ figure, width }: DrawingProps<PowerLineFigure>) {
+  const layout = computePowerLineLayout(figure, width);
+  const getMarkerBounds = (x: number, size: number) => ({
+    x: x - size / 2,
+    y: layout.axisY - size / 2,
+    width: size,
+    height: size,
+  });
+  return (
+    <View style={layoutStyles.stack}>
+      <FigureCanvas width={layout.width} height={layout.height}>
+        <FigurePath data={layout.axisPath} />
+        {layout.stepPath !== '' && <FigurePath data={layout.stepPath} isEmphasized />}
+        <FigureCell variant="outlined" {...getMarkerBounds(layout.endX, END_MARKER_SIZE)} />
+        <FigureCell
+          variant="solid"
+          isRound
+          {...getMarkerBounds(layout.startX, START_MARKER_SIZE)}
+        />
+        {layout.labels.map((label, index) => (
+          <FigureLabel key={index} {...label} />
+        ))}
+      </FigureCanvas>
+      {figure.caption !== undefined && (
+        <FigureCaption color="accent">{figure.caption}</FigureCaption>
+      )}
+    </View>
+  );
 }

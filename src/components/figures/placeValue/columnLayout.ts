@@ -1,0 +1,60 @@
+import { FIGURE_SIZE } from '../../../constants/figureTheme';
+import { BORDER_WIDTH, SPACE } from '../../../constants/theme';
+import type { PlaceValueFigure } from '../../../games/figures/placeValue';
+import { countMatches, createRange } from '../../../utils/arrays';
+import { estimateLabelWidth } from '../labelMetrics';
+
+const CELL_GAP = BORDER_WIDTH.emphasis;
+const MIN_CELL_WIDTH = 18;
+/** Added to `CELL_GAP` between groups, and twice over at the decimal mark and the rounding line. */
+const GROUP_GAP = SPACE.xs;
+
+export interface ColumnLayout {
+  /** From left to right. */
+  exponents: number[];
+  cellWidth: number;
+  /** Includes the part of the last heading that is wider than its group. */
+  width: number;
+  headings: { text: string; x: number }[];
+  getCenterX(exponent: number): number;
+}
+
+function positionColumns(figure: PlaceValueFigure, cellWidth: number): ColumnLayout {
+  const { groups, roundingExponent } = figure;
+  const exponents = groups.flatMap((group) =>
+    createRange(group.minExponent, group.maxExponent).reverse(),
+  );
+  // One GROUP_GAP follows each of these columns.
+  const gapExponents = [
+    ...groups.map((group) => group.minExponent),
+    0,
+    ...(roundingExponent === undefined ? [] : [roundingExponent, roundingExponent]),
+  ];
+  const getCenterX = (exponent: number) =>
+    exponents.indexOf(exponent) * (cellWidth + CELL_GAP) +
+    countMatches(gapExponents, (gapExponent) => gapExponent > exponent) * GROUP_GAP +
+    cellWidth / 2;
+
+  let headingsEndX = -Infinity;
+  const headings = groups.map(({ label, maxExponent, minExponent }) => {
+    const halfWidth = estimateLabelWidth(label, 'note') / 2;
+    const centerX = (getCenterX(maxExponent) + getCenterX(minExponent)) / 2;
+    const x = Math.max(centerX, halfWidth, headingsEndX + halfWidth);
+    headingsEndX = x + halfWidth;
+    return { text: label, x };
+  });
+  const cellsEndX = getCenterX(Math.min(...exponents)) + cellWidth / 2;
+  return { exponents, cellWidth, width: Math.max(cellsEndX, headingsEndX), headings, getCenterX };
+}
+
+/** Uses the widest cells that fit `availableWidth`, or the narrowest that hold a digit. */
+export function computeColumnLayout(
+  figure: PlaceValueFigure,
+  availableWidth: number,
+): ColumnLayout {
+  let layout = positionColumns(figure, FIGURE_SIZE.cell);
+  while (layout.width > availableWidth && layout.cellWidth > MIN_CELL_WIDTH) {
+    layout = positionColumns(figure, layout.cellWidth - 1);
+  }
+  return layout;
+}
