@@ -1,6 +1,8 @@
 // The notation is fixed (1,234.5) whatever the device locale, so that prompts, keypad and grading agree.
 
 export const NO_BREAK_SPACE = '\u00a0';
+export const MINUS_SIGN = '−';
+export const SUPERSCRIPT_MINUS = '⁻';
 export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** Groups the integer part of a plain decimal by thousands: `1234.5` gives `1,234.5`. */
@@ -10,12 +12,12 @@ export function formatNumber(value: number | string): string {
   );
 }
 
-/** `formatPower(10, 6)` gives `10⁶`. `exponent` is non-negative: the font has no superscript minus. */
+/** `formatPower(10, 6)` gives `10⁶`, and `formatPower(10, -3)` gives `10⁻³`. */
 export function formatPower(base: number | string, exponent: number): string {
-  const superscript = String(exponent).replace(/\d/g, (digit) =>
+  const superscript = String(Math.abs(exponent)).replace(/\d/g, (digit) =>
     SUPERSCRIPT_DIGITS.charAt(Number(digit)),
   );
-  return `${base}${superscript}`;
+  return `${base}${exponent < 0 ? SUPERSCRIPT_MINUS : ''}${superscript}`;
 }
 
 /** `formatCount(1, 'ball')` gives `1 ball`; `formatCount(3, 'ball')` gives `3 balls`. */

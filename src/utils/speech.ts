@@ -1,9 +1,10 @@
-import { SUPERSCRIPT_DIGITS } from './numberFormat';
+import { SUPERSCRIPT_DIGITS, SUPERSCRIPT_MINUS } from './numberFormat';
 
-const SUPERSCRIPT_PATTERN = new RegExp(`[${SUPERSCRIPT_DIGITS}]+`, 'g');
+const SUPERSCRIPT_PATTERN = new RegExp(`(${SUPERSCRIPT_MINUS}?)([${SUPERSCRIPT_DIGITS}]+)`, 'g');
 
 const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b([ckm]?m)²/g, 'square $1'],
+  [/\b([ckm]?m)³/g, 'cubic $1'],
   [/([\d)]|\b[a-z])!/g, '$1 factorial '],
   [/\//g, ' over '],
   [/×/g, ' times '],
@@ -15,9 +16,9 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ · /g, ', '],
 ];
 
-function toSpokenExponent(superscript: string): string {
+function toSpokenExponent(_match: string, sign: string, superscript: string): string {
   const digits = [...superscript].map((digit) => SUPERSCRIPT_DIGITS.indexOf(digit));
-  return ` to the power of ${digits.join('')}`;
+  return ` to the power of ${sign ? 'minus ' : ''}${digits.join('')}`;
 }
 
 /** Rewrites notation that screen readers skip or misread: `3/8` as `3 over 8`, `10⁶` in words. */

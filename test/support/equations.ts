@@ -3,7 +3,16 @@ import Fraction from 'fraction.js';
 import { createRange } from '../../src/utils/arrays';
 import { SUPERSCRIPT_DIGITS } from '../../src/utils/numberFormat';
 
-const SUFFIX_FACTORS = { '%': '1/100', thousand: 1e3, million: 1e6, billion: 1e9, trillion: 1e12 };
+const SUFFIX_FACTORS = {
+  '%': '1/100',
+  thousand: 1e3,
+  million: 1e6,
+  billion: 1e9,
+  trillion: 1e12,
+  lakh: 1e5,
+  crore: 1e7,
+  milliard: 1e9,
+};
 // From the lowest precedence to the highest; the slash binds tightest so that 1/2 ÷ 1/4 is 2.
 const OPERATOR_METHODS = [
   { '+': 'add', '−': 'sub' },
@@ -12,13 +21,13 @@ const OPERATOR_METHODS = [
 ];
 
 const NUMBER = '\\d+(?:,\\d{3})*(?:\\.\\d+)?';
-const SUFFIX = `[${SUPERSCRIPT_DIGITS}]+|[!%]| (?:thousand|million|billion|trillion)\\b`;
+const SUFFIX = `⁻?[${SUPERSCRIPT_DIGITS}]+|[!%]| (?:thousand|million|billion|trillion|lakh|crore|milliard)\\b`;
 const OPERATOR = ' ?[+−×÷/] ?|(?<=%) of ';
 
 /** Matches an expression whose parentheses nest at most `depth` deep. */
 function buildExpressionPattern(depth) {
   const group = depth > 0 ? `|\\(${buildExpressionPattern(depth - 1)}\\)` : '';
-  const operand = `(?:\\$?${NUMBER}${group})(?:${SUFFIX})*`;
+  const operand = `−?(?:\\$?${NUMBER}${group})(?:${SUFFIX})*`;
   return `${operand}(?:(?:${OPERATOR})${operand})*`;
 }
 
@@ -37,11 +46,15 @@ function applySuffix(value, suffix) {
     const factors = createRange(1, value.valueOf());
     return factors.reduce((product, factor) => product.mul(factor), new Fraction(1));
   }
-  return value.pow([...suffix].map((digit) => SUPERSCRIPT_DIGITS.indexOf(digit)).join(''));
+  const characters = [...suffix].map((character) =>
+    character === '⁻' ? '-' : SUPERSCRIPT_DIGITS.indexOf(character),
+  );
+  return value.pow(characters.join(''));
 }
 
 function consumeOperand(tokens) {
   const token = tokens.shift();
+  if (token === '−') return consumeOperand(tokens).neg();
   let value = token === '(' ? consumeExpression(tokens) : new Fraction(token.replaceAll(',', ''));
   if (token === '(') tokens.shift();
   while (SUFFIX_PATTERN.test(tokens[0] ?? '')) value = applySuffix(value, tokens.shift().trim());

@@ -76,3 +76,7 @@ test('only a count of 1 takes the singular', () => {
 test('an exponent is written in superscript', () => {
   expect(formatPower(10, 12)).toBe('10¹²');
 });
+
+test('a negative exponent starts with a superscript minus', () => {
+  expect(formatPower(10, -3)).toBe('10⁻³');
+});

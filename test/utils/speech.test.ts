@@ -4,6 +4,8 @@ test.each([
   ['3/8', '3 over 8'],
   ['10⁶', '10 to the power of 6'],
   ['3.2×10¹²', '3.2 times 10 to the power of 12'],
+  ['4.5 × 10⁻³', '4.5 times 10 to the power of minus 3'],
+  ['1,000 cm³', '1,000 cubic cm'],
   ['(1/2)³', '(1 over 2) to the power of 3'],
   ['5²', '5 to the power of 2'],
   ['2.63 km² to m²', '2.63 square km to square m'],

@@ -44,17 +44,19 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
 
   const ancestorsByElement = new Map<Element, Ancestor[]>();
 
-  /** Starts with `element` itself, and omits elements that generate no box. */
+  /** Starts with `element` itself, and omits elements with no box and zero-size anchors. */
   function listAncestors(element: Element | null): Ancestor[] {
     if (!element) return [];
     const cachedAncestors = ancestorsByElement.get(element);
     if (cachedAncestors) return cachedAncestors;
 
     const { display, position, overflowX, overflowY, borderWidth } = getComputedStyle(element);
-    if (display === 'contents') return listAncestors(element.parentElement);
+    const bounds = element.getBoundingClientRect();
+    const isAnchor = display === 'inline-flex' && bounds.width === 0 && bounds.height === 0;
+    if (display === 'contents' || isAnchor) return listAncestors(element.parentElement);
     const hasVisibleEdge = isOpaque(element) || borderWidth !== '0px';
     const ancestors = [
-      { element, bounds: element.getBoundingClientRect(), overflowX, overflowY, hasVisibleEdge },
+      { element, bounds, overflowX, overflowY, hasVisibleEdge },
       // Only the viewport bounds a fixed element.
       ...(position === 'fixed' ? [] : listAncestors(element.parentElement)),
     ];

@@ -1,8 +1,11 @@
-import { Text } from 'react-native-svg';
+import { Fragment } from 'react';
+import { Text, TSpan } from 'react-native-svg';
 
 import { FIGURE_TEXT_VARIANTS } from '../../constants/figureTheme';
+import { SUPERSCRIPT_MINUS_METRICS } from '../../constants/superscript';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
+import { MINUS_SIGN, SUPERSCRIPT_MINUS } from '../../utils/numberFormat';
 import type { LabelVariant } from './labelMetrics';
 
 // Half of Geist's cap height, in ems.
@@ -16,6 +19,23 @@ interface FigureLabelProps {
   variant?: LabelVariant;
   color?: ColorName;
   children: string;
+}
+
+/** The font lacks `⁻`, so each one becomes a raised ordinary minus. */
+function renderRaisedMinusSpans(text: string, fontSize: number) {
+  const shift = fontSize * SUPERSCRIPT_MINUS_METRICS.baselineShift;
+  return text.split(SUPERSCRIPT_MINUS).map((segment, index) =>
+    index === 0 ? (
+      segment
+    ) : (
+      <Fragment key={index}>
+        <TSpan dy={-shift} fontSize={fontSize * SUPERSCRIPT_MINUS_METRICS.fontSize}>
+          {MINUS_SIGN}
+        </TSpan>
+        <TSpan dy={shift}>{segment}</TSpan>
+      </Fragment>
+    ),
+  );
 }
 
 /** One line of text. All text in a figure is drawn by this component. */
@@ -38,7 +58,7 @@ export function FigureLabel({
       fontSize={fontSize}
       fill={colors[color]}
     >
-      {children}
+      {children.includes(SUPERSCRIPT_MINUS) ? renderRaisedMinusSpans(children, fontSize) : children}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_SCALE_LIMIT, TEXT_VARIANTS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
+import { raiseMinusSigns } from './superscriptMinus';
 
 export interface ThemedTextProps extends TextProps {
   ref?: Ref<Text>;
@@ -41,7 +42,8 @@ export function useThemedTextProps({
 }
 
 export const ThemedText = memo(function ThemedText(props: ThemedTextProps) {
-  return <Text {...useThemedTextProps(props)} />;
+  const textProps = useThemedTextProps(props);
+  return <Text {...textProps}>{raiseMinusSigns(textProps)}</Text>;
 });
 
 const styles = StyleSheet.create({
