@@ -1,3 +1,4 @@
+import { computeSum } from '../../utils/arrays';
 import type { BarSegment } from '../figures/bar';
 import type { Share } from './parameters';
 
@@ -15,5 +16,13 @@ export function buildShareSegments(
   return [
     { ...buildSegment(count), variant },
     { ...buildSegment(totalCount - count), variant: 'muted' },
+  ];
+}
+
+/** Pads `segments` to a bar of length 1. */
+export function padSegments(segments: readonly BarSegment[]): BarSegment[] {
+  return [
+    ...segments,
+    { value: 1 - computeSum(segments.map(({ value }) => value)), variant: 'muted' },
   ];
 }

@@ -11,3 +11,7 @@ export function computeComplement(chance: Fraction): Fraction {
 export function toChance({ count, totalCount }: Share): Fraction {
   return new Fraction(count, totalCount);
 }
+
+export function computeComplementShare({ count, totalCount }: Share): Share {
+  return { count: totalCount - count, totalCount };
+}

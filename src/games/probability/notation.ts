@@ -59,3 +59,7 @@ export function isExactPercent(chance: Fraction): boolean {
 export function formatPercentRelation(chance: Fraction): string {
   return ` ${isExactPercent(chance) ? '=' : '≈'} ${formatPercent(chance)}`;
 }
+
+export function formatReducedShare({ count, totalCount }: Share): string {
+  return formatReduction(count, totalCount);
+}

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { createRange } from '../../utils/arrays';
+import { createRange, getElement } from '../../utils/arrays';
 import { sampleElement, sampleInteger, sampleUntil, type RandomSource } from '../random';
 
 /** Lists each value once: 2/4 is skipped, because it reduces to 1/2. */
@@ -41,4 +41,33 @@ export interface Share {
 /** Multiplies both terms of `share` by `factor`: 2/3 and 2 give 4 of 6. */
 export function scaleShare(share: Fraction, factor: number): Share {
   return { count: Number(share.n) * factor, totalCount: Number(share.d) * factor };
+}
+
+/** Draws uniformly from the reduced proper fractions that have one of `denominators`. */
+export function sampleReducedShare(
+  randomSource: RandomSource,
+  denominators: readonly number[],
+): Share {
+  const maxCount = Math.max(...denominators) - 1;
+  return sampleUntil(
+    () => ({
+      count: sampleInteger(randomSource, 1, maxCount),
+      totalCount: sampleElement(randomSource, denominators),
+    }),
+    ({ count, totalCount }) =>
+      count < totalCount && Number(new Fraction(count, totalCount).d) === totalCount,
+  );
+}
+
+/** Draws `partCount` positive integers that sum to `total`, each at least a third of the mean. */
+export function samplePartition(
+  randomSource: RandomSource,
+  total: number,
+  partCount: number,
+): number[] {
+  const minPart = Math.ceil(total / partCount / 3);
+  const surplus = total - minPart * partCount;
+  const cuts = createRange(2, partCount).map(() => sampleInteger(randomSource, 0, surplus));
+  const bounds = [0, ...cuts.sort((first, second) => first - second), surplus];
+  return bounds.slice(1).map((bound, index) => minPart + bound - getElement(bounds, index));
 }

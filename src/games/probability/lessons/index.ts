@@ -1,3 +1,15 @@
 import type { Lesson } from '../../lesson';
+import { BASIC_CHANCE_LESSONS } from './exactChanceBasics';
+import { CONDITIONAL_CHANCE_LESSONS } from './exactChanceConditions';
+import { COMBINED_EVENT_LESSONS } from './exactChanceEvents';
+import { SEQUENCE_CHANCE_LESSON } from './exactChanceSequences';
+import { STRATEGY_COMPARISON_LESSONS } from './strategyComparison';
 
-export const PROBABILITY_LESSONS: readonly Lesson[] = [];
+/** No lesson uses what a later one teaches. */
+export const PROBABILITY_LESSONS: readonly Lesson[] = [
+  ...BASIC_CHANCE_LESSONS,
+  ...COMBINED_EVENT_LESSONS,
+  ...CONDITIONAL_CHANCE_LESSONS,
+  SEQUENCE_CHANCE_LESSON,
+  ...STRATEGY_COMPARISON_LESSONS,
+];

@@ -1,29 +1,26 @@
-import { expandByCorrectChoice, adaptLegacyType } from '../../legacyTemplates';
-import {
-  generateCompareSharesQuestion,
-  generateExpectedPointsQuestion,
-  generateReplaceOrKeepQuestion,
-} from './pairedStrategies';
-import { buildStrategyTemplate, type StrategyTemplate } from './template';
-import {
-  generateBothVersusOneQuestion,
-  generateDieVersusPercentQuestion,
-  generateMajorityVersusOneQuestion,
-  generateRetryVersusOneQuestion,
-} from './versusPercent';
+import type { QuestionType } from '../../templates';
+import { bothVersusOneTemplate } from './bothVersusOne';
+import { compareSharesTemplate } from './compareShares';
+import { dieVersusPercentTemplate } from './dieVersusPercent';
+import { expectedLossTemplate } from './expectedLoss';
+import { expectedPointsTemplate } from './expectedPoints';
+import { majorityVersusOneTemplate } from './majorityVersusOne';
+import { oddsVersusChanceTemplate } from './oddsVersusChance';
+import { replaceOrKeepTemplate } from './replaceOrKeep';
+import { retryVersusOneTemplate } from './retryVersusOne';
 
-const TEMPLATES: readonly StrategyTemplate[] = [
-  { id: 'compareShares', levels: [1], generateQuestion: generateCompareSharesQuestion },
-  { id: 'dieVersusPercent', levels: [1, 2], generateQuestion: generateDieVersusPercentQuestion },
-  { id: 'bothVersusOne', levels: [2, 3], generateQuestion: generateBothVersusOneQuestion },
-  { id: 'retryVersusOne', levels: [3], generateQuestion: generateRetryVersusOneQuestion },
-  { id: 'replaceOrKeep', levels: [3, 4], generateQuestion: generateReplaceOrKeepQuestion },
-  { id: 'expectedPoints', levels: [4], generateQuestion: generateExpectedPointsQuestion },
-  { id: 'majorityVersusOne', levels: [4], generateQuestion: generateMajorityVersusOneQuestion },
-];
-
-export const STRATEGY_COMPARISON_TYPE = adaptLegacyType({
+export const STRATEGY_COMPARISON_TYPE: QuestionType = {
   id: 'strategyComparison',
   label: 'Strategies',
-  templates: expandByCorrectChoice(TEMPLATES.map(buildStrategyTemplate)),
-});
+  templates: [
+    compareSharesTemplate,
+    dieVersusPercentTemplate,
+    oddsVersusChanceTemplate,
+    bothVersusOneTemplate,
+    retryVersusOneTemplate,
+    replaceOrKeepTemplate,
+    expectedPointsTemplate,
+    expectedLossTemplate,
+    majorityVersusOneTemplate,
+  ],
+};

@@ -1,0 +1,70 @@
+import { getElement } from '../../../utils/arrays';
+import type { QuestionTemplate, TemplateContext } from '../../templates';
+import { computeComplement, toChance } from '../chances';
+import { formatFractionPower, formatShare } from '../notation';
+import { sampleReducedShare, type Share } from '../parameters';
+import { TRIAL_SETTINGS } from '../settings';
+import { buildTrialBranches, SUCCESS_INDEX } from '../trees';
+import { capitalizeText, describeTrials } from '../wording';
+import {
+  buildChanceContent,
+  sampleChanceParameters,
+  type ChanceParameters,
+  type Chances,
+} from './chanceContent';
+
+interface Numbers {
+  trialCount: number;
+  success: Share;
+}
+
+function computeChances({ trialCount, success: { count, totalCount } }: Numbers): Chances {
+  const pathCount = totalCount ** trialCount;
+  return {
+    correct: { count: pathCount - (totalCount - count) ** trialCount, totalCount: pathCount },
+    mistaken: { count: trialCount * count, totalCount },
+  };
+}
+
+function sampleNumbers({ randomSource, level }: TemplateContext): Numbers {
+  return level === 3
+    ? { trialCount: 2, success: sampleReducedShare(randomSource, [3, 4, 5, 6, 7, 8, 10]) }
+    : { trialCount: 3, success: sampleReducedShare(randomSource, [2, 3, 4, 5, 6]) };
+}
+
+export const atLeastOneTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
+  id: 'atLeastOne',
+  levels: [3, 4],
+  lessonId: 'atLeastOne',
+  sampleParameters: (context) =>
+    sampleChanceParameters(context, TRIAL_SETTINGS, computeChances, () => sampleNumbers(context)),
+  buildContent({ presentation, ...numbers }) {
+    const { trialCount, success } = numbers;
+    const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
+    const chances = computeChances(numbers);
+    const failureChance = computeComplement(toChance(success));
+    const failureShare = failureChance.toFraction();
+    const noneShare = failureChance.pow(trialCount).toFraction();
+    const allFail = `${trialCount === 2 ? 'both' : `all ${trialCount}`} ${setting.pluralFailureVerb}`;
+    const subtraction = `1 − ${noneShare} = ${formatShare(chances.correct)}`;
+    return buildChanceContent(chances, presentation.format, {
+      prompt: `${describeTrials(setting, trialCount, toChance(success))} What is the chance at least one ${setting.successVerb}?`,
+      explanation: `Take away the chance that ${allFail}: 1 − ${formatFractionPower(failureChance, trialCount)} = ${formatShare(chances.correct)}.`,
+      steps: [
+        `One ${setting.noun} ${setting.failureVerb} with chance 1 − ${formatShare(success)} = ${failureShare}.`,
+        `${capitalizeText(allFail)}: ${new Array<string>(trialCount).fill(failureShare).join(' × ')} = ${noneShare}.`,
+        `Otherwise at least one ${setting.successVerb}: ${subtraction}.`,
+      ],
+      figure: {
+        kind: 'tree',
+        branches: buildTrialBranches(setting, success, {
+          isLeaf: (path) => path.includes(SUCCESS_INDEX) || path.length === trialCount,
+          isMarked: (path) => path.includes(SUCCESS_INDEX),
+        }),
+        caption: `Every path but the last: ${subtraction}`,
+        description: `A tree of ${trialCount} ${setting.pluralNoun}, with every path marked except the one where ${allFail}, which has chance ${noneShare}.`,
+      },
+      mistakeMessage: `That adds the chances, which overcounts the times when more than one ${setting.successVerb}.`,
+    });
+  },
+};

@@ -1,0 +1,78 @@
+import { createRange, getElement } from '../../../utils/arrays';
+import type { OutcomeItem } from '../../figures/itemArray';
+import { sampleElement, sampleInteger, type RandomSource } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatReducedShare } from '../notation';
+import { NUMBER_SETTINGS } from '../settings';
+import { capitalizeText } from '../wording';
+import {
+  buildChanceContent,
+  sampleChanceParameters,
+  type ChanceParameters,
+  type Chances,
+} from './chanceContent';
+
+interface Numbers {
+  maxNumber: number;
+  limit: number;
+  isLowerLimit: boolean;
+}
+
+function computeChances({ maxNumber, limit, isLowerLimit }: Numbers): Chances {
+  const count = isLowerLimit ? maxNumber - limit + 1 : limit;
+  return {
+    correct: { count, totalCount: maxNumber },
+    mistaken: { count: count - 1, totalCount: maxNumber },
+  };
+}
+
+function sampleNumbers(randomSource: RandomSource): Numbers {
+  const maxNumber = sampleElement(randomSource, [8, 10, 12, 16, 20, 25]);
+  return {
+    maxNumber,
+    limit: sampleInteger(randomSource, 3, maxNumber - 1),
+    isLowerLimit: sampleElement(randomSource, [true, true, false]),
+  };
+}
+
+export const dieThresholdTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
+  id: 'dieThreshold',
+  levels: [1],
+  lessonId: 'fractionToPercent',
+  sampleParameters: (context) =>
+    sampleChanceParameters(context, NUMBER_SETTINGS, computeChances, () =>
+      sampleNumbers(context.randomSource),
+    ),
+  buildContent({ presentation, ...numbers }) {
+    const { maxNumber, limit, isLowerLimit } = numbers;
+    const setting = getElement(NUMBER_SETTINGS, presentation.settingIndex);
+    const chances = computeChances(numbers);
+    const { count } = chances.correct;
+    const relation = isLowerLimit ? 'at least' : 'at most';
+    const [min, max] = isLowerLimit ? [limit, maxNumber] : [1, limit];
+    const result = `${count} of the ${maxNumber} numbers: ${formatReducedShare(chances.correct)}.`;
+    const items = createRange(1, maxNumber).map((value): OutcomeItem => ({
+      state: value >= min && value <= max ? 'marked' : 'unmarked',
+      label: String(value),
+    }));
+    return buildChanceContent(chances, presentation.format, {
+      prompt: `${setting.describePick(maxNumber)} What is the chance the number is ${relation} ${limit}?`,
+      explanation: `From ${min} to ${max} is ${result}`,
+      steps: [
+        `“${capitalizeText(relation)} ${limit}” includes ${limit}, so count from ${min} to ${max}.`,
+        ...(isLowerLimit
+          ? [`Leave out the ${limit - 1} below: ${maxNumber} − ${limit - 1} = ${count}.`]
+          : []),
+        `That is ${result}`,
+      ],
+      figure: {
+        kind: 'itemArray',
+        shape: 'square',
+        groups: [{ items }],
+        caption: `${capitalizeText(relation)} ${limit}: ${count} out of ${maxNumber}`,
+        description: `The numbers 1 to ${maxNumber}, with the ${count} from ${min} to ${max} marked.`,
+      },
+      mistakeMessage: `That leaves out ${limit} itself, which “${relation}” includes.`,
+    });
+  },
+};

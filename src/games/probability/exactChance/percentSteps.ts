@@ -1,0 +1,47 @@
+import Fraction from 'fraction.js';
+
+import { formatNumber } from '../../../utils/numberFormat';
+import { roundToPercent } from '../../grading';
+import { formatPercent, formatPercentRelation } from '../notation';
+import type { Share } from '../parameters';
+
+// A reduced denominator that divides one of these is at most 12, or gives a short decimal.
+const FRIENDLY_DENOMINATORS = [7, 9, 11, 12, 16, 1000];
+
+/** True if `share` can be turned into a percentage mentally. */
+export function hasFriendlyPercent({ count, totalCount }: Share): boolean {
+  return FRIENDLY_DENOMINATORS.some((denominator) => (count * denominator) % totalCount === 0);
+}
+
+/** 100 / `denominator`, to the fewest decimal places that keep its multiple correctly rounded. */
+function computeUnitPercent(numerator: number, denominator: number, decimalPlaces = 2): Fraction {
+  const unitPercent = new Fraction(100, denominator).round(decimalPlaces);
+  const estimate = roundToPercent(unitPercent.mul(numerator, 100));
+  return estimate.equals(roundToPercent(new Fraction(numerator, denominator)))
+    ? unitPercent
+    : computeUnitPercent(numerator, denominator, decimalPlaces + 1);
+}
+
+/** The quickest way to turn `chance` into a percentage. It states both forms. */
+export function buildPercentStep(chance: Fraction): string {
+  const numerator = Number(chance.n);
+  const denominator = Number(chance.d);
+  const fraction = chance.toFraction();
+  const relation = formatPercentRelation(chance);
+
+  if (denominator === 100) return `A percentage is out of 100, so ${fraction}${relation}.`;
+  if (denominator === 1000)
+    return `Divide top and bottom by 10 for a percentage: ${fraction}${relation}.`;
+  if (numerator === 1) return `As a percentage, ${fraction} is 100% ÷ ${denominator}${relation}.`;
+  if (100 % denominator === 0) {
+    const factor = 100 / denominator;
+    return `Multiply top and bottom by ${factor}: ${fraction} = ${numerator * factor}/100 = ${formatPercent(chance)}.`;
+  }
+  if (!hasFriendlyPercent({ count: numerator, totalCount: denominator })) {
+    return `As a percentage, ${fraction} is ${formatNumber(100 * numerator)}% ÷ ${denominator}${relation}.`;
+  }
+  const unitPercent = computeUnitPercent(numerator, denominator);
+  const unitText = `${unitPercent.toString()}%`;
+  const unitRelation = unitPercent.mul(denominator).equals(100) ? 'is' : 'is about';
+  return `1/${denominator} ${unitRelation} ${unitText}, so ${fraction} is ${numerator} × ${unitText}${relation}.`;
+}

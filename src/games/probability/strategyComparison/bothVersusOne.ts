@@ -1,0 +1,152 @@
+import Fraction from 'fraction.js';
+
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleInteger, sampleUntil } from '../../random';
+import type { QuestionTemplate, TemplateContext } from '../../templates';
+import { padSegments } from '../chanceBars';
+import { formatShare } from '../notation';
+import { sampleReducedShare, type Share } from '../parameters';
+import { TRIAL_SETTINGS, type TrialSetting } from '../settings';
+import { buildSingleTrialStrategy } from './singleTrial';
+import { buildStrategyContent, type Strategy } from './strategyContent';
+import {
+  sampleSecondValue,
+  sampleStrategyParameters,
+  type Comparison,
+  type StrategyParameters,
+} from './strategyParameters';
+
+const ORDINALS = ['first', 'second', 'third'];
+const MIN_PRODUCT_PERCENT = 8;
+
+interface Stages {
+  firstPercent: number;
+  laterShares: readonly Share[];
+}
+
+interface Numbers extends Stages {
+  secondPercent: number;
+}
+
+/** The percentage that remains after each stage. */
+function listRunningPercents({ firstPercent, laterShares }: Stages): number[] {
+  let percent = firstPercent;
+  return [
+    percent,
+    ...laterShares.map(({ count, totalCount }) => (percent = (percent * count) / totalCount)),
+  ];
+}
+
+function isRoundPercent(percent: number): boolean {
+  return percent % 4 === 0 || percent % 5 === 0 || percent % 6 === 0;
+}
+
+function hasRoundProduct(stages: Stages): boolean {
+  const percents = listRunningPercents(stages);
+  const product = Math.min(...percents);
+  return (
+    percents.every(Number.isInteger) && product >= MIN_PRODUCT_PERCENT && isRoundPercent(product)
+  );
+}
+
+function computeMinStagePercent({ firstPercent, laterShares }: Stages): number {
+  return Math.min(
+    firstPercent,
+    ...laterShares.map(({ count, totalCount }) => (100 * count) / totalCount),
+  );
+}
+
+function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Comparison): Numbers {
+  const stageCount = level === 2 ? 2 : 3;
+  const stages = sampleUntil(
+    () => ({
+      firstPercent: sampleInteger(randomSource, 30, 90, 10),
+      laterShares: createRange(2, stageCount).map(() =>
+        sampleReducedShare(randomSource, [2, 3, 4, 5]),
+      ),
+    }),
+    hasRoundProduct,
+  );
+  const secondPercent = sampleSecondValue(randomSource, comparison, {
+    firstValue: Math.min(...listRunningPercents(stages)),
+    mistakenValue: computeMinStagePercent(stages),
+    candidates: createRange(1, 90).filter(isRoundPercent),
+  });
+  return { ...stages, secondPercent };
+}
+
+function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
+  const { firstPercent, laterShares } = stages;
+  const percents = listRunningPercents(stages);
+  const product = Math.min(...percents);
+  const chanceTexts = [`${firstPercent}%`, ...laterShares.map(formatShare)];
+  const laterStages = laterShares.map((share, index) => ({
+    share,
+    ordinal: getElement(ORDINALS, index + 1),
+    percentBefore: getElement(percents, index),
+    percentAfter: getElement(percents, index + 1),
+  }));
+  return {
+    description: `${percents.length} independent ${setting.pluralNoun} ${percents.length === 2 ? 'both' : 'all'} ${setting.pluralSuccessVerb}, with chances ${formatList(chanceTexts, 'and')}`,
+    value: new Fraction(product, 100),
+    valueText: `${product}%`,
+    calculation: `${chanceTexts.join(' × ')} = ${product}%`,
+    steps: [
+      `the first ${setting.noun} ${setting.successVerb} ${firstPercent}% of the time.`,
+      ...laterStages.map(
+        ({ share, ordinal, percentBefore, percentAfter }) =>
+          `the ${ordinal} follows in ${formatShare(share)} of those, and ${percentBefore}% × ${formatShare(share)} = ${percentAfter}%.`,
+      ),
+    ],
+    bars: [
+      {
+        label: `the first ${setting.noun} ${setting.successVerb}`,
+        valueLabel: `${firstPercent}%`,
+        segments: padSegments([{ value: firstPercent / 100, variant: 'tinted' }]),
+      },
+      ...laterStages.map(({ share, ordinal, percentBefore, percentAfter }) => ({
+        label: `the ${ordinal} too, in ${formatShare(share)} of those`,
+        valueLabel: `${percentAfter}%`,
+        segments: padSegments([
+          {
+            value: percentAfter / 100,
+            variant: percentAfter === product ? 'solid' : 'tinted',
+            blockCount: share.count,
+          },
+          {
+            value: (percentBefore - percentAfter) / 100,
+            variant: 'dashed',
+            blockCount: share.totalCount - share.count,
+          },
+        ]),
+      })),
+    ],
+  };
+}
+
+export const bothVersusOneTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
+  id: 'bothVersusOne',
+  levels: [2, 3],
+  lessonId: 'multiplyingChances',
+  sampleParameters: (context) =>
+    sampleStrategyParameters(context.randomSource, TRIAL_SETTINGS, (comparison) =>
+      sampleNumbers(context, comparison),
+    ),
+  buildContent({ presentation, secondPercent, ...stages }) {
+    const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
+    const second = buildSingleTrialStrategy(setting, { count: secondPercent, totalCount: 100 });
+    return buildStrategyContent(
+      [buildStagedStrategy(setting, stages), second],
+      presentation.isSwapped,
+      {
+        question: 'Which is more likely?',
+        principle: 'When all must happen, multiply.',
+        mistake: {
+          difference: computeMinStagePercent(stages) - secondPercent,
+          message: 'Needing them all is less likely than even the hardest one alone.',
+        },
+      },
+    );
+  },
+};

@@ -1,0 +1,142 @@
+import Fraction from 'fraction.js';
+
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatNumber } from '../../../utils/numberFormat';
+import type { BarSegment } from '../../figures/bar';
+import { sampleInteger, sampleUntil, type RandomSource } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { computeComplementShare } from '../chances';
+import { formatShare } from '../notation';
+import { sampleReducedShare, type Share } from '../parameters';
+import { buildStrategyContent, type Strategy } from './strategyContent';
+import {
+  sampleSecondValue,
+  sampleStrategyParameters,
+  type Comparison,
+  type StrategyParameters,
+} from './strategyParameters';
+
+const SETTINGS = [
+  { subject: 'board game move', scale: 1 },
+  { subject: 'plan for a market stall', scale: 10 },
+  { subject: 'business deal', scale: 100 },
+];
+
+/** Amounts are in units of the setting's `scale`. */
+interface Numbers {
+  success: Share;
+  gain: number;
+  loss: number;
+  /** Negative for a loss. */
+  sureAmount: number;
+}
+
+function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Numbers {
+  const success = sampleReducedShare(randomSource, [2, 3, 4, 5]);
+  const { count, totalCount } = success;
+  const { gainBlock, lossBlock, average } = sampleUntil(
+    () => {
+      const gainBlock = sampleInteger(randomSource, 2, 8);
+      const lossBlock = sampleInteger(randomSource, 2, 8);
+      return {
+        gainBlock,
+        lossBlock,
+        average: count * gainBlock - (totalCount - count) * lossBlock,
+      };
+    },
+    (candidate) => candidate.average !== 0,
+  );
+  const sureAmount = sampleSecondValue(randomSource, comparison, {
+    firstValue: average,
+    mistakenValue: count * gainBlock,
+    candidates: createRange(average - 3, average + 3).filter((amount) => amount !== 0),
+  });
+  return { success, gain: totalCount * gainBlock, loss: totalCount * lossBlock, sureAmount };
+}
+
+function formatDollars(amount: number): string {
+  return `$${formatNumber(Math.abs(amount))}`;
+}
+
+function formatSignedDollars(amount: number): string {
+  return `${amount < 0 ? '−' : ''}${formatDollars(amount)}`;
+}
+
+function describeDirection(amount: number): string {
+  return amount < 0 ? 'loss' : 'gain';
+}
+
+/** A gain is filled and a loss is hollow. */
+function buildAmountBar(
+  label: string,
+  amount: number,
+  gainVariant: BarSegment['variant'] = 'solid',
+) {
+  const segments: BarSegment[] = [
+    { value: Math.abs(amount), variant: amount < 0 ? 'dashed' : gainVariant },
+  ];
+  return { label, valueLabel: formatSignedDollars(amount), segments };
+}
+
+function buildRiskyStrategy(success: Share, gain: number, loss: number): Strategy {
+  const failure = computeComplementShare(success);
+  const gainPart = (gain * success.count) / success.totalCount;
+  const lossPart = (loss * failure.count) / failure.totalCount;
+  const average = gainPart - lossPart;
+  const gainProduct = `${formatShare(success)} × ${formatDollars(gain)}`;
+  const lossProduct = `${formatShare(failure)} × ${formatDollars(loss)}`;
+  return {
+    description: `a ${formatShare(success)} chance to gain ${formatDollars(gain)}, or else lose ${formatDollars(loss)}`,
+    value: new Fraction(average),
+    valueText: formatSignedDollars(average),
+    calculation: `${gainProduct} − ${lossProduct} = ${formatSignedDollars(average)}`,
+    steps: [
+      `the gain averages ${gainProduct} = ${formatDollars(gainPart)}.`,
+      `the loss averages ${lossProduct} = ${formatDollars(lossPart)}.`,
+      `overall that is a ${describeDirection(average)}, as ${formatDollars(gainPart)} − ${formatDollars(lossPart)} = ${formatSignedDollars(average)}.`,
+    ],
+    bars: [
+      buildAmountBar(`gain of ${gainProduct}`, gainPart, 'tinted'),
+      buildAmountBar(`loss of ${lossProduct}`, -lossPart),
+      buildAmountBar(`overall ${describeDirection(average)}`, average),
+    ],
+  };
+}
+
+function buildSureStrategy(amount: number): Strategy {
+  const label = `a sure ${describeDirection(amount)}`;
+  return {
+    description: `${label} of ${formatDollars(amount)}`,
+    value: new Fraction(amount),
+    valueText: formatSignedDollars(amount),
+    calculation: formatSignedDollars(amount),
+    steps: [],
+    bars: [buildAmountBar(label, amount)],
+  };
+}
+
+export const expectedLossTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
+  id: 'expectedLoss',
+  levels: [4],
+  lessonId: 'expectedLoss',
+  sampleParameters: ({ randomSource }) =>
+    sampleStrategyParameters(randomSource, SETTINGS, (comparison) =>
+      sampleNumbers(randomSource, comparison),
+    ),
+  buildContent({ success, gain, loss, sureAmount, presentation }) {
+    const { subject, scale } = getElement(SETTINGS, presentation.settingIndex);
+    const first = buildRiskyStrategy(success, gain * scale, loss * scale);
+    return buildStrategyContent(
+      [first, buildSureStrategy(sureAmount * scale)],
+      presentation.isSwapped,
+      {
+        question: `Which ${subject} leaves you better off on average?`,
+        principle: 'Take the average loss from the average gain.',
+        mistake: {
+          difference: gain * success.count - sureAmount * success.totalCount,
+          message: 'That counts the possible gain, but leaves out the possible loss.',
+        },
+      },
+    );
+  },
+};

@@ -1,0 +1,97 @@
+import { getElement } from '../../../utils/arrays';
+import { formatCount } from '../../../utils/numberFormat';
+import { sampleInteger, sampleUntil } from '../../random';
+import type { QuestionTemplate, TemplateContext } from '../../templates';
+import type { Share } from '../parameters';
+import { buildShareStrategy, sampleSharePair, type SharePair } from './shareStrategy';
+import { buildStrategyContent } from './strategyContent';
+import {
+  sampleStrategyParameters,
+  type Comparison,
+  type StrategyParameters,
+} from './strategyParameters';
+
+const SETTINGS = [
+  { container: 'pot', noun: 'pen', kind: 'blue', otherKind: 'red' },
+  { container: 'hat', noun: 'ticket', kind: 'red', otherKind: 'blue' },
+  { container: 'jar', noun: 'bead', kind: 'gold', otherKind: 'red' },
+  { container: 'tin', noun: 'sweet', kind: 'mint', otherKind: 'lime' },
+];
+
+/** `first` is after the drawn items go back, and `second` is after they stay out. */
+interface Numbers extends SharePair {
+  drawnTargetCount: number;
+  drawnOtherCount: number;
+}
+
+function computeShareBeforeDraw({ second, drawnTargetCount, drawnOtherCount }: Numbers): Share {
+  return {
+    count: second.count + drawnTargetCount,
+    totalCount: second.totalCount + drawnTargetCount + drawnOtherCount,
+  };
+}
+
+function computeMistakenDifference(numbers: Numbers): number {
+  const { count, totalCount } = computeShareBeforeDraw(numbers);
+  return numbers.first.count * totalCount - count * numbers.first.totalCount;
+}
+
+function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Comparison): Numbers {
+  function isValid(numbers: Numbers): boolean {
+    const { first, drawnTargetCount, drawnOtherCount } = numbers;
+    const isDrawPossible =
+      first.count >= drawnTargetCount && first.totalCount - first.count > drawnOtherCount;
+    // Ignoring the removal favours the second, so it must be right for no other comparison.
+    return isDrawPossible && (comparison < 0 || computeMistakenDifference(numbers) < 0);
+  }
+
+  return sampleUntil(
+    () => ({
+      ...sampleSharePair(randomSource, comparison, level === 3 ? 2 : 3),
+      drawnTargetCount:
+        level === 3 ? sampleInteger(randomSource, 1, 2) : sampleInteger(randomSource, 3, 4),
+      drawnOtherCount: level === 3 ? 0 : 1,
+    }),
+    isValid,
+  );
+}
+
+export const replaceOrKeepTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
+  id: 'replaceOrKeep',
+  levels: [3, 4],
+  lessonId: 'replaceOrKeep',
+  sampleParameters: (context) =>
+    sampleStrategyParameters(context.randomSource, SETTINGS, (comparison) =>
+      sampleNumbers(context, comparison),
+    ),
+  buildContent({ presentation, ...numbers }) {
+    const { first, second, drawnTargetCount, drawnOtherCount } = numbers;
+    const { container, noun, kind, otherKind } = getElement(SETTINGS, presentation.settingIndex);
+    const before = computeShareBeforeDraw(numbers);
+    const describeShare = ({ count, totalCount }: Share) => `${count} ${kind} of ${totalCount}`;
+    const replacing = buildShareStrategy(first, {
+      description: `had ${describeShare(first)}, yours put back`,
+      label: `still ${describeShare(first)}`,
+    });
+    const keeping = buildShareStrategy(second, {
+      description: `had ${describeShare(before)}, yours kept out`,
+      label: `now ${describeShare(second)}`,
+    });
+    const removalStep = `${before.count} − ${drawnTargetCount} = ${second.count} ${kind} left, among ${before.totalCount} − ${drawnTargetCount + drawnOtherCount} = ${second.totalCount}.`;
+    const drawn =
+      formatCount(drawnTargetCount, `${kind} ${noun}`) +
+      (drawnOtherCount > 0 ? ` and ${drawnOtherCount} ${otherKind}` : '');
+    return buildStrategyContent(
+      [replacing, { ...keeping, steps: [removalStep, ...keeping.steps] }],
+      presentation.isSwapped,
+      {
+        question: `You drew ${drawn} from each ${container}. Which is likelier to give ${kind} next?`,
+        principle: `Count what is in each ${container} now.`,
+        mistake: {
+          difference: computeMistakenDifference(numbers),
+          message: `That still counts what you kept out of the ${container}.`,
+        },
+      },
+    );
+  },
+};
