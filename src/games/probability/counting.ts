@@ -7,10 +7,14 @@ export function listFallingFactors(itemCount: number, pickCount: number): number
   return createRange(itemCount - pickCount + 1, itemCount).reverse();
 }
 
+export function computeProduct(factors: readonly number[]): number {
+  return factors.reduce((product, factor) => product * factor, 1);
+}
+
 /** Gives 0 when `pickCount` exceeds `itemCount`. */
 export function countPermutations(itemCount: number, pickCount: number): number {
   if (pickCount > itemCount) return 0;
-  return listFallingFactors(itemCount, pickCount).reduce((product, factor) => product * factor, 1);
+  return computeProduct(listFallingFactors(itemCount, pickCount));
 }
 
 export function computeFactorial(value: number): number {

@@ -1,0 +1,97 @@
+import { getElement } from '../../../utils/arrays';
+import { formatCount, formatNumber } from '../../../utils/numberFormat';
+import type { PositionCount, PositionCountsFigure, PositionDivisor } from '../../figures/positionCounts';
+import type { TemplateContent } from '../../templates';
+import { computeFactorial, computeProduct, countCombinations, countPermutations, listFallingFactors } from '../counting';
+import { formatEquation, formatFallingProduct } from '../notation';
+
+const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th'];
+
+interface CountContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
+  count: number;
+  supportFormula: string;
+  mistake: { count: number; message: string };
+}
+
+export function buildCountContent({ count, mistake, ...content }: CountContent): TemplateContent {
+  return {
+    ...content,
+    answer: { kind: 'integer', value: String(count) },
+    mistake: { value: String(mistake.count), message: mistake.message },
+  };
+}
+
+export function formatOrdinal(index: number): string {
+  return getElement(ORDINALS, index);
+}
+
+/** The positions of `pickCount` picks without replacement. */
+export function listFallingPositions(itemCount: number, pickCount: number, formatLabel = formatOrdinal): PositionCount[] {
+  return listFallingFactors(itemCount, pickCount).map((choiceCount, index) => ({
+    label: formatLabel(index),
+    choiceCount,
+    excludedCount: index,
+  }));
+}
+
+/** One step per position, each multiplying the running product. */
+export function buildProductSteps(positions: readonly PositionCount[]): string[] {
+  const counts = positions.map(({ choiceCount }) => choiceCount);
+  return positions.map(({ label, choiceCount }, index) => {
+    const choicesText = `${label}: ${formatCount(choiceCount, 'choice')}`;
+    if (index === 0) return `${choicesText}.`;
+    const product = computeProduct(counts.slice(0, index));
+    return `${choicesText}, so ${formatNumber(product)} × ${choiceCount} = ${formatNumber(product * choiceCount)}.`;
+  });
+}
+
+export function buildPositionFigure(
+  positions: readonly PositionCount[],
+  { divisors = [], caption }: { divisors?: readonly PositionDivisor[]; caption?: string } = {},
+): PositionCountsFigure {
+  const counts = positions.map(({ choiceCount }) => choiceCount);
+  const divisorValues = divisors.map(({ value }) => value);
+  const expression = [counts.join(' × '), ...divisorValues].join(' ÷ ');
+  const result = computeProduct(counts) / computeProduct(divisorValues);
+  return {
+    kind: 'positionCounts',
+    description: `One box for each choice: ${expression} = ${formatNumber(result)}.`,
+    positions,
+    divisors,
+    caption,
+  };
+}
+
+/** `formatCombination(7, 3)` gives `7 × 6 × 5 ÷ 6`. */
+export function formatCombination(itemCount: number, pickCount: number): string {
+  const productText = formatFallingProduct(itemCount, pickCount);
+  return pickCount === 1 ? productText : `${productText} ÷ ${computeFactorial(pickCount)}`;
+}
+
+/** `formatCombinationEquation(7, 3)` gives `7 × 6 × 5 ÷ 6 = 35`. */
+export function formatCombinationEquation(itemCount: number, pickCount: number): string {
+  return formatEquation(formatCombination(itemCount, pickCount), String(countCombinations(itemCount, pickCount)));
+}
+
+/** `formatCombinationFormula(7, 3)` gives `7! ÷ (3! × 4!)`. */
+export function formatCombinationFormula(itemCount: number, pickCount: number): string {
+  return `${itemCount}! ÷ (${pickCount}! × ${itemCount - pickCount}!)`;
+}
+
+/** Counts the ordered picks, then divides by the orders of one group. */
+export function buildCombinationSteps(itemCount: number, pickCount: number): string[] {
+  const orderedCount = countPermutations(itemCount, pickCount);
+  const orderCount = computeFactorial(pickCount);
+  return [
+    `Pick ${pickCount} in order: ${formatFallingProduct(itemCount, pickCount)} = ${formatNumber(orderedCount)}.`,
+    `The same ${pickCount} come in ${formatFallingProduct(pickCount, pickCount)} = ${orderCount} orders.`,
+    `Count them once: ${formatNumber(orderedCount)} ÷ ${orderCount} = ${orderedCount / orderCount}.`,
+  ];
+}
+
+export function buildCombinationFigure(itemCount: number, pickCount: number, caption: string): PositionCountsFigure {
+  return buildPositionFigure(listFallingPositions(itemCount, pickCount), {
+    divisors: [{ value: computeFactorial(pickCount), label: 'Orders' }],
+    caption,
+  });
+}
