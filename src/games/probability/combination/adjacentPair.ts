@@ -54,7 +54,10 @@ function solveAdjacent(itemCount: number, [first, second]: Pair) {
       { caption: `The pair moves as one of ${blockCount}, and can swap.` },
     ),
     supportFormula: `${blockCount}! × 2`,
-    mistake: { count: orderCount, message: `That misses that the ${first} and the ${second} can swap places.` },
+    mistake: {
+      count: orderCount,
+      message: `That misses that the ${first} and the ${second} can swap places.`,
+    },
   };
 }
 
@@ -78,7 +81,9 @@ function solveSeparated(itemCount: number, [first, second]: Pair) {
     figure: buildPositionFigure(
       [
         { label: 'Others', choiceCount: orderCount },
-        ...listFallingPositions(gapCount, 2, (index) => capitalizeText(index === 0 ? first : second)),
+        ...listFallingPositions(gapCount, 2, (index) =>
+          capitalizeText(index === 0 ? first : second),
+        ),
       ],
       { caption: gapStep },
     ),

@@ -1,16 +1,38 @@
 import { getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
+import { formatOrdinal } from '../../../utils/ordinals';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { computeFactorial } from '../counting';
 import { formatFallingProduct } from '../notation';
-import { buildCountContent, buildPositionFigure, buildProductSteps, formatOrdinal, listFallingPositions } from './content';
+import {
+  buildCountContent,
+  buildPositionFigure,
+  buildProductSteps,
+  listFallingPositions,
+} from './content';
 
 const SETTINGS = [
-  { describeTask: (count: number) => `${count} people queue`, first: 'the oldest', last: 'the youngest' },
-  { describeTask: (count: number) => `a band play ${count} songs`, first: 'the newest', last: 'the oldest' },
-  { describeTask: (count: number) => `you visit ${count} towns`, first: 'the nearest', last: 'the furthest' },
-  { describeTask: (count: number) => `you run ${count} errands`, first: 'the quickest', last: 'the slowest' },
+  {
+    describeTask: (count: number) => `${count} people queue`,
+    first: 'the oldest',
+    last: 'the youngest',
+  },
+  {
+    describeTask: (count: number) => `a band play ${count} songs`,
+    first: 'the newest',
+    last: 'the oldest',
+  },
+  {
+    describeTask: (count: number) => `you visit ${count} towns`,
+    first: 'the nearest',
+    last: 'the furthest',
+  },
+  {
+    describeTask: (count: number) => `you run ${count} errands`,
+    first: 'the quickest',
+    last: 'the slowest',
+  },
 ];
 
 export const arrangeAllTemplate: QuestionTemplate<{
@@ -33,7 +55,9 @@ export const arrangeAllTemplate: QuestionTemplate<{
     const count = computeFactorial(freeCount);
     const productText = formatFallingProduct(freeCount, freeCount);
     const question = `In how many different orders can ${describeTask(itemCount)}`;
-    const positions = listFallingPositions(freeCount, freeCount, (index) => formatOrdinal(index + Math.min(fixedCount, 1)));
+    const positions = listFallingPositions(freeCount, freeCount, (index) =>
+      formatOrdinal(index + Math.min(fixedCount, 1)),
+    );
     const supportFormula = `${freeCount}! = ${productText}`;
     if (fixedCount === 0) {
       return buildCountContent({
@@ -43,7 +67,10 @@ export const arrangeAllTemplate: QuestionTemplate<{
         steps: buildProductSteps(positions),
         figure: buildPositionFigure(positions),
         supportFormula,
-        mistake: { count: itemCount ** 2, message: `That is ${itemCount} × ${itemCount}, but the choices shrink as each place is filled.` },
+        mistake: {
+          count: itemCount ** 2,
+          message: `That is ${itemCount} × ${itemCount}, but the choices shrink as each place is filled.`,
+        },
       });
     }
     const ruleText = formatList([`${first} first`, `${last} last`].slice(0, fixedCount), 'and');
@@ -55,7 +82,10 @@ export const arrangeAllTemplate: QuestionTemplate<{
       steps: [ruleStep, ...buildProductSteps(positions.slice(0, -1))],
       figure: buildPositionFigure(positions, { caption: ruleStep }),
       supportFormula,
-      mistake: { count: computeFactorial(itemCount), message: `That lets all ${itemCount} move, but ${first} must be first.` },
+      mistake: {
+        count: computeFactorial(itemCount),
+        message: `That lets all ${itemCount} move, but ${first} must be first.`,
+      },
     });
   },
 };

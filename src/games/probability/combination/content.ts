@@ -1,11 +1,19 @@
-import { getElement } from '../../../utils/arrays';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
-import type { PositionCount, PositionCountsFigure, PositionDivisor } from '../../figures/positionCounts';
+import { formatOrdinal } from '../../../utils/ordinals';
+import type {
+  PositionCount,
+  PositionCountsFigure,
+  PositionDivisor,
+} from '../../figures/positionCounts';
 import type { TemplateContent } from '../../templates';
-import { computeFactorial, computeProduct, countCombinations, countPermutations, listFallingFactors } from '../counting';
+import {
+  computeFactorial,
+  computeProduct,
+  countCombinations,
+  countPermutations,
+  listFallingFactors,
+} from '../counting';
 import { formatEquation, formatFallingProduct } from '../notation';
-
-const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th'];
 
 interface CountContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
   count: number;
@@ -21,12 +29,12 @@ export function buildCountContent({ count, mistake, ...content }: CountContent):
   };
 }
 
-export function formatOrdinal(index: number): string {
-  return getElement(ORDINALS, index);
-}
-
 /** The positions of `pickCount` picks without replacement. */
-export function listFallingPositions(itemCount: number, pickCount: number, formatLabel = formatOrdinal): PositionCount[] {
+export function listFallingPositions(
+  itemCount: number,
+  pickCount: number,
+  formatLabel = formatOrdinal,
+): PositionCount[] {
   return listFallingFactors(itemCount, pickCount).map((choiceCount, index) => ({
     label: formatLabel(index),
     choiceCount,
@@ -70,7 +78,10 @@ export function formatCombination(itemCount: number, pickCount: number): string 
 
 /** `formatCombinationEquation(7, 3)` gives `7 × 6 × 5 ÷ 6 = 35`. */
 export function formatCombinationEquation(itemCount: number, pickCount: number): string {
-  return formatEquation(formatCombination(itemCount, pickCount), String(countCombinations(itemCount, pickCount)));
+  return formatEquation(
+    formatCombination(itemCount, pickCount),
+    String(countCombinations(itemCount, pickCount)),
+  );
 }
 
 /** `formatCombinationFormula(7, 3)` gives `7! ÷ (3! × 4!)`. */
@@ -89,7 +100,11 @@ export function buildCombinationSteps(itemCount: number, pickCount: number): str
   ];
 }
 
-export function buildCombinationFigure(itemCount: number, pickCount: number, caption: string): PositionCountsFigure {
+export function buildCombinationFigure(
+  itemCount: number,
+  pickCount: number,
+  caption: string,
+): PositionCountsFigure {
   return buildPositionFigure(listFallingPositions(itemCount, pickCount), {
     divisors: [{ value: computeFactorial(pickCount), label: 'Orders' }],
     caption,

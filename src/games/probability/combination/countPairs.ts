@@ -2,12 +2,32 @@ import { getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
-import { buildCountContent, formatCombination, formatCombinationEquation, formatCombinationFormula } from './content';
+import {
+  buildCountContent,
+  formatCombination,
+  formatCombinationEquation,
+  formatCombinationFormula,
+} from './content';
 
 const SETTINGS = [
-  { members: 'teams', noun: 'game', describeTask: (count: number) => `In a league of ${count} teams, each pair of teams plays once.` },
-  { members: 'people', noun: 'handshake', describeTask: (count: number) => `At a meeting of ${count} people, each pair shakes hands once.` },
-  { members: 'islands', noun: 'route', describeTask: (count: number) => `Among ${count} islands, one two-way ferry route links each pair.` },
+  {
+    members: 'teams',
+    noun: 'game',
+    describeTask: (count: number) =>
+      `In a league of ${count} teams, each pair of teams plays once.`,
+  },
+  {
+    members: 'people',
+    noun: 'handshake',
+    describeTask: (count: number) =>
+      `At a meeting of ${count} people, each pair shakes hands once.`,
+  },
+  {
+    members: 'islands',
+    noun: 'route',
+    describeTask: (count: number) =>
+      `Among ${count} islands, one two-way ferry route links each pair.`,
+  },
 ];
 const MEMBER_LABELS = 'ABCDEFGHIJ';
 
@@ -48,7 +68,10 @@ export const countPairsTemplate: QuestionTemplate<{
         caption: `A with B is the same ${noun} as B with A.`,
       },
       supportFormula: `${formatCombinationFormula(itemCount, 2)} = ${formatCombination(itemCount, 2)}`,
-      mistake: { count: 2 * count, message: `That counts every ${noun} twice, once from each side.` },
+      mistake: {
+        count: 2 * count,
+        message: `That counts every ${noun} twice, once from each side.`,
+      },
     });
   },
 };

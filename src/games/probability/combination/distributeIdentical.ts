@@ -2,7 +2,13 @@ import { getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
-import { buildCombinationFigure, buildCombinationSteps, buildCountContent, formatCombinationEquation, formatCombinationFormula } from './content';
+import {
+  buildCombinationFigure,
+  buildCombinationSteps,
+  buildCountContent,
+  formatCombinationEquation,
+  formatCombinationFormula,
+} from './content';
 
 const SETTINGS = [
   { items: 'coins', recipients: 'people' },
@@ -39,9 +45,16 @@ export const distributeIdenticalTemplate: QuestionTemplate<{
         `Splitting it at ${splitCount} of the gaps makes ${recipientCount} shares.`,
         ...buildCombinationSteps(gapCount, splitCount),
       ],
-      figure: buildCombinationFigure(gapCount, splitCount, `Split the row of ${itemCount} at ${splitCount} of its ${gapCount} gaps.`),
+      figure: buildCombinationFigure(
+        gapCount,
+        splitCount,
+        `Split the row of ${itemCount} at ${splitCount} of its ${gapCount} gaps.`,
+      ),
       supportFormula: formatCombinationFormula(gapCount, splitCount),
-      mistake: { count: countCombinations(itemCount + splitCount, splitCount), message: 'That includes the ways in which someone gets nothing.' },
+      mistake: {
+        count: countCombinations(itemCount + splitCount, splitCount),
+        message: 'That includes the ways in which someone gets nothing.',
+      },
     });
   },
 };

@@ -14,5 +14,17 @@ import { unorderedSelectionTemplate } from './unorderedSelection';
 export const COMBINATION_TYPE: QuestionType = {
   id: 'combination',
   label: 'Combinations',
-  templates: [productRuleTemplate, arrangeAllTemplate, countPairsTemplate, codeWithRepeatsTemplate, orderedSelectionTemplate, unorderedSelectionTemplate, adjacentPairTemplate, twoGroupSelectionTemplate, repeatedLettersTemplate, teamAtLeastOneTemplate, distributeIdenticalTemplate],
+  templates: [
+    productRuleTemplate,
+    arrangeAllTemplate,
+    countPairsTemplate,
+    codeWithRepeatsTemplate,
+    orderedSelectionTemplate,
+    unorderedSelectionTemplate,
+    adjacentPairTemplate,
+    twoGroupSelectionTemplate,
+    repeatedLettersTemplate,
+    teamAtLeastOneTemplate,
+    distributeIdenticalTemplate,
+  ],
 };

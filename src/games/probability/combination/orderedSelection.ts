@@ -6,23 +6,31 @@ import type { QuestionTemplate } from '../../templates';
 import { countCombinations, countPermutations } from '../counting';
 import { formatFallingProduct } from '../notation';
 import { capitalizeText } from '../wording';
-import { buildCountContent, buildPositionFigure, buildProductSteps, listFallingPositions } from './content';
+import {
+  buildCountContent,
+  buildPositionFigure,
+  buildProductSteps,
+  listFallingPositions,
+} from './content';
 
 const SETTINGS = [
   {
     roles: ['gold', 'silver', 'bronze', 'fourth'],
     noun: 'place',
-    describeTask: (count: number, rolesText: string) => `${count} runners take ${rolesText}, with no ties`,
+    describeTask: (count: number, rolesText: string) =>
+      `${count} runners take ${rolesText}, with no ties`,
   },
   {
     roles: ['chair', 'deputy', 'treasurer', 'clerk'],
     noun: 'job',
-    describeTask: (count: number, rolesText: string) => `a club of ${count} choose its ${rolesText}, if nobody has two jobs`,
+    describeTask: (count: number, rolesText: string) =>
+      `a club of ${count} choose its ${rolesText}, if nobody has two jobs`,
   },
   {
     roles: ['hero', 'villain', 'ghost', 'judge'],
     noun: 'part',
-    describeTask: (count: number, rolesText: string) => `you cast the ${rolesText} from ${count} actors, if nobody has two parts`,
+    describeTask: (count: number, rolesText: string) =>
+      `you cast the ${rolesText} from ${count} actors, if nobody has two parts`,
   },
 ];
 const LEVEL_2_RANGES = [
@@ -52,7 +60,9 @@ export const orderedSelectionTemplate: QuestionTemplate<{
   },
   buildContent({ itemCount, pickCount, presentation }) {
     const { roles, noun, describeTask } = getElement(SETTINGS, presentation.settingIndex);
-    const positions = listFallingPositions(itemCount, pickCount, (index) => capitalizeText(getElement(roles, index)));
+    const positions = listFallingPositions(itemCount, pickCount, (index) =>
+      capitalizeText(getElement(roles, index)),
+    );
     const count = countPermutations(itemCount, pickCount);
     const productText = formatFallingProduct(itemCount, pickCount);
     return buildCountContent({
@@ -62,7 +72,10 @@ export const orderedSelectionTemplate: QuestionTemplate<{
       steps: buildProductSteps(positions),
       figure: buildPositionFigure(positions),
       supportFormula: `${itemCount}! ÷ ${itemCount - pickCount}! = ${productText}`,
-      mistake: { count: countCombinations(itemCount, pickCount), message: `That ignores who gets which ${noun}.` },
+      mistake: {
+        count: countCombinations(itemCount, pickCount),
+        message: `That ignores who gets which ${noun}.`,
+      },
     });
   },
 };

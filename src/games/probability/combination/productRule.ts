@@ -26,14 +26,20 @@ export const productRuleTemplate: QuestionTemplate<{
   lessonId: 'multiplyingChoices',
   sampleParameters({ randomSource, level }) {
     // The first count is at least 3, so the sum of the counts never equals their product.
-    const counts = [sampleInteger(randomSource, 3, 9), sampleInteger(randomSource, 2, level === 1 ? 9 : 5)];
+    const counts = [
+      sampleInteger(randomSource, 3, 9),
+      sampleInteger(randomSource, 2, level === 1 ? 9 : 5),
+    ];
     if (level === 2) counts.push(sampleInteger(randomSource, 2, 4));
     return { counts, presentation: { settingIndex: sampleIndex(randomSource, SETTINGS) } };
   },
   buildContent({ counts, presentation }) {
     const { opening, nouns, result } = getElement(SETTINGS, presentation.settingIndex);
     const groupTexts = counts.map((count, index) => formatCount(count, getElement(nouns, index)));
-    const positions = counts.map((choiceCount, index) => ({ label: capitalizeText(getElement(nouns, index)), choiceCount }));
+    const positions = counts.map((choiceCount, index) => ({
+      label: capitalizeText(getElement(nouns, index)),
+      choiceCount,
+    }));
     const count = computeProduct(counts);
     const formula = counts.join(' × ');
     return buildCountContent({
@@ -41,9 +47,15 @@ export const productRuleTemplate: QuestionTemplate<{
       count,
       explanation: `Every ${nouns[0]} goes with every ${formatList(nouns.slice(1, counts.length), 'and')}: ${formula} = ${count}.`,
       steps: buildProductSteps(positions),
-      figure: counts.length === 2 ? buildPairGrid(getElement(positions, 0), getElement(positions, 1), result) : buildPositionFigure(positions),
+      figure:
+        counts.length === 2
+          ? buildPairGrid(getElement(positions, 0), getElement(positions, 1), result)
+          : buildPositionFigure(positions),
       supportFormula: formula,
-      mistake: { count: computeSum(counts), message: 'That adds the choices instead of multiplying them.' },
+      mistake: {
+        count: computeSum(counts),
+        message: 'That adds the choices instead of multiplying them.',
+      },
     });
   },
 };

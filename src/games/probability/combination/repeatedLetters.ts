@@ -40,17 +40,26 @@ export const repeatedLettersTemplate: QuestionTemplate<{
     const word = getElement(getElement(WORDS_BY_PATTERN, patternIndex), presentation.wordIndex);
     const repeats = listRepeats(word);
     const orderCount = computeFactorial(word.length);
-    const divisors = repeats.map(({ letter, count }) => ({ value: computeFactorial(count), label: letter.repeat(count) }));
-    const computeQuotient = (divisorCount: number) => orderCount / computeProduct(divisors.slice(0, divisorCount).map(({ value }) => value));
+    const divisors = repeats.map(({ letter, count }) => ({
+      value: computeFactorial(count),
+      label: letter.repeat(count),
+    }));
+    const computeQuotient = (divisorCount: number) =>
+      orderCount / computeProduct(divisors.slice(0, divisorCount).map(({ value }) => value));
     const count = computeQuotient(divisors.length);
-    const formula = [word.length, ...repeats.map((repeat) => repeat.count)].map((value) => `${value}!`).join(' ÷ ');
+    const formula = [word.length, ...repeats.map((repeat) => repeat.count)]
+      .map((value) => `${value}!`)
+      .join(' ÷ ');
     return buildCountContent({
       prompt: `In how many different-looking orders can you write the letters of ${word}? They need not spell a word.`,
       count,
       explanation: `Swapping identical letters changes nothing: ${formula} = ${count}.`,
       steps: [
         `Order all ${word.length} letters: ${formatFallingProduct(word.length, word.length)} = ${orderCount}.`,
-        ...divisors.map(({ value, label }, index) => `The ${value} orders of ${label} look the same: ${computeQuotient(index)} ÷ ${value} = ${computeQuotient(index + 1)}.`),
+        ...divisors.map(
+          ({ value, label }, index) =>
+            `The ${value} orders of ${label} look the same: ${computeQuotient(index)} ÷ ${value} = ${computeQuotient(index + 1)}.`,
+        ),
       ],
       figure: buildPositionFigure(listFallingPositions(word.length, word.length), { divisors }),
       supportFormula: formula,

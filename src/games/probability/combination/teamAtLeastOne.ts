@@ -51,7 +51,12 @@ export const teamAtLeastOneTemplate: QuestionTemplate<{
         kind: 'itemArray',
         description: `Of ${teamCount} possible ${noun}s, ${excludedCount} have only ${others} and ${count} count.`,
         shape: 'square',
-        groups: [{ title: `All ${teamCount} ${noun}s`, items: [...createItems(count, 'marked'), ...createItems(excludedCount, 'unmarked')] }],
+        groups: [
+          {
+            title: `All ${teamCount} ${noun}s`,
+            items: [...createItems(count, 'marked'), ...createItems(excludedCount, 'unmarked')],
+          },
+        ],
         caption: `${excludedCount} have only ${others}. The other ${count} count.`,
       },
       supportFormula: `${formatCombination(personCount, teamSize)} − ${formatCombination(otherCount, teamSize)}`,

@@ -2,7 +2,13 @@ import { getElement } from '../../../utils/arrays';
 import { sampleElement, sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations, countPermutations } from '../counting';
-import { buildCombinationFigure, buildCombinationSteps, buildCountContent, formatCombinationEquation, formatCombinationFormula } from './content';
+import {
+  buildCombinationFigure,
+  buildCombinationSteps,
+  buildCountContent,
+  formatCombinationEquation,
+  formatCombinationFormula,
+} from './content';
 
 const SETTINGS = [
   { verb: 'pick', items: 'players for a squad', requiredItem: 'the captain' },
@@ -40,15 +46,27 @@ export const unorderedSelectionTemplate: QuestionTemplate<{
       count: countCombinations(itemCount, smallerCount),
       explanation: `${methodText}: ${formatCombinationEquation(itemCount, smallerCount)}.`,
       steps: [
-        ...(hasRequiredItem ? [`With ${requiredItem} in, you need ${pickCount} of the other ${itemCount}.`] : []),
-        ...(isComplement ? [`It is quicker to choose the ${itemCount} − ${pickCount} = ${smallerCount} to leave out.`] : []),
+        ...(hasRequiredItem
+          ? [`With ${requiredItem} in, you need ${pickCount} of the other ${itemCount}.`]
+          : []),
+        ...(isComplement
+          ? [
+              `It is quicker to choose the ${itemCount} − ${pickCount} = ${smallerCount} to leave out.`,
+            ]
+          : []),
         ...buildCombinationSteps(itemCount, smallerCount),
       ],
       figure: buildCombinationFigure(itemCount, smallerCount, `${methodText}.`),
       supportFormula: formatCombinationFormula(itemCount, pickCount),
       mistake: hasRequiredItem
-        ? { count: countCombinations(itemCount + 1, pickCount + 1), message: `That includes the groups without ${requiredItem}.` }
-        : { count: countPermutations(itemCount, smallerCount), message: 'That counts every order of the same group separately.' },
+        ? {
+            count: countCombinations(itemCount + 1, pickCount + 1),
+            message: `That includes the groups without ${requiredItem}.`,
+          }
+        : {
+            count: countPermutations(itemCount, smallerCount),
+            message: 'That counts every order of the same group separately.',
+          },
     });
   },
 };

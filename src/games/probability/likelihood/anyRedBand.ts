@@ -1,7 +1,27 @@
+import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import {
+  sampleElement,
+  sampleIndex,
+  sampleInteger,
+  sampleUntil,
+  type RandomSource,
+} from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { countPermutations } from '../counting';
+import type { Share } from '../parameters';
+import { DRAW_SETTINGS } from '../settings';
+import { buildDrawBranches } from '../trees';
+import { capitalizeText, describeCollection, describePicks } from '../wording';
+import { buildBandContent, classifyChance, type Band } from './bands';
+import { solveProduct } from './products';
+
 type Counts = readonly [target: number, other: number];
 
 function computeNoTargetChance([targetCount, otherCount]: Counts, pickCount: number): Share {
-  return { count: countPermutations(otherCount, pickCount), totalCount: countPermutations(targetCount + otherCount, pickCount) };
+  return {
+    count: countPermutations(otherCount, pickCount),
+    totalCount: countPermutations(targetCount + otherCount, pickCount),
+  };
 }
 
 /** `band` is the band of picking no target. The target is the rarer kind unless it is unavoidable. */
@@ -30,7 +50,15 @@ export const anyRedBandTemplate: QuestionTemplate<{
   sampleParameters({ randomSource, level }) {
     const pickCount = level === 3 ? 2 : 3;
     // Judging by one pick scores only when no target is likely, so that band is the rarest.
-    const band = sampleElement<Band>(randomSource, ['impossible', 'impossible', 'unlikely', 'unlikely', 'unlikely', 'even', 'likely']);
+    const band = sampleElement<Band>(randomSource, [
+      'impossible',
+      'impossible',
+      'unlikely',
+      'unlikely',
+      'unlikely',
+      'even',
+      'likely',
+    ]);
     return {
       counts: sampleCounts(randomSource, band, pickCount),
       pickCount,
@@ -44,7 +72,10 @@ export const anyRedBandTemplate: QuestionTemplate<{
     const [targetCount, otherCount] = counts;
     const totalCount = computeSum(counts);
     const goal = isNegated ? `no ${target}` : `at least one ${target}`;
-    const factors = createRange(0, pickCount - 1).map((index) => ({ count: otherCount - index, totalCount: totalCount - index }));
+    const factors = createRange(0, pickCount - 1).map((index) => ({
+      count: otherCount - index,
+      totalCount: totalCount - index,
+    }));
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, pickCount)} How likely are you to get ${goal}?`,
       ...solveProduct(factors, {
@@ -59,7 +90,10 @@ export const anyRedBandTemplate: QuestionTemplate<{
           isLeaf: (path) => path.includes(0) || path.length === pickCount,
           isMarked: (path) => path.includes(0) !== isNegated,
         }),
-        caption: otherCount < pickCount ? `Every path reaches ${target}.` : `Only one path has no ${target}.`,
+        caption:
+          otherCount < pickCount
+            ? `Every path reaches ${target}.`
+            : `Only one path has no ${target}.`,
       },
       mistake: {
         band: classifyChance({ count: isNegated ? otherCount : targetCount, totalCount }),

@@ -1,3 +1,8 @@
+import { sampleElement, sampleInteger, sampleUntil, type RandomSource } from '../../random';
+import type { TemplateContent } from '../../templates';
+import { formatShare } from '../notation';
+import type { Share } from '../parameters';
+
 export const BANDS = ['impossible', 'unlikely', 'even', 'likely', 'certain'] as const;
 export type Band = (typeof BANDS)[number];
 
@@ -34,7 +39,9 @@ export function sampleForBand<Candidate>(
   const canMistakeScore = sampleInteger(randomSource, 1, 6) === 1;
   return sampleUntil(
     () => sampleCandidate(band),
-    (candidate) => classifyChance(computeChance(candidate)) === band && (canMistakeScore || classifyChance(computeMistakenChance(candidate)) !== band),
+    (candidate) =>
+      classifyChance(computeChance(candidate)) === band &&
+      (canMistakeScore || classifyChance(computeMistakenChance(candidate)) !== band),
   );
 }
 
@@ -44,15 +51,28 @@ interface BandContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
   mistake: { band: Band; message: string };
 }
 
-export function buildBandContent({ chance, steps, mistake, ...content }: BandContent): TemplateContent {
+export function buildBandContent({
+  chance,
+  steps,
+  mistake,
+  ...content
+}: BandContent): TemplateContent {
   const band = classifyChance(chance);
   const { label, extent, verdict } = BAND_TEXTS[band];
-  const reason = band === 'impossible' || band === 'certain' ? extent : `${formatShare(chance)} is ${extent}`;
+  const reason =
+    band === 'impossible' || band === 'certain' ? extent : `${formatShare(chance)} is ${extent}`;
   return {
     ...content,
-    answer: { kind: 'choice', value: label, choices: BANDS.map((choice) => BAND_TEXTS[choice].label) },
+    answer: {
+      kind: 'choice',
+      value: label,
+      choices: BANDS.map((choice) => BAND_TEXTS[choice].label),
+    },
     steps: [...steps, `${reason}, so ${verdict}.`],
-    mistake: mistake.band === band ? undefined : { value: BAND_TEXTS[mistake.band].label, message: mistake.message },
+    mistake:
+      mistake.band === band
+        ? undefined
+        : { value: BAND_TEXTS[mistake.band].label, message: mistake.message },
   };
 }
 

@@ -1,3 +1,13 @@
+import { computeSum, getElement } from '../../../utils/arrays';
+import { createItems } from '../../figures/itemArray';
+import { sampleElement, sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatSum } from '../notation';
+import { sampleDistinctPair } from '../parameters';
+import { DRAW_SETTINGS } from '../settings';
+import { capitalizeText, describeCollection, describePicks } from '../wording';
+import { BANDS, buildBandContent, describeBalance, describeShare } from './bands';
+
 const ABSENT_KIND_INDEX = 2;
 
 export const colorBandTemplate: QuestionTemplate<{
@@ -18,19 +28,30 @@ export const colorBandTemplate: QuestionTemplate<{
       return { counts, kindIndex: ABSENT_KIND_INDEX, isNegated: band === 'certain', presentation };
     }
     // Unequal counts are likely or unlikely with the same frequency.
-    return { counts, kindIndex: sampleIndex(randomSource, counts), isNegated: sampleElement(randomSource, [true, false]), presentation };
+    return {
+      counts,
+      kindIndex: sampleIndex(randomSource, counts),
+      isNegated: sampleElement(randomSource, [true, false]),
+      presentation,
+    };
   },
   buildContent({ counts, kindIndex, isNegated, presentation }) {
     const setting = getElement(DRAW_SETTINGS, presentation.settingIndex);
     const goal = `${isNegated ? 'not ' : ''}${getElement(setting.kinds, kindIndex)}`;
     const isMarked = (index: number) => (index === kindIndex) !== isNegated;
-    const chance = { count: computeSum(counts.filter((_count, index) => isMarked(index))), totalCount: computeSum(counts) };
+    const chance = {
+      count: computeSum(counts.filter((_count, index) => isMarked(index))),
+      totalCount: computeSum(counts),
+    };
     const shareText = describeShare(chance, `${setting.noun}s`);
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, 1)} How likely is ${isNegated ? `one that is ${goal}` : `a ${goal} one`}?`,
       chance,
       explanation: `“${capitalizeText(goal)}” fits ${shareText}.`,
-      steps: [`Count all the ${setting.noun}s: ${formatSum(counts)}.`, `Count those that are ${goal}: ${chance.count}.`],
+      steps: [
+        `Count all the ${setting.noun}s: ${formatSum(counts)}.`,
+        `Count those that are ${goal}: ${chance.count}.`,
+      ],
       figure: {
         kind: 'itemArray',
         description: `The picture marks ${shareText}.`,

@@ -1,3 +1,19 @@
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import type { OutcomeState } from '../../figures/itemArray';
+import { sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { countMultiples } from '../counting';
+import { sampleDistinctPair, type Share } from '../parameters';
+import { NUMBER_SETTINGS } from '../settings';
+import {
+  buildBandContent,
+  classifyChance,
+  describeBalance,
+  describeShare,
+  sampleForBand,
+} from './bands';
+
 interface Divisors {
   maxNumber: number;
   givenDivisor: number;
@@ -6,7 +22,10 @@ interface Divisors {
 
 function listMultiples({ maxNumber, givenDivisor, askedDivisor }: Divisors) {
   const possibleNumbers = createRange(givenDivisor, maxNumber, givenDivisor);
-  return { possibleNumbers, markedNumbers: possibleNumbers.filter((value) => value % askedDivisor === 0) };
+  return {
+    possibleNumbers,
+    markedNumbers: possibleNumbers.filter((value) => value % askedDivisor === 0),
+  };
 }
 
 function computeChance(divisors: Divisors): Share {
@@ -18,7 +37,9 @@ function computeMistakenChance({ maxNumber, askedDivisor }: Divisors): Share {
   return { count: countMultiples(maxNumber, askedDivisor), totalCount: maxNumber };
 }
 
-export const conditionalBandTemplate: QuestionTemplate<Divisors & { presentation: { settingIndex: number } }> = {
+export const conditionalBandTemplate: QuestionTemplate<
+  Divisors & { presentation: { settingIndex: number } }
+> = {
   id: 'conditionalBand',
   levels: [4],
   lessonId: 'likelihoodGivenFact',
@@ -27,15 +48,24 @@ export const conditionalBandTemplate: QuestionTemplate<Divisors & { presentation
       // At most every second multiple of one number is a multiple of another, unless all are.
       bands: ['impossible', 'unlikely', 'even', 'certain'],
       sampleCandidate() {
-        const [givenDivisor, askedDivisor] = sampleDistinctPair(() => sampleInteger(randomSource, 2, 9));
+        const [givenDivisor, askedDivisor] = sampleDistinctPair(() =>
+          sampleInteger(randomSource, 2, 9),
+        );
         // The condition leaves from 3 to 10 possible numbers.
-        const maxNumber = sampleInteger(randomSource, Math.max(12, 3 * givenDivisor), Math.min(40, 10 * givenDivisor));
+        const maxNumber = sampleInteger(
+          randomSource,
+          Math.max(12, 3 * givenDivisor),
+          Math.min(40, 10 * givenDivisor),
+        );
         return { maxNumber, givenDivisor, askedDivisor };
       },
       computeChance,
       computeMistakenChance,
     });
-    return { ...divisors, presentation: { settingIndex: sampleIndex(randomSource, NUMBER_SETTINGS) } };
+    return {
+      ...divisors,
+      presentation: { settingIndex: sampleIndex(randomSource, NUMBER_SETTINGS) },
+    };
   },
   buildContent({ presentation, ...divisors }) {
     const { maxNumber, givenDivisor, askedDivisor } = divisors;

@@ -1,7 +1,33 @@
+import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { formatCount, formatPower } from '../../../utils/numberFormat';
+import { createItems } from '../../figures/itemArray';
+import { sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { countCombinations } from '../counting';
+import { formatSum } from '../notation';
+import type { Share } from '../parameters';
+import { capitalizeText } from '../wording';
+import {
+  buildBandContent,
+  classifyChance,
+  describeBalance,
+  describeShare,
+  sampleForBand,
+} from './bands';
+import { meetsThreshold, sampleThreshold, type Threshold } from './thresholds';
+
 const SETTINGS = [
   { noun: 'head', describeTask: (count: number) => `You flip ${count} fair coins.` },
-  { noun: 'right answer', describeTask: (count: number) => `You guess ${count} true-or-false questions at random.` },
-  { noun: 'win', describeTask: (count: number) => `You play ${count} independent games, each with an even chance of a win.` },
+  {
+    noun: 'right answer',
+    describeTask: (count: number) => `You guess ${count} true-or-false questions at random.`,
+  },
+  {
+    noun: 'win',
+    describeTask: (count: number) =>
+      `You play ${count} independent games, each with an even chance of a win.`,
+  },
 ];
 
 interface Trials {
@@ -26,11 +52,15 @@ function computeMistakenChance({ trialCount, threshold }: Trials): Share {
 }
 
 function formatGoal({ limit, isLowerBound, isInclusive }: Threshold, noun: string): string {
-  const [lowerPhrase, upperPhrase] = isInclusive ? ['at least', 'at most'] : ['more than', 'fewer than'];
+  const [lowerPhrase, upperPhrase] = isInclusive
+    ? ['at least', 'at most']
+    : ['more than', 'fewer than'];
   return `${isLowerBound ? lowerPhrase : upperPhrase} ${formatCount(limit, noun)}`;
 }
 
-export const headCountBandTemplate: QuestionTemplate<Trials & { presentation: { settingIndex: number } }> = {
+export const headCountBandTemplate: QuestionTemplate<
+  Trials & { presentation: { settingIndex: number } }
+> = {
   id: 'headCountBand',
   levels: [3],
   lessonId: 'boundaries',
@@ -51,7 +81,9 @@ export const headCountBandTemplate: QuestionTemplate<Trials & { presentation: { 
     const { noun, describeTask } = getElement(SETTINGS, presentation.settingIndex);
     const chance = computeChance(trials);
     const goal = formatGoal(threshold, noun);
-    const orderCounts = createRange(0, trialCount).map((successCount) => countCombinations(trialCount, successCount));
+    const orderCounts = createRange(0, trialCount).map((successCount) =>
+      countCombinations(trialCount, successCount),
+    );
     const shareText = describeShare(chance, 'possible results');
     return buildBandContent({
       prompt: `${describeTask(trialCount)} How likely are you to get ${goal}?`,
@@ -69,7 +101,11 @@ export const headCountBandTemplate: QuestionTemplate<Trials & { presentation: { 
         arrangement: 'columns',
         groups: orderCounts.map((orderCount, successCount) => {
           const isEmphasized = meetsThreshold(successCount, threshold);
-          return { title: String(successCount), items: createItems(orderCount, isEmphasized ? 'marked' : 'unmarked'), isEmphasized };
+          return {
+            title: String(successCount),
+            items: createItems(orderCount, isEmphasized ? 'marked' : 'unmarked'),
+            isEmphasized,
+          };
         }),
         caption: `Results by number of ${noun}s: ${describeBalance(chance)}`,
       },

@@ -1,16 +1,29 @@
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { formatOrdinal } from '../../../utils/ordinals';
+import { createItems } from '../../figures/itemArray';
+import { sampleElement, sampleIndex } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatShare } from '../notation';
+import { buildBandContent } from './bands';
+import { solveProduct } from './products';
+
 const SETTINGS = [
   {
-    describeTask: (pickCount: number, optionCount: number) => `You roll ${pickCount} fair dice numbered 1 to ${optionCount}.`,
+    describeTask: (pickCount: number, optionCount: number) =>
+      `You roll ${pickCount} fair dice numbered 1 to ${optionCount}.`,
     match: 'at least two show the same number',
     noMatch: 'all show different numbers',
   },
   {
-    describeTask: (pickCount: number, optionCount: number) => `Without conferring, ${pickCount} diners each pick one of ${optionCount} dishes at random.`,
+    describeTask: (pickCount: number, optionCount: number) =>
+      `Without conferring, ${pickCount} diners each pick one of ${optionCount} dishes at random.`,
     match: 'at least two pick the same dish',
     noMatch: 'all pick different dishes',
   },
   {
-    describeTask: (pickCount: number, optionCount: number) => `In a lift, ${pickCount} strangers each go to one of ${optionCount} floors at random.`,
+    describeTask: (pickCount: number, optionCount: number) =>
+      `In a lift, ${pickCount} strangers each go to one of ${optionCount} floors at random.`,
     match: 'at least two go to the same floor',
     noMatch: 'all go to different floors',
   },
@@ -18,9 +31,18 @@ const SETTINGS = [
 
 // Each is [pickCount, optionCount]. A match is certain in four, likely in six and unlikely in two.
 const SIZES = [
-  [5, 4], [6, 4], [7, 6], [8, 6],
-  [3, 4], [4, 4], [4, 6], [4, 8], [5, 6], [6, 6],
-  [3, 6], [3, 8],
+  [5, 4],
+  [6, 4],
+  [7, 6],
+  [8, 6],
+  [3, 4],
+  [4, 4],
+  [4, 6],
+  [4, 8],
+  [5, 6],
+  [6, 6],
+  [3, 6],
+  [3, 8],
 ] as const;
 
 export const matchBandTemplate: QuestionTemplate<{
@@ -44,7 +66,10 @@ export const matchBandTemplate: QuestionTemplate<{
   buildContent({ pickCount, optionCount, isMatchGoal, presentation }) {
     const { describeTask, match, noMatch } = getElement(SETTINGS, presentation.settingIndex);
     // The picks after the first that has no unused option do not change the product.
-    const factors = createRange(0, Math.min(pickCount - 1, optionCount)).map((usedCount) => ({ count: optionCount - usedCount, totalCount: optionCount }));
+    const factors = createRange(0, Math.min(pickCount - 1, optionCount)).map((usedCount) => ({
+      count: optionCount - usedCount,
+      totalCount: optionCount,
+    }));
     return buildBandContent({
       prompt: `${describeTask(pickCount, optionCount)} How likely is it that ${isMatchGoal ? match : noMatch}?`,
       ...solveProduct(factors.slice(1), {
@@ -54,7 +79,10 @@ export const matchBandTemplate: QuestionTemplate<{
       }),
       figure: {
         kind: 'itemArray',
-        description: `Of ${optionCount} options, those that avoid a match fall in turn: ${formatList(factors.map(({ count }) => count), 'and')}.`,
+        description: `Of ${optionCount} options, those that avoid a match fall in turn: ${formatList(
+          factors.map(({ count }) => count),
+          'and',
+        )}.`,
         shape: 'square',
         arrangement: 'columns',
         groups: factors.map((factor, usedCount) => ({
@@ -62,7 +90,9 @@ export const matchBandTemplate: QuestionTemplate<{
           items: [...createItems(usedCount, 'unmarked'), ...createItems(factor.count, 'marked')],
           note: formatShare(factor),
         })),
-        caption: 'The filled options avoid a match.',
+        caption: isMatchGoal
+          ? 'A match needs just one to land on an empty square.'
+          : 'All differ only if each lands on a filled square.',
       },
       mistake: {
         band: isMatchGoal ? 'unlikely' : 'likely',

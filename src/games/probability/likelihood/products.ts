@@ -1,3 +1,10 @@
+import Fraction from 'fraction.js';
+
+import { computeComplement } from '../chances';
+import { computeProduct } from '../counting';
+import { formatShare } from '../notation';
+import { scaleShare, type Share } from '../parameters';
+
 interface ProductTexts {
   /** Introduces the multiplication. */
   productText: string;
@@ -8,7 +15,10 @@ interface ProductTexts {
 }
 
 /** The chance, reason and steps of a question about the product of `factors`, or its complement. */
-export function solveProduct(factors: readonly Share[], { productText, complementText, zeroReason }: ProductTexts) {
+export function solveProduct(
+  factors: readonly Share[],
+  { productText, complementText, zeroReason }: ProductTexts,
+) {
   const product = new Fraction(
     computeProduct(factors.map(({ count }) => count)),
     computeProduct(factors.map(({ totalCount }) => totalCount)),
@@ -16,7 +26,12 @@ export function solveProduct(factors: readonly Share[], { productText, complemen
   const chance = scaleShare(complementText ? computeComplement(product) : product, 1);
   if (product.equals(0)) return { chance, explanation: zeroReason, steps: [zeroReason] };
 
-  const steps = [`${productText}: ${factors.map(formatShare).join(' × ')} = ${product.toFraction()}.`];
-  if (complementText) steps.push(`${complementText} is the rest: 1 − ${product.toFraction()} = ${formatShare(chance)}.`);
+  const steps = [
+    `${productText}: ${factors.map(formatShare).join(' × ')} = ${product.toFraction()}.`,
+  ];
+  if (complementText)
+    steps.push(
+      `${complementText} is the rest: 1 − ${product.toFraction()} = ${formatShare(chance)}.`,
+    );
   return { chance, explanation: steps.join(' '), steps };
 }

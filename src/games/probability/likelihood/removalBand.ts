@@ -1,3 +1,19 @@
+import { computeSum, getElement } from '../../../utils/arrays';
+import { createItems } from '../../figures/itemArray';
+import { sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import type { Share } from '../parameters';
+import { DRAW_SETTINGS } from '../settings';
+import { capitalizeText, describeCollection } from '../wording';
+import {
+  BANDS,
+  buildBandContent,
+  classifyChance,
+  describeBalance,
+  describeShare,
+  sampleForBand,
+} from './bands';
+
 interface Removal {
   /** Before the removal. The question asks for the first kind. */
   counts: readonly [number, number];
@@ -6,14 +22,19 @@ interface Removal {
 }
 
 function computeChance({ counts, removedKindIndex, removedCount }: Removal): Share {
-  return { count: counts[0] - (removedKindIndex === 0 ? removedCount : 0), totalCount: computeSum(counts) - removedCount };
+  return {
+    count: counts[0] - (removedKindIndex === 0 ? removedCount : 0),
+    totalCount: computeSum(counts) - removedCount,
+  };
 }
 
 function computeMistakenChance(removal: Removal): Share {
   return computeChance({ ...removal, removedCount: 0 });
 }
 
-export const removalBandTemplate: QuestionTemplate<Removal & { presentation: { settingIndex: number } }> = {
+export const removalBandTemplate: QuestionTemplate<
+  Removal & { presentation: { settingIndex: number } }
+> = {
   id: 'removalBand',
   levels: [2],
   lessonId: 'likelihoodBands',
@@ -24,7 +45,11 @@ export const removalBandTemplate: QuestionTemplate<Removal & { presentation: { s
         const firstCount = sampleInteger(randomSource, 4, 8);
         const counts = [firstCount, firstCount + sampleInteger(randomSource, -2, 2)] as const;
         const removedKindIndex = sampleIndex(randomSource, counts);
-        return { counts, removedKindIndex, removedCount: sampleInteger(randomSource, 1, getElement(counts, removedKindIndex)) };
+        return {
+          counts,
+          removedKindIndex,
+          removedCount: sampleInteger(randomSource, 1, getElement(counts, removedKindIndex)),
+        };
       },
       computeChance,
       computeMistakenChance,
@@ -57,14 +82,20 @@ export const removalBandTemplate: QuestionTemplate<Removal & { presentation: { s
           const excludedCount = index === removedKindIndex ? removedCount : 0;
           return {
             title: capitalizeText(getElement(setting.kinds, index)),
-            items: [...createItems(count - excludedCount, index === 0 ? 'marked' : 'unmarked'), ...createItems(excludedCount, 'excluded')],
+            items: [
+              ...createItems(count - excludedCount, index === 0 ? 'marked' : 'unmarked'),
+              ...createItems(excludedCount, 'excluded'),
+            ],
             note: excludedCount > 0 ? `${excludedCount} removed` : undefined,
             isEmphasized: index === 0,
           };
         }),
         caption: describeBalance(chance),
       },
-      mistake: { band: classifyChance(computeMistakenChance(removal)), message: `That was true before you removed ${removedText}.` },
+      mistake: {
+        band: classifyChance(computeMistakenChance(removal)),
+        message: `That was true before you removed ${removedText}.`,
+      },
     });
   },
 };

@@ -1,21 +1,32 @@
+import { getElement } from '../../../utils/arrays';
+import { createItems } from '../../figures/itemArray';
+import { sampleElement, sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import type { Share } from '../parameters';
+import { capitalizeText } from '../wording';
+import { buildBandContent, describeBalance, describeShare } from './bands';
+
 const SETTINGS = [
   {
     outcomes: 'sectors',
     trial: 'spin',
     result: 'gold',
-    describeChance: ({ count, totalCount }: Share) => `A fair wheel has ${totalCount} equal sectors, and ${count} are gold.`,
+    describeChance: ({ count, totalCount }: Share) =>
+      `A fair wheel has ${totalCount} equal sectors, and ${count} are gold.`,
   },
   {
     outcomes: 'songs',
     trial: 'pick',
     result: 'jazz',
-    describeChance: ({ count, totalCount }: Share) => `A jukebox picks at random from all ${totalCount} songs each time, and ${count} are jazz.`,
+    describeChance: ({ count, totalCount }: Share) =>
+      `A jukebox picks at random from all ${totalCount} songs each time, and ${count} are jazz.`,
   },
   {
     outcomes: 'cards',
     trial: 'draw',
     result: 'red',
-    describeChance: ({ count, totalCount }: Share) => `All ${totalCount} cards are shuffled back in before each draw, and ${count} are red.`,
+    describeChance: ({ count, totalCount }: Share) =>
+      `All ${totalCount} cards are shuffled back in before each draw, and ${count} are red.`,
   },
 ];
 
@@ -37,7 +48,8 @@ export const streakBandTemplate: QuestionTemplate<{
       presentation: {
         settingIndex: sampleIndex(randomSource, SETTINGS),
         streakLength: sampleInteger(randomSource, 3, 6),
-        isSuccessStreak: sign === 0 ? sampleElement(randomSource, [true, false]) : sign > 0 !== canFallacyScore,
+        isSuccessStreak:
+          sign === 0 ? sampleElement(randomSource, [true, false]) : sign > 0 !== canFallacyScore,
       },
     };
   },
@@ -49,7 +61,10 @@ export const streakBandTemplate: QuestionTemplate<{
       prompt: `${describeChance(chance)} ${isSuccessStreak ? 'All' : 'None'} of the last ${streakLength} ${trial}s were ${result}. How likely is ${result} next?`,
       chance,
       explanation: `Earlier ${trial}s change nothing. ${resultLabel} is still ${shareText}.`,
-      steps: [`Every ${trial} starts afresh, so ignore the last ${streakLength}.`, `${resultLabel} is still ${chance.count} of the ${chance.totalCount} ${outcomes}.`],
+      steps: [
+        `Every ${trial} starts afresh, so ignore the last ${streakLength}.`,
+        `${resultLabel} is still ${chance.count} of the ${chance.totalCount} ${outcomes}.`,
+      ],
       figure: {
         kind: 'itemArray',
         description: `The picture marks ${shareText}.`,
@@ -57,7 +72,10 @@ export const streakBandTemplate: QuestionTemplate<{
         arrangement: 'rows',
         groups: [
           { title: resultLabel, items: createItems(chance.count, 'marked'), isEmphasized: true },
-          { title: `Not ${result}`, items: createItems(chance.totalCount - chance.count, 'unmarked') },
+          {
+            title: `Not ${result}`,
+            items: createItems(chance.totalCount - chance.count, 'unmarked'),
+          },
         ],
         caption: `On every ${trial}: ${describeBalance(chance)}`,
       },

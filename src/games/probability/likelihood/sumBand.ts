@@ -1,3 +1,27 @@
+import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleElement, sampleIndex, sampleUntil, type RandomSource } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatSum } from '../notation';
+import { buildNumberPairGrid } from '../numberPairGrid';
+import type { Share } from '../parameters';
+import { NUMBER_PAIR_SETTINGS } from '../settings';
+import {
+  buildBandContent,
+  classifyChance,
+  describeBalance,
+  describeShare,
+  sampleForBand,
+} from './bands';
+import {
+  countInThreshold,
+  describeBoundary,
+  formatThreshold,
+  meetsThreshold,
+  sampleThreshold,
+  type Threshold,
+} from './thresholds';
+
 interface NumberPair {
   sideCount: number;
   /** The first number is known to be from `minFirst` to `maxFirst`. */
@@ -8,7 +32,9 @@ interface NumberPair {
 
 /** For each possible first number, the second numbers whose total meets the threshold. */
 function listRowCounts({ sideCount, minFirst, maxFirst, threshold }: NumberPair): number[] {
-  return createRange(minFirst, maxFirst).map((first) => countInThreshold(first + 1, first + sideCount, threshold));
+  return createRange(minFirst, maxFirst).map((first) =>
+    countInThreshold(first + 1, first + sideCount, threshold),
+  );
 }
 
 function computeChance(pair: NumberPair): Share {
@@ -23,9 +49,21 @@ function computeUnconditionalChance(pair: NumberPair): Share {
 function sampleUnconditionalPair(randomSource: RandomSource): NumberPair {
   const sideCount = sampleElement(randomSource, [4, 6, 6]);
   // No threshold splits the totals of two numbers exactly in half.
-  const band = sampleElement(randomSource, ['impossible', 'unlikely', 'unlikely', 'likely', 'likely', 'certain']);
+  const band = sampleElement(randomSource, [
+    'impossible',
+    'unlikely',
+    'unlikely',
+    'likely',
+    'likely',
+    'certain',
+  ]);
   return sampleUntil(
-    () => ({ sideCount, minFirst: 1, maxFirst: sideCount, threshold: sampleThreshold(randomSource, 2, 2 * sideCount) }),
+    () => ({
+      sideCount,
+      minFirst: 1,
+      maxFirst: sideCount,
+      threshold: sampleThreshold(randomSource, 2, 2 * sideCount),
+    }),
     (pair) => classifyChance(computeChance(pair)) === band,
   );
 }
@@ -35,8 +73,18 @@ function sampleConditionalPair(randomSource: RandomSource): NumberPair {
   return sampleForBand(randomSource, {
     bands: ['impossible', 'unlikely', 'unlikely', 'even', 'likely', 'likely', 'certain'],
     sampleCandidate() {
-      const [minFirst, maxFirst] = sampleElement(randomSource, [[1, 2], [1, 3], [4, 6], [5, 6]] as const);
-      return { sideCount, minFirst, maxFirst, threshold: sampleThreshold(randomSource, minFirst + 1, maxFirst + sideCount) };
+      const [minFirst, maxFirst] = sampleElement(randomSource, [
+        [1, 2],
+        [1, 3],
+        [4, 6],
+        [5, 6],
+      ] as const);
+      return {
+        sideCount,
+        minFirst,
+        maxFirst,
+        threshold: sampleThreshold(randomSource, minFirst + 1, maxFirst + sideCount),
+      };
     },
     computeChance,
     computeMistakenChance: computeUnconditionalChance,
@@ -47,7 +95,10 @@ function buildSteps(pair: NumberPair): string[] {
   const { sideCount, minFirst, maxFirst, threshold } = pair;
   const { count, totalCount } = computeChance(pair);
   if (count === 0 || count === totalCount) {
-    return [`The totals run from ${formatSum([minFirst, 1])} to ${formatSum([maxFirst, sideCount])}.`, describeBoundary(threshold)];
+    return [
+      `The totals run from ${formatSum([minFirst, 1])} to ${formatSum([maxFirst, sideCount])}.`,
+      describeBoundary(threshold),
+    ];
   }
   return [
     `The first number is from ${minFirst} to ${maxFirst}, so there are ${maxFirst - minFirst + 1} × ${sideCount} = ${totalCount} pairs.`,
@@ -55,7 +106,9 @@ function buildSteps(pair: NumberPair): string[] {
   ];
 }
 
-export const sumBandTemplate: QuestionTemplate<NumberPair & { presentation: { settingIndex: number } }> = {
+export const sumBandTemplate: QuestionTemplate<
+  NumberPair & { presentation: { settingIndex: number } }
+> = {
   id: 'sumBand',
   levels: [2, 3],
   lessonId: 'boundaries',
@@ -79,14 +132,23 @@ export const sumBandTemplate: QuestionTemplate<NumberPair & { presentation: { se
       figure: {
         ...buildNumberPairGrid(setting, sideCount, (first, second) => {
           if (first < minFirst || first > maxFirst) return { state: 'excluded' };
-          return { state: meetsThreshold(first + second, threshold) ? 'marked' : 'unmarked', label: String(first + second) };
+          return {
+            state: meetsThreshold(first + second, threshold) ? 'marked' : 'unmarked',
+            label: String(first + second),
+          };
         }),
         description: `A grid of totals marks ${shareText}.`,
         caption: describeBalance(chance),
       },
       mistake: isConditional
-        ? { band: classifyChance(computeUnconditionalChance(pair)), message: `That ignores that the ${fact}.` }
-        : { band: 'even', message: `The middle total, ${sideCount + 1}, falls wholly on one side, so the split is not even.` },
+        ? {
+            band: classifyChance(computeUnconditionalChance(pair)),
+            message: `That ignores that the ${fact}.`,
+          }
+        : {
+            band: 'even',
+            message: `The middle total, ${sideCount + 1}, falls wholly on one side, so the split is not even.`,
+          },
     });
   },
 };

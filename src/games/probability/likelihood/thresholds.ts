@@ -1,3 +1,6 @@
+import { sampleElement, sampleInteger, type RandomSource } from '../../random';
+import { capitalizeText } from '../wording';
+
 export interface Threshold {
   limit: number;
   isLowerBound: boolean;
@@ -12,13 +15,20 @@ export function sampleThreshold(randomSource: RandomSource, min: number, max: nu
   };
 }
 
-export function meetsThreshold(value: number, { limit, isLowerBound, isInclusive }: Threshold): boolean {
+export function meetsThreshold(
+  value: number,
+  { limit, isLowerBound, isInclusive }: Threshold,
+): boolean {
   if (value === limit) return isInclusive;
   return isLowerBound ? value > limit : value < limit;
 }
 
 /** Counts the integers from `min` to `max` that meet the threshold. */
-export function countInThreshold(min: number, max: number, { limit, isLowerBound, isInclusive }: Threshold): number {
+export function countInThreshold(
+  min: number,
+  max: number,
+  { limit, isLowerBound, isInclusive }: Threshold,
+): number {
   const count = (isLowerBound ? max - limit : limit - min) + Number(isInclusive);
   return Math.min(Math.max(count, 0), max - min + 1);
 }

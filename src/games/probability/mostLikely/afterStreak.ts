@@ -1,3 +1,11 @@
+import { getElement } from '../../../utils/arrays';
+import { createItems } from '../../figures/itemArray';
+import { sampleElement, sampleIndex, sampleInteger } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { DRAW_SETTINGS } from '../settings';
+import { capitalizeText, describeCollection, describePicks } from '../wording';
+import { buildComparison, buildOutcomeGroups } from './ranking';
+
 // `sign` compares the streak's kind with the other at the next pick. Each sign occurs three times.
 const CASES = [
   { isReplaced: true, sign: 1 },
@@ -41,11 +49,17 @@ export const afterStreakTemplate: QuestionTemplate<{
     const labels = [streakKind, otherKind].map(capitalizeText);
     const { answer, conclusion } = buildComparison(labels, nextCounts);
     const countsText = `${nextCounts[0]} ${streakKind} against ${counts[1]} ${otherKind}`;
-    const groups = buildOutcomeGroups(labels, nextCounts, nextCounts.map((count) => `${count} to pick from`));
+    const groups = buildOutcomeGroups(
+      labels,
+      nextCounts,
+      nextCounts.map((count) => `${count} to pick from`),
+    );
     return {
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, streakLength, { isReplaced })} All are ${streakKind}. If you carry on, which is likelier next?`,
       answer,
-      explanation: isReplaced ? `The streak uses nothing up: it is still ${countsText}.` : `The streak uses up ${streakLength} ${streakKind}, which leaves ${countsText}.`,
+      explanation: isReplaced
+        ? `The streak uses nothing up: it is still ${countsText}.`
+        : `The streak uses up ${streakLength} ${streakKind}, which leaves ${countsText}.`,
       steps: [
         isReplaced
           ? `Every ${setting.noun} can come up again, so the streak changes nothing.`
@@ -56,13 +70,25 @@ export const afterStreakTemplate: QuestionTemplate<{
         kind: 'itemArray',
         description: `The next pick is from ${countsText}.`,
         shape: 'circle',
-        groups: groups.map((group, index) => (index === 0 ? { ...group, items: [...group.items, ...createItems(removedCount, 'excluded')] } : group)),
-        caption: isReplaced ? 'Just as it was before the streak.' : `The ${streakLength} dashed ones are gone.`,
+        groups: groups.map((group, index) =>
+          index === 0
+            ? { ...group, items: [...group.items, ...createItems(removedCount, 'excluded')] }
+            : group,
+        ),
+        caption: isReplaced
+          ? 'Just as it was before the streak.'
+          : `The ${streakLength} dashed ones are gone.`,
       },
       mistake:
         answer.value === labels[1]
-          ? { value: capitalizeText(streakKind), message: `That was true at the start, but ${streakLength} ${streakKind} are gone.` }
-          : { value: capitalizeText(otherKind), message: `${capitalizeText(otherKind)} is not “due”. Only what you can still pick matters.` },
+          ? {
+              value: capitalizeText(streakKind),
+              message: `That was true at the start, but ${streakLength} ${streakKind} are gone.`,
+            }
+          : {
+              value: capitalizeText(otherKind),
+              message: `${capitalizeText(otherKind)} is not “due”. Only what you can still pick matters.`,
+            },
     };
   },
 };

@@ -1,8 +1,35 @@
+import { getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleIndex } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import type { Share } from '../parameters';
+import { buildShareRanking, formatShareEquation, sampleCloseShares } from './shares';
+
 const SETTINGS = [
-  { container: 'raffle', items: 'winning tickets', fact: 'tickets win', goal: 'one random ticket most likely to win' },
-  { container: 'playlist', items: 'jazz songs', fact: 'songs are jazz', goal: 'one random song most likely to be jazz' },
-  { container: 'tin', items: 'ginger biscuits', fact: 'biscuits are ginger', goal: 'one random biscuit most likely to be ginger' },
-  { container: 'bag', items: 'red balls', fact: 'balls are red', goal: 'one random ball most likely to be red' },
+  {
+    container: 'raffle',
+    items: 'winning tickets',
+    fact: 'tickets win',
+    goal: 'one random ticket most likely to win',
+  },
+  {
+    container: 'playlist',
+    items: 'jazz songs',
+    fact: 'songs are jazz',
+    goal: 'one random song most likely to be jazz',
+  },
+  {
+    container: 'tin',
+    items: 'ginger biscuits',
+    fact: 'biscuits are ginger',
+    goal: 'one random biscuit most likely to be ginger',
+  },
+  {
+    container: 'bag',
+    items: 'red balls',
+    fact: 'balls are red',
+    goal: 'one random ball most likely to be red',
+  },
 ];
 
 export const bestShareTemplate: QuestionTemplate<{
@@ -24,9 +51,15 @@ export const bestShareTemplate: QuestionTemplate<{
       prompt: `In three ${container}s, ${formatList(choices, 'and')} ${fact}. In which ${container} is ${goal}?`,
       answer,
       explanation: `Compare shares, not counts. The largest is ${formatShareEquation(bestShare)}.`,
-      steps: [...shares.map((share) => `${formatShareEquation(share)}.`), `The largest share is ${answer.value}.`],
+      steps: [
+        ...shares.map((share) => `${formatShareEquation(share)}.`),
+        `The largest share is ${answer.value}.`,
+      ],
       figure,
-      mistake: { value: largestCountChoice, message: `That ${container} has the most ${items}, but not the largest share.` },
+      mistake: {
+        value: largestCountChoice,
+        message: `That ${container} has the most ${items}, but not the largest share.`,
+      },
     };
   },
 };

@@ -1,3 +1,11 @@
+import { computeSum, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleIndex, sampleInteger, sampleUntil } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { DRAW_SETTINGS } from '../settings';
+import { capitalizeText, describePicks } from '../wording';
+import { buildOutcomeGroups, buildRankingAnswer, findUniqueMaxIndex } from './ranking';
+
 export const largestCountTemplate: QuestionTemplate<{
   counts: readonly [number, number, number];
   presentation: { settingIndex: number };
@@ -34,7 +42,11 @@ export const largestCountTemplate: QuestionTemplate<{
         kind: 'itemArray',
         description: `The ${noun}s form groups of ${formatList(counts, 'and')}, and ${answer.value.toLowerCase()} is the largest.`,
         shape: 'circle',
-        groups: buildOutcomeGroups(choices, counts, counts.map((count) => `${count} of ${totalCount}`)),
+        groups: buildOutcomeGroups(
+          choices,
+          counts,
+          counts.map((count) => `${count} of ${totalCount}`),
+        ),
       },
     };
   },

@@ -1,3 +1,12 @@
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { createItems, type OutcomeState } from '../../figures/itemArray';
+import { sampleElement, sampleIndex } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { countRollsWithTotal } from '../counting';
+import { NUMBER_PAIR_SETTINGS } from '../settings';
+import { buildRankingAnswer, sampleRanking, sampleSortedIntegers } from './ranking';
+
 export const likeliestSumTemplate: QuestionTemplate<{
   sideCount: number;
   totals: readonly number[];
@@ -52,7 +61,10 @@ export const likeliestSumTemplate: QuestionTemplate<{
         })),
         caption: 'Each square is one way to make that total.',
       },
-      mistake: { value: String(Math.max(...totals)), message: 'That is the largest total, not the one with the most ways.' },
+      mistake: {
+        value: String(Math.max(...totals)),
+        message: 'That is the largest total, not the one with the most ways.',
+      },
     };
   },
 };

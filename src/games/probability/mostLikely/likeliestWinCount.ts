@@ -1,3 +1,16 @@
+import Fraction from 'fraction.js';
+
+import { createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleElement, sampleIndex, sampleInteger, sampleUntil } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { toChance } from '../chances';
+import { countCombinations } from '../counting';
+import { formatPercent, formatShare } from '../notation';
+import type { Share } from '../parameters';
+import { TRIAL_SETTINGS } from '../settings';
+import { describeTrials } from '../wording';
+
 interface Trials {
   trialCount: number;
   chance: Share;
@@ -16,9 +29,22 @@ function computeExactChance({ trialCount, chance }: Trials, successCount: number
   );
 }
 
-const CHANCES = [[1, 4], [3, 10], [1, 3], [3, 8], [2, 5], [3, 5], [5, 8], [2, 3], [7, 10], [3, 4]] as const;
+const CHANCES = [
+  [1, 4],
+  [3, 10],
+  [1, 3],
+  [3, 8],
+  [2, 5],
+  [3, 5],
+  [5, 8],
+  [2, 3],
+  [7, 10],
+  [3, 4],
+] as const;
 
-export const likeliestWinCountTemplate: QuestionTemplate<Trials & { presentation: { settingIndex: number; correctIndex: number } }> = {
+export const likeliestWinCountTemplate: QuestionTemplate<
+  Trials & { presentation: { settingIndex: number; correctIndex: number } }
+> = {
   id: 'likeliestWinCount',
   levels: [4],
   lessonId: 'likeliestWins',
@@ -35,24 +61,31 @@ export const likeliestWinCountTemplate: QuestionTemplate<Trials & { presentation
         const isTied = ((trialCount + 1) * chance.count) % chance.totalCount === 0;
         // Two possible counts on each side of the mode let it take any index among the choices.
         const isInterior = mode >= 2 && mode <= trialCount - 2;
-        return !isTied && isInterior && (computeFloor(trialCount, chance) === mode) === isShortcutCorrect;
+        return (
+          !isTied && isInterior && (computeFloor(trialCount, chance) === mode) === isShortcutCorrect
+        );
       },
     );
     return {
       ...trials,
-      presentation: { settingIndex: sampleIndex(randomSource, TRIAL_SETTINGS), correctIndex: sampleInteger(randomSource, 0, 2) },
+      presentation: {
+        settingIndex: sampleIndex(randomSource, TRIAL_SETTINGS),
+        correctIndex: sampleInteger(randomSource, 0, 2),
+      },
     };
   },
   buildContent({ presentation, ...trials }) {
     const { trialCount, chance } = trials;
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
     const mode = computeFloor(trialCount + 1, chance);
-    const successCounts = createRange(0, 2).map((index) => mode + index - presentation.correctIndex);
+    const successCounts = createRange(0, 2).map(
+      (index) => mode + index - presentation.correctIndex,
+    );
     const productText = `${(trialCount + 1) * chance.count}/${chance.totalCount}`;
     const equation = `${trialCount + 1} × ${formatShare(chance)} = ${productText}`;
     const shortcutCount = computeFloor(trialCount, chance);
     return {
-      prompt: `${describeTrials(setting, trialCount, new Fraction(chance.count, chance.totalCount))} What is the most likely number that ${setting.pluralSuccessVerb}?`,
+      prompt: `${describeTrials(setting, trialCount, toChance(chance))} What is the most likely number that ${setting.pluralSuccessVerb}?`,
       answer: { kind: 'choice', value: String(mode), choices: successCounts.map(String) },
       explanation: `Take (tries + 1) × chance and round down: ${equation} gives ${mode}.`,
       steps: [
@@ -69,13 +102,18 @@ export const likeliestWinCountTemplate: QuestionTemplate<Trials & { presentation
             label: `Exactly ${successCount} of ${trialCount}`,
             valueLabel: formatPercent(exactChance),
             isEmphasized: successCount === mode,
-            segments: [{ value: exactChance.valueOf(), variant: successCount === mode ? 'solid' : 'tinted' }],
+            segments: [
+              { value: exactChance.valueOf(), variant: successCount === mode ? 'solid' : 'tinted' },
+            ],
           };
         }),
         caption: `The chances peak at ${mode}.`,
       },
       mistake: successCounts.includes(shortcutCount)
-        ? { value: String(shortcutCount), message: `That rounds down ${trialCount} × ${formatShare(chance)}. Add one to the tries first.` }
+        ? {
+            value: String(shortcutCount),
+            message: `That rounds down ${trialCount} × ${formatShare(chance)}. Add one to the tries first.`,
+          }
         : undefined,
     };
   },

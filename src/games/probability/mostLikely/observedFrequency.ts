@@ -1,7 +1,32 @@
+import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import { formatList } from '../../../utils/listFormat';
+import { sampleElements, sampleIndex, sampleInteger, sampleUntil } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatSum } from '../notation';
+import { buildOutcomeGroups, buildRankingAnswer, findUniqueMaxIndex } from './ranking';
+
 const SETTINGS = [
-  { subject: 'a stall’s sales', question: 'which drink is the next customer most likely to buy', heading: 'Drink', outcomes: ['Tea', 'Coffee', 'Juice'], periods: ['Mon', 'Tue'] },
-  { subject: 'the birds seen at a feeder', question: 'which is most likely to come next', heading: 'Bird', outcomes: ['Robin', 'Finch', 'Wren'], periods: ['Sat', 'Sun'] },
-  { subject: 'a bike shop’s repairs', question: 'which part is the next repair most likely to be', heading: 'Part', outcomes: ['Tyre', 'Chain', 'Brake'], periods: ['Thu', 'Fri'] },
+  {
+    subject: 'a stall’s sales',
+    question: 'which drink is the next customer most likely to buy',
+    heading: 'Drink',
+    outcomes: ['Tea', 'Coffee', 'Juice'],
+    periods: ['Mon', 'Tue'],
+  },
+  {
+    subject: 'the birds seen at a feeder',
+    question: 'which is most likely to come next',
+    heading: 'Bird',
+    outcomes: ['Robin', 'Finch', 'Wren'],
+    periods: ['Sat', 'Sun'],
+  },
+  {
+    subject: 'a bike shop’s repairs',
+    question: 'which part is the next repair most likely to be',
+    heading: 'Part',
+    outcomes: ['Tyre', 'Chain', 'Brake'],
+    periods: ['Thu', 'Fri'],
+  },
 ] as const;
 
 type Tally = readonly [earlier: number, later: number];
@@ -29,20 +54,31 @@ export const observedFrequencyTemplate: QuestionTemplate<{
           return [total - later, later];
         }),
       (candidate) =>
-        [findLatestMaxIndex(candidate), findUniqueMaxIndex(candidate.map((tally) => Math.max(...tally)))].every(
+        [
+          findLatestMaxIndex(candidate),
+          findUniqueMaxIndex(candidate.map((tally) => Math.max(...tally))),
+        ].every(
           (index) => index >= 0 && (index === findUniqueMaxIndex(totals)) === isShortcutCorrect,
         ),
     );
     return { tallies, presentation: { settingIndex: sampleIndex(randomSource, SETTINGS) } };
   },
   buildContent({ tallies, presentation }) {
-    const { subject, question, heading, outcomes, periods } = getElement(SETTINGS, presentation.settingIndex);
+    const { subject, question, heading, outcomes, periods } = getElement(
+      SETTINGS,
+      presentation.settingIndex,
+    );
     const totals = tallies.map(computeSum);
     const answer = buildRankingAnswer(outcomes, totals);
     const maxText = `${Math.max(...totals)} of the ${computeSum(totals)}`;
     return {
       prompt: `The table shows ${subject}. Going by both days, ${question}?`,
-      table: { rows: [[heading, ...periods], ...tallies.map((tally, index) => [getElement(outcomes, index), ...tally.map(String)])] },
+      table: {
+        rows: [
+          [heading, ...periods],
+          ...tallies.map((tally, index) => [getElement(outcomes, index), ...tally.map(String)]),
+        ],
+      },
       answer,
       explanation: `${answer.value} came up most often over both days: ${maxText} times.`,
       steps: [
@@ -56,7 +92,10 @@ export const observedFrequencyTemplate: QuestionTemplate<{
         arrangement: 'rows',
         groups: buildOutcomeGroups(outcomes, totals, tallies.map(formatSum)),
       },
-      mistake: { value: getElement(outcomes, findLatestMaxIndex(tallies)), message: 'That led on the last day, but not over both days.' },
+      mistake: {
+        value: getElement(outcomes, findLatestMaxIndex(tallies)),
+        message: 'That led on the last day, but not over both days.',
+      },
     };
   },
 };

@@ -1,7 +1,32 @@
+import { getElement } from '../../../utils/arrays';
+import { sampleIndex } from '../../random';
+import type { QuestionTemplate } from '../../templates';
+import { formatSum } from '../notation';
+import type { Share } from '../parameters';
+import { buildShareRanking, formatShareEquation, sampleCloseShares } from './shares';
+
 const SETTINGS = [
-  { subject: 'recent trips', question: 'whose next trip is most likely to be late', headings: ['Travel', 'Late', 'On time'], names: ['Bus', 'Train', 'Ferry'], events: 'late trips' },
-  { subject: 'the seeds you sowed', question: 'which kind is most likely to grow next time', headings: ['Seed', 'Grew', 'Failed'], names: ['Basil', 'Mint', 'Chive'], events: 'seeds that grew' },
-  { subject: 'recent shots', question: 'who is most likely to score with their next shot', headings: ['Player', 'Scored', 'Missed'], names: ['Guard', 'Centre', 'Forward'], events: 'scoring shots' },
+  {
+    subject: 'recent trips',
+    question: 'whose next trip is most likely to be late',
+    headings: ['Travel', 'Late', 'On time'],
+    names: ['Bus', 'Train', 'Ferry'],
+    events: 'late trips',
+  },
+  {
+    subject: 'the seeds you sowed',
+    question: 'which kind is most likely to grow next time',
+    headings: ['Seed', 'Grew', 'Failed'],
+    names: ['Basil', 'Mint', 'Chive'],
+    events: 'seeds that grew',
+  },
+  {
+    subject: 'recent shots',
+    question: 'who is most likely to score with their next shot',
+    headings: ['Player', 'Scored', 'Missed'],
+    names: ['Guard', 'Centre', 'Forward'],
+    events: 'scoring shots',
+  },
 ];
 
 export const observedRateTemplate: QuestionTemplate<{
@@ -16,7 +41,10 @@ export const observedRateTemplate: QuestionTemplate<{
     presentation: { settingIndex: sampleIndex(randomSource, SETTINGS) },
   }),
   buildContent({ shares, presentation }) {
-    const { subject, question, headings, names, events } = getElement(SETTINGS, presentation.settingIndex);
+    const { subject, question, headings, names, events } = getElement(
+      SETTINGS,
+      presentation.settingIndex,
+    );
     const { answer, figure, bestShare, largestCountChoice } = buildShareRanking(names, shares);
     const records = shares.map((share, index) => ({
       name: getElement(names, index),
@@ -26,15 +54,23 @@ export const observedRateTemplate: QuestionTemplate<{
     const conclusion = `${answer.value} has the largest share of ${events}`;
     return {
       prompt: `The table shows ${subject}. Going by this record, ${question}?`,
-      table: { rows: [headings, ...records.map(({ name, counts }) => [name, ...counts.map(String)])] },
+      table: {
+        rows: [headings, ...records.map(({ name, counts }) => [name, ...counts.map(String)])],
+      },
       answer,
       explanation: `${conclusion}: ${formatShareEquation(bestShare)}.`,
       steps: [
-        ...records.map(({ name, share, counts }) => `${name}: ${formatSum(counts)} in all, and ${formatShareEquation(share)}.`),
+        ...records.map(
+          ({ name, share, counts }) =>
+            `${name}: ${formatSum(counts)} in all, and ${formatShareEquation(share)}.`,
+        ),
         `${conclusion}.`,
       ],
       figure,
-      mistake: { value: largestCountChoice, message: `That has the most ${events}, but out of more tries.` },
+      mistake: {
+        value: largestCountChoice,
+        message: `That has the most ${events}, but out of more tries.`,
+      },
     };
   },
 };

@@ -1,5 +1,32 @@
+import { countMatches, getElement } from '../../../utils/arrays';
+import type { BarFigure } from '../../figures/bar';
+import {
+  sampleElement,
+  sampleElements,
+  sampleInteger,
+  sampleUntil,
+  type RandomSource,
+} from '../../random';
+import { buildShareSegments } from '../chanceBars';
+import { toChance } from '../chances';
+import { formatPercentRelation, formatReduction, formatShare } from '../notation';
+import type { Share } from '../parameters';
+import { buildRankingAnswer, findUniqueMaxIndex } from './ranking';
+
 // Ascending. Each has a percentage that is easy to recall.
-const SIMPLE_SHARES = [[1, 10], [1, 5], [1, 4], [3, 10], [1, 3], [2, 5], [1, 2], [3, 5], [2, 3], [3, 4], [4, 5]] as const;
+const SIMPLE_SHARES = [
+  [1, 10],
+  [1, 5],
+  [1, 4],
+  [3, 10],
+  [1, 3],
+  [2, 5],
+  [1, 2],
+  [3, 5],
+  [2, 3],
+  [3, 4],
+  [4, 5],
+] as const;
 const NEIGHBOR_COUNT = 4;
 const MAX_TOTAL_COUNT = 30;
 
@@ -21,14 +48,17 @@ export function sampleCloseShares(randomSource: RandomSource): Share[] {
     (shares) => {
       const counts = shares.map(({ count }) => count);
       const bestCount = getElement(counts, findUniqueMaxIndex(listRatios(shares)));
-      return new Set(counts).size === 3 && countMatches(counts, (count) => count > bestCount) === countRank;
+      return (
+        new Set(counts).size === 3 &&
+        countMatches(counts, (count) => count > bestCount) === countRank
+      );
     },
   );
 }
 
 /** Gives `6/15 = 2/5 = 40%`. */
-export function formatShareEquation({ count, totalCount }: Share): string {
-  return formatReduction(count, totalCount) + formatPercentRelation(new Fraction(count, totalCount));
+export function formatShareEquation(share: Share): string {
+  return formatReduction(share.count, share.totalCount) + formatPercentRelation(toChance(share));
 }
 
 /** The parts of a question that asks which of `shares`, named by `choices`, is the largest. */
@@ -41,14 +71,14 @@ export function buildShareRanking(choices: readonly string[], shares: readonly S
     description: `Of three bars of equal length, the one for ${answer.value} is filled furthest.`,
     bars: shares.map((share, index) => ({
       label: getElement(choices, index),
-      valueLabel: formatShare(share) + formatPercentRelation(new Fraction(share.count, share.totalCount)),
+      valueLabel: formatShare(share) + formatPercentRelation(toChance(share)),
       isEmphasized: share === bestShare,
-      segments: [
-        { value: getElement(ratios, index), variant: share === bestShare ? 'solid' : 'tinted', blockCount: share.count },
-        { value: 1 - getElement(ratios, index), variant: 'outlined', blockCount: share.totalCount - share.count },
-      ],
+      segments: buildShareSegments(share, share === bestShare ? 'solid' : 'tinted'),
     })),
   };
-  const largestCountChoice = getElement(choices, findUniqueMaxIndex(shares.map(({ count }) => count)));
+  const largestCountChoice = getElement(
+    choices,
+    findUniqueMaxIndex(shares.map(({ count }) => count)),
+  );
   return { answer, figure, bestShare, largestCountChoice };
 }

@@ -1,28 +1,44 @@
 import { computeSum, countMatches, createRange } from '../../../../src/utils/arrays';
-import { listPairs, listPermutations, listSequences, listSubsets } from './outcomes';
+import { listPairs, listPermutations, listSequences, listSubsets, parseIntegers } from './outcomes';
 
 function listOrders(itemCount) {
   return listPermutations(createRange(0, itemCount - 1), itemCount);
 }
 
-/** Each solver maps the prompt's integers, and the prompt, to the count. */
-const SOLVERS = {
-  productRule: ([firstCount, secondCount]) =>
-    listPairs(createRange(1, firstCount), createRange(1, secondCount)).length,
-  arrangeAll: ([personCount]) => listOrders(personCount).length,
-  countPairs: ([teamCount]) => listSubsets(teamCount, 2).length,
-  codeWithRepeats: ([codeLength, letterCount]) =>
-    listSequences(createRange(1, letterCount), codeLength).length,
-  orderedSelection: ([runnerCount, pickCount]) =>
-    listPermutations(createRange(1, runnerCount), pickCount).length,
-  unorderedSelection: ([pickCount, personCount]) => listSubsets(personCount, pickCount).length,
-  adjacentPair: ([personCount]) =>
+/** Each maps the prompt's integers, and the prompt, to the count. */
+const COUNTERS = {
+  productRule: (counts) =>
+    counts
+      .map((count) => createRange(1, count))
+      .reduce((pairs, options) => listPairs(pairs, options)).length,
+  arrangeAll: ([itemCount], prompt) =>
     countMatches(
-      listOrders(personCount),
-      (order) => Math.abs(order.indexOf(0) - order.indexOf(1)) === 1,
+      listOrders(itemCount),
+      (order) =>
+        (!prompt.includes(' first') || order[0] === 0) &&
+        (!prompt.includes(' last') || order.at(-1) === 1),
     ),
-  twoGroupSelection: ([catPickCount, catCount, dogPickCount, dogCount]) =>
-    listPairs(listSubsets(catCount, catPickCount), listSubsets(dogCount, dogPickCount)).length,
+  countPairs: ([itemCount]) => listSubsets(itemCount, 2).length,
+  codeWithRepeats: ([length, symbolCount]) =>
+    listSequences(createRange(1, symbolCount), length).length,
+  orderedSelection([itemCount], prompt) {
+    const roles = prompt.match(/(?:\w+, )*\w+ and \w+/)[0].split(/, | and /);
+    return listPermutations(createRange(1, itemCount), roles.length).length;
+  },
+  unorderedSelection: ([pickCount, itemCount], prompt) =>
+    countMatches(
+      listSubsets(itemCount, pickCount),
+      (group) => !prompt.includes('must be one of them') || group.includes(1),
+    ),
+  adjacentPair: ([itemCount], prompt) =>
+    countMatches(
+      listOrders(itemCount),
+      (order) =>
+        (Math.abs(order.indexOf(0) - order.indexOf(1)) === 1) !== prompt.includes('must not'),
+    ),
+  twoGroupSelection: ([firstPickCount, firstCount, secondPickCount, secondCount]) =>
+    listPairs(listSubsets(firstCount, firstPickCount), listSubsets(secondCount, secondPickCount))
+      .length,
   repeatedLetters(_integers, prompt) {
     const [letters] = prompt.match(/[A-Z]{3,}/);
     const words = listOrders(letters.length).map((order) =>
@@ -30,15 +46,22 @@ const SOLVERS = {
     );
     return new Set(words).size;
   },
-  teamAtLeastOne: ([teamSize, adultCount, childCount]) =>
-    countMatches(listSubsets(adultCount + childCount, teamSize), (team) =>
-      team.some((person) => person <= adultCount),
-    ),
-  distributeIdentical: ([coinCount, personCount]) =>
+  teamAtLeastOne([teamSize, firstCount, secondCount], prompt) {
+    const [, requiredCount] = prompt.match(/(\d+) (\w+)s .*at least one \2\?/);
+    return countMatches(listSubsets(firstCount + secondCount, teamSize), (team) =>
+      team.some((person) => person <= Number(requiredCount)),
+    );
+  },
+  distributeIdentical: ([itemCount, recipientCount]) =>
     countMatches(
-      listSequences(createRange(1, coinCount), personCount),
-      (shares) => computeSum(shares) === coinCount,
+      listSequences(createRange(1, itemCount), recipientCount),
+      (shares) => computeSum(shares) === itemCount,
     ),
 };
 
-export const combinationChecker = { solvers: SOLVERS, formatAnswer: String };
+export const promptSolvers = Object.fromEntries(
+  Object.entries(COUNTERS).map(([id, countOutcomes]) => [
+    id,
+    ({ prompt }) => String(countOutcomes(parseIntegers(prompt), prompt)),
+  ]),
+);

@@ -3,51 +3,92 @@ import Fraction from 'fraction.js';
 import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
-  isRed,
-  listBalls,
   listPermutations,
   listRolls,
   listWinCounts,
+  parseIntegers,
 } from './outcomes';
 
-/** Each solver maps the prompt's integers, and the prompt, to the chance. */
-const SOLVERS = {
-  colorBand: ([redCount, blueCount]) => computeChance(listBalls(redCount, blueCount), isRed),
-  thresholdBand: ([sideCount, limit]) =>
-    computeChance(createRange(1, sideCount), (face) => face > limit),
-  removalBand([redCount, blueCount, removedCount], prompt) {
-    const [, removedColor] = prompt.match(/take out \d+ (\w+)/);
-    const balls = listBalls(redCount, blueCount);
-    const removedBalls = balls.filter((ball) => ball.color === removedColor).slice(0, removedCount);
+const CONDITIONS = {
+  over: (value, operand) => value > operand,
+  'more than': (value, operand) => value > operand,
+  under: (value, operand) => value < operand,
+  'fewer than': (value, operand) => value < operand,
+  'at least': (value, operand) => value >= operand,
+  'at most': (value, operand) => value <= operand,
+  'multiple of': (value, operand) => value % operand === 0,
+};
+
+/** The predicate for the first phrase in `text` such as `over 4`. */
+export function parseCondition(text) {
+  if (text === 'Even') return (value) => value % 2 === 0;
+  const [, phrase, operand] = text
+    .toLowerCase()
+    .match(`(${Object.keys(CONDITIONS).join('|')}) (\\d+)`);
+  return (value) => CONDITIONS[phrase](value, Number(operand));
+}
+
+/** One `{ kind }` per item of the first sentence, as in `A drawer holds 3 black socks and 5 white.` */
+export function parseItems(prompt) {
+  const groups = [...prompt.split('.')[0].matchAll(/(\d+) (\w+)/g)];
+  return groups.flatMap(([, count, kind]) => createRange(1, Number(count)).map(() => ({ kind })));
+}
+
+export function removeItems(items, removedKind, removedCount) {
+  const removedItems = items.filter(({ kind }) => kind === removedKind).slice(0, removedCount);
+  return items.filter((item) => !removedItems.includes(item));
+}
+
+/** Each maps the text before "how likely", and the text after it, to the chance. */
+const CHANCE_SOLVERS = {
+  colorBand: (facts, goal) =>
+    computeChance(parseItems(facts), ({ kind }) => goal.includes(kind) !== goal.includes('not ')),
+  thresholdBand: (facts, goal) =>
+    computeChance(createRange(...parseIntegers(facts)), parseCondition(goal)),
+  streakBand(facts, goal) {
+    const [, result] = goal.match(/is (\w+) next/);
+    return new Fraction(Number(facts.match(`(\\d+) are ${result}`)[1]), parseIntegers(facts)[0]);
+  },
+  removalBand(facts, goal) {
+    const [, removedCount, removedKind] = facts.match(/remove (\d+) (\w+)/);
     return computeChance(
-      balls.filter((ball) => !removedBalls.includes(ball)),
-      isRed,
+      removeItems(parseItems(facts), removedKind, Number(removedCount)),
+      ({ kind }) => goal.endsWith(`to be ${kind}?`),
     );
   },
-  sumBand: ([dieCount, sideCount, limit]) =>
-    computeChance(listRolls(dieCount, sideCount), (roll) => computeSum(roll) > limit),
-  headCountBand: ([coinCount, minHeadCount]) =>
-    computeChance(listWinCounts(coinCount, 1, 2), (headCount) => headCount >= minHeadCount),
-  anyRedBand: ([redCount, blueCount, drawCount]) =>
-    computeChance(listPermutations(listBalls(redCount, blueCount), drawCount), (balls) =>
-      balls.some(isRed),
-    ),
-  matchBand([dieCount, sideCount], prompt) {
-    // There are up to 8⁷ rolls, so only those without a match are listed.
-    const rollCount = sideCount ** dieCount;
-    const noMatchCount = listPermutations(createRange(1, sideCount), dieCount).length;
-    return new Fraction(
-      prompt.includes('different') ? noMatchCount : rollCount - noMatchCount,
-      rollCount,
+  sumBand(facts, goal) {
+    const [dieCount, , sideCount, ...firstNumbers] = parseIntegers(facts);
+    const rolls = listRolls(dieCount, sideCount).filter(
+      ([first]) => firstNumbers.length === 0 || firstNumbers.includes(first),
+    );
+    return computeChance(rolls.map(computeSum), parseCondition(goal));
+  },
+  headCountBand: (facts, goal) =>
+    computeChance(listWinCounts(parseIntegers(facts)[0], 1, 2), parseCondition(goal)),
+  anyRedBand(facts, goal) {
+    const [, quantifier, targetKind] = goal.match(/get (no|at least one) (\w+)/);
+    return computeChance(
+      listPermutations(parseItems(facts), parseIntegers(facts).at(-1)),
+      (picks) => picks.some(({ kind }) => kind === targetKind) !== (quantifier === 'no'),
     );
   },
-  conditionalBand([min, max, givenDivisor, askedDivisor]) {
-    const values = createRange(min, max).filter((value) => value % givenDivisor === 0);
-    return computeChance(values, (value) => value % askedDivisor === 0);
+  matchBand(facts, goal) {
+    const integers = parseIntegers(facts);
+    const [pickCount, optionCount] = [integers[0], integers.at(-1)];
+    // There are up to 6⁸ outcomes, so only those without a match are listed.
+    const noMatchChance = new Fraction(
+      listPermutations(createRange(1, optionCount), pickCount).length,
+      optionCount ** pickCount,
+    );
+    return goal.includes('different') ? noMatchChance : noMatchChance.neg().add(1);
+  },
+  conditionalBand(facts, goal) {
+    const [min, max] = parseIntegers(facts);
+    return computeChance(createRange(min, max).filter(parseCondition(facts)), parseCondition(goal));
   },
 };
 
-function formatAnswer(chance) {
+export function formatBand(chance) {
   if (chance.equals(0)) return 'Impossible (0%)';
   if (chance.equals(1)) return 'Certain (100%)';
   return ['Unlikely (under 50%)', 'Even (exactly 50%)', 'Likely (over 50%)'][
@@ -55,4 +96,9 @@ function formatAnswer(chance) {
   ];
 }
 
-export const likelihoodChecker = { solvers: SOLVERS, formatAnswer };
+export const promptSolvers = Object.fromEntries(
+  Object.entries(CHANCE_SOLVERS).map(([id, solveChance]) => [
+    id,
+    ({ prompt }) => formatBand(solveChance(...prompt.split(/how likely/i))),
+  ]),
+);

@@ -1,73 +1,103 @@
-import { computeSum, createRange } from '../../../../src/utils/arrays';
-import {
-  computeChance,
-  isRed,
-  listBalls,
-  listPermutations,
-  listRolls,
-  listWinCounts,
-} from './outcomes';
+import Fraction from 'fraction.js';
 
-/** Maps each of `values` to its chance among the equally likely `outcomes`. */
-function computeDistribution(outcomes, values, formatLabel = String) {
-  return Object.fromEntries(
-    values.map((value) => [
-      formatLabel(value),
-      computeChance(outcomes, (outcome) => outcome === value),
-    ]),
+import { computeSum, createRange } from '../../../../src/utils/arrays';
+import { parseCondition, parseItems, removeItems } from './likelihood';
+import { computeChance, listPermutations, listRolls, parseIntegers } from './outcomes';
+
+/** A tie gives `Equally likely`, which is the wrong answer to a question that lacks that choice. */
+export function selectLikeliest(choices, computeWeight) {
+  const outcomes = choices.filter((choice) => choice !== 'Equally likely');
+  const weights = outcomes.map((outcome) => Number(computeWeight(outcome)));
+  const likeliestOutcomes = outcomes.filter(
+    (_outcome, index) => weights[index] === Math.max(...weights),
   );
+  return likeliestOutcomes.length === 1 ? likeliestOutcomes[0] : 'Equally likely';
 }
 
-/** Each solver maps the prompt's integers to the chance of every choice, by label. */
-const SOLVERS = {
-  largestCount([redCount, blueCount, greenCount]) {
-    const colors = listBalls(redCount, blueCount, greenCount).map((ball) => ball.color);
-    const { red, blue, green } = computeDistribution(colors, ['red', 'blue', 'green']);
-    return { Red: red, Blue: blue, Green: green };
+/** `rangeText` is `2`, `2 or 3` or `2 to 5`. */
+export function isInRange(value, rangeText) {
+  const bounds = parseIntegers(rangeText);
+  return value >= bounds[0] && value <= bounds.at(-1);
+}
+
+export function getRowValues({ rows }, heading) {
+  return rows
+    .find((row) => row[0] === heading)
+    .slice(1)
+    .map(Number);
+}
+
+/** Each maps a choice and its question to a weight that is proportional to the choice's chance. */
+const WEIGHT_SOLVERS = {
+  largestCount(choice, { prompt }) {
+    const [totalCount, ...statedCounts] = parseIntegers(prompt);
+    const [, countText] = prompt.match(new RegExp(`(\\d+|the rest) ${choice}`, 'i'));
+    return countText === 'the rest' ? totalCount - computeSum(statedCounts) : countText;
   },
-  numberProperty: ([min, max, lowerLimit, upperLimit]) => ({
-    Even: computeChance(createRange(min, max), (value) => value % 2 === 0),
-    [`Over ${lowerLimit}`]: computeChance(createRange(min, max), (value) => value > lowerLimit),
-    [`Under ${upperLimit}`]: computeChance(createRange(min, max), (value) => value < upperLimit),
-  }),
-  bestShare(integers) {
-    const bags = [0, 2, 4].map((index) => integers.slice(index, index + 2));
-    return Object.fromEntries(
-      bags.map(([redCount, ballCount]) => [
-        `${redCount} of ${ballCount}`,
-        computeChance(listBalls(redCount, ballCount - redCount), isRed),
-      ]),
+  numberProperty(choice, { prompt }) {
+    const [min, max] = parseIntegers(prompt);
+    return computeChance(createRange(min, max), parseCondition(choice));
+  },
+  observedFrequency: (choice, { table }) => computeSum(getRowValues(table, choice)),
+  bestShare: (choice) => new Fraction(...parseIntegers(choice)),
+  observedRate(choice, { table }) {
+    const [successCount, failureCount] = getRowValues(table, choice);
+    return new Fraction(successCount, successCount + failureCount);
+  },
+  afterStreak(choice, { prompt }) {
+    const [, streakLength, rule, streakKind] = prompt.match(
+      /(\d+) at random, (.+)\. All are (\w+)/,
+    );
+    const removedCount = /without putting|no repeats/.test(rule) ? Number(streakLength) : 0;
+    return computeChance(
+      removeItems(parseItems(prompt), streakKind, removedCount),
+      ({ kind }) => kind === choice.toLowerCase(),
     );
   },
-  likeliestSum: ([dieCount, sideCount, ...totals]) =>
-    computeDistribution(listRolls(dieCount, sideCount).map(computeSum), totals),
-  likeliestPair([redCount, blueCount, drawCount]) {
-    const draws = listPermutations(listBalls(redCount, blueCount), drawCount);
-    return {
-      'Both red': computeChance(draws, (balls) => balls.every(isRed)),
-      'Both blue': computeChance(draws, (balls) => !balls.some(isRed)),
-      'One of each': computeChance(draws, ([first, second]) => first.color !== second.color),
-    };
+  likeliestSum(choice, { prompt }) {
+    const [dieCount, , sideCount] = parseIntegers(prompt);
+    return computeChance(
+      listRolls(dieCount, sideCount),
+      (roll) => computeSum(roll) === Number(choice),
+    );
   },
-  likeliestGap: ([dieCount, sideCount, ...gaps]) =>
-    computeDistribution(
-      listRolls(dieCount, sideCount).map(([first, second]) => Math.abs(first - second)),
-      gaps,
-    ),
-  likeliestWinCount: ([tryCount, numerator, denominator]) =>
-    computeDistribution(
-      listWinCounts(tryCount, numerator, denominator),
-      createRange(0, tryCount),
-      (winCount) => (winCount === 1 ? '1 win' : `${winCount} wins`),
-    ),
+  likeliestPair(choice, { prompt }) {
+    const kinds = choice
+      .replace(/Both (\w+)/, 'one $1, one $1')
+      .match(/(?<=one )\w+/gi)
+      .sort();
+    return computeChance(
+      listPermutations(parseItems(prompt), 2),
+      (pair) =>
+        pair
+          .map(({ kind }) => kind)
+          .sort()
+          .join() === kinds.join(),
+    );
+  },
+  likeliestGap(choice, { prompt }) {
+    const [dieCount, , sideCount] = parseIntegers(prompt);
+    return computeChance(listRolls(dieCount, sideCount), ([first, second]) =>
+      isInRange(Math.abs(first - second), choice),
+    );
+  },
+  likeliestWinCount(choice, { prompt }) {
+    const [trialCount, numerator, denominator] = parseIntegers(prompt);
+    // weights[n] is proportional to the chance of n successes so far.
+    let weights = [1];
+    while (weights.length <= trialCount) {
+      const shiftedWeights = [0, ...weights];
+      weights = [...weights, 0].map(
+        (weight, index) => weight * (denominator - numerator) + shiftedWeights[index] * numerator,
+      );
+    }
+    return weights[choice];
+  },
 };
 
-/** Joins the labels of a tie, so that a tied question matches no single answer. */
-function formatAnswer(chanceByLabel) {
-  const chances = Object.values(chanceByLabel);
-  return Object.keys(chanceByLabel)
-    .filter((label) => chances.every((chance) => chanceByLabel[label].gte(chance)))
-    .join(' tied with ');
-}
-
-export const mostLikelyChecker = { solvers: SOLVERS, formatAnswer };
+export const promptSolvers = Object.fromEntries(
+  Object.entries(WEIGHT_SOLVERS).map(([id, computeWeight]) => [
+    id,
+    (question) => selectLikeliest(question.choices, (choice) => computeWeight(choice, question)),
+  ]),
+);
