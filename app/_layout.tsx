@@ -4,11 +4,13 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { LaunchResultRedirect } from '../src/components/shell/LaunchResultRedirect';
+import { NewerFormatScreen } from '../src/components/shell/NewerFormatScreen';
 import { ResumePrompt } from '../src/components/shell/ResumePrompt';
 import { useAppReady } from '../src/hooks/useAppReady';
 import { useAppStateChange } from '../src/hooks/useAppStateChange';
 import { useAnnouncement } from '../src/hooks/useScreenReader';
-import { useHasSaveFailed, useStores } from '../src/hooks/useStores';
+import { useHasNewerFormat, useHasSaveFailed, useStores } from '../src/hooks/useStores';
 import { useTheme } from '../src/hooks/useTheme';
 
 export { ErrorScreen as ErrorBoundary } from '../src/components/shell/ErrorScreen';
@@ -16,20 +18,10 @@ export { ErrorScreen as ErrorBoundary } from '../src/components/shell/ErrorScree
 // Puts Home under any screen that a link opens.
 export const unstable_settings = { anchor: 'index' };
 
-export default function LayoutRoute() {
-  const { colors, colorScheme, isReducedMotion } = useTheme();
-  const isReady = useAppReady();
-
-  useAppStateChange(useStores().flushWrites);
-  useAnnouncement(useHasSaveFailed() ? 'Could not save' : undefined);
-  useEffect(() => {
-    void setBackgroundColorAsync(colors.background);
-  }, [colors.background]);
-
-  if (!isReady) return null;
+function RouteStack() {
+  const { colors, isReducedMotion } = useTheme();
   return (
-    <GestureHandlerRootView>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+    <>
       <Stack
         screenOptions={{
           headerShown: false,
@@ -54,6 +46,27 @@ export default function LayoutRoute() {
         />
       </Stack>
       <ResumePrompt />
+      <LaunchResultRedirect />
+    </>
+  );
+}
+
+export default function LayoutRoute() {
+  const { colors, colorScheme } = useTheme();
+  const isReady = useAppReady();
+  const hasNewerFormat = useHasNewerFormat();
+
+  useAppStateChange(useStores().flushWrites);
+  useAnnouncement(useHasSaveFailed() ? 'Could not save' : undefined);
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {hasNewerFormat ? <NewerFormatScreen /> : <RouteStack />}
     </GestureHandlerRootView>
   );
 }

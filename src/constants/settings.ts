@@ -1,18 +1,19 @@
+import * as v from 'valibot';
+
+import { timestampSchema } from '../utils/valueSchemas';
+
 export const REDUCE_MOTION_MODES = ['system', 'on'] as const;
 export const DIGIT_SPEEDS_SEC = [0.8, 1, 1.5] as const;
 
-export interface PlayerSettings {
-  reduceMotion: (typeof REDUCE_MOTION_MODES)[number];
-  highContrast: boolean;
-  digitSpeedSec: (typeof DIGIT_SPEEDS_SEC)[number];
-  haptics: boolean;
-  lastConsentCheck: string | null;
-}
+/** A field that is missing or invalid takes its default, and the others keep their values. */
+export const settingsSchema = v.object({
+  reduceMotion: v.fallback(v.picklist(REDUCE_MOTION_MODES), 'system'),
+  highContrast: v.fallback(v.boolean(), false),
+  digitSpeedSec: v.fallback(v.picklist(DIGIT_SPEEDS_SEC), 1),
+  haptics: v.fallback(v.boolean(), true),
+  lastConsentCheck: v.fallback(v.nullable(timestampSchema), null),
+});
 
-export const DEFAULT_SETTINGS: PlayerSettings = {
-  reduceMotion: 'system',
-  highContrast: false,
-  digitSpeedSec: 1,
-  haptics: true,
-  lastConsentCheck: null,
-};
+export type PlayerSettings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: PlayerSettings = v.getFallbacks(settingsSchema);

@@ -1,4 +1,5 @@
 import { GAME_METADATA } from '../constants/games';
+import { computeAccuracy } from '../utils/accuracy';
 import { countMatches } from '../utils/arrays';
 import { formatAccuracy } from '../utils/numberFormat';
 import type { Scoring } from './types';
@@ -18,8 +19,8 @@ export const countedScoring: Scoring = {
     const { name } = GAME_METADATA[gameId];
     return `${name} L${level} · ${totals.score}/${totals.answered} (${formatAccuracy(totals)})`;
   },
-  rateResult(_options, { correct, answered }) {
-    const accuracy = correct / answered;
+  rateResult(_options, totals) {
+    const accuracy = computeAccuracy(totals);
     if (accuracy >= HIGH_ACCURACY) return 'high';
     return accuracy < LOW_ACCURACY ? 'low' : 'medium';
   },

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countSchema, timestampSchema } from '../utils/valueSchemas';
+import { countSchema, dateSchema, finiteSchema, timestampSchema } from '../utils/valueSchemas';
 
 const promptTableSchema = v.object({
   /** A scale note, such as `In thousands of dollars`. */
@@ -28,7 +28,9 @@ export const itemSchema = v.object({
   isCorrect: v.boolean(),
   explanation: v.string(),
   answeredAt: timestampSchema,
-  responseMs: v.number(),
+  /** The player's date at `answeredAt`. Absent from the first release's items. */
+  localDate: v.optional(dateSchema),
+  responseMs: finiteSchema,
 });
 
 export type Item = v.InferOutput<typeof itemSchema>;

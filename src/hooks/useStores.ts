@@ -46,6 +46,10 @@ export function useHasSaveFailed(): boolean {
   return useStore(useStores().saveStatusStore, (state) => state.hasSaveFailed);
 }
 
+export function useHasNewerFormat(): boolean {
+  return useStore(useStores().saveStatusStore, (state) => state.hasNewerFormat);
+}
+
 /** For the components of Play, which are mounted only while there is a session. */
 export function useSessionState<T>(selector: (state: SessionState) => T): T {
   return useSessionStore(({ sessionState }) => {

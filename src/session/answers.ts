@@ -2,6 +2,7 @@ import { formatCorrectAnswer, formatGivenAnswer } from '../games/answerFormat';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import { gradeAnswer } from '../games/grading';
 import type { Item } from '../games/item';
+import { getLocalDate } from '../utils/isoDates';
 import { generateNextQuestion } from './questions';
 import type { SessionState } from './state';
 import { addTypeTotals } from './typeTotals';
@@ -22,6 +23,7 @@ function createItem(state: SessionState, input: string | null, isCorrect: boolea
     isCorrect,
     explanation: question.explanation,
     answeredAt: state.lastEventAt.isoTime,
+    localDate: getLocalDate(new Date(state.lastEventAt.isoTime)),
     responseMs: session.durationMs - state.responseStartMs,
   };
 }

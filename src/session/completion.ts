@@ -9,5 +9,11 @@ export function isFullSession({ isFullSet, questionCount, answered }: Session): 
 
 export function finishSession(session: Session, endedAt: string): FinishedSession {
   const isCompleted = session.isFullSet || session.questionCount === null;
-  return { ...session, status: isCompleted ? 'completed' : 'abandoned', endedAt };
+  const status = isCompleted ? 'completed' : 'abandoned';
+  return { ...session, status, endedAt, playOrder: Date.parse(endedAt) };
+}
+
+/** The id breaks a tie, so the order does not depend on the order of the keys in storage. */
+export function compareNewestFirst(first: FinishedSession, second: FinishedSession): number {
+  return second.playOrder - first.playOrder || (second.id > first.id ? 1 : -1);
 }

@@ -1,7 +1,18 @@
-import type { GameId } from '../constants/games';
+import * as v from 'valibot';
+
+import { GAME_IDS, LEVELS, type GameId } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import { getDefaultOptions } from '../games/options';
 import type { Condition, GameOptions, OptionField } from '../games/types';
+
+/** A game's `optionFields` define its options; `hasOfferedOptions` checks their values. */
+export const conditionSchema = v.object({
+  gameId: v.picklist(GAME_IDS),
+  level: v.picklist(LEVELS),
+  options: v.custom<GameOptions>((options) => typeof options === 'object' && options !== null),
+});
+
+const conditionJsonSchema = v.pipe(v.string(), v.parseJson(), conditionSchema);
 
 export function getDefaultCondition(gameId: GameId): Condition {
   return { gameId, level: 1, options: getDefaultOptions(GAME_DEFINITIONS[gameId].optionFields) };
@@ -25,6 +36,20 @@ export function buildConditionKey(condition: Condition): string {
 /** `conditionKey` must come from `buildConditionKey`; stored keys are validated on read. */
 export function parseConditionKey(conditionKey: string): Condition {
   return JSON.parse(conditionKey) as Condition;
+}
+
+/** True if Setup offers the value of each option. A generator may throw or hang on any other. */
+export function hasOfferedOptions({ gameId, options }: Condition): boolean {
+  return GAME_DEFINITIONS[gameId].optionFields.every((field) =>
+    field.kind === 'switch'
+      ? typeof options[field.key] === 'boolean'
+      : field.choices.some(({ value }) => value === options[field.key]),
+  );
+}
+
+export function isConditionKey(text: string): boolean {
+  const { success, output } = v.safeParse(conditionJsonSchema, text);
+  return success && hasOfferedOptions(output) && buildConditionKey(output) === text;
 }
 
 function describeOption(field: OptionField, options: GameOptions): string | undefined {

@@ -1,68 +1,76 @@
 import type { GameId } from '../constants/games';
+import { canSetBest } from './bests';
 import { isFullSession } from './completion';
 import { parseConditionKey } from './condition';
 import type { ConditionSummaries, ConditionSummary, FinishedSession } from './records';
 
 const RECENT_RESULT_COUNT = 3;
 
-function getLaterTimestamp(first: string | null | undefined, second: string): string {
-  return first && first > second ? first : second;
-}
+const EMPTY_SUMMARY: ConditionSummary = {
+  sessionCount: 0,
+  lastStandardAt: null,
+  lastStandardOrder: 0,
+  lastPlayedAt: '',
+  lastPlayOrder: 0,
+  recentResults: [],
+  hasBest: false,
+};
 
-/** `session` has the condition of `summary` and was played after the sessions in it. */
-export function updateConditionSummary(
-  summary: ConditionSummary | undefined,
-  session: FinishedSession,
-): ConditionSummary {
-  const { sessionCount = 0, lastStandardAt = null, recentResults = [] } = summary ?? {};
-  const lastPlayedAt = getLaterTimestamp(summary?.lastPlayedAt, session.endedAt);
+function addToSummary(summary: ConditionSummary, session: FinishedSession): ConditionSummary {
+  const { endedAt, playOrder, score, answered, correct } = session;
   if (session.mode !== 'standard') {
-    return { sessionCount, lastStandardAt, lastPlayedAt, recentResults };
+    return { ...summary, lastPlayedAt: endedAt, lastPlayOrder: playOrder };
   }
 
-  const { score, answered, correct } = session;
   const result = { score, answered, correct, isFullSession: isFullSession(session) };
   return {
-    sessionCount: sessionCount + 1,
-    lastStandardAt: getLaterTimestamp(lastStandardAt, session.endedAt),
-    lastPlayedAt,
-    recentResults: [result, ...recentResults].slice(0, RECENT_RESULT_COUNT),
+    sessionCount: summary.sessionCount + 1,
+    lastStandardAt: endedAt,
+    lastStandardOrder: playOrder,
+    lastPlayedAt: endedAt,
+    lastPlayOrder: playOrder,
+    recentResults: [result, ...summary.recentResults].slice(0, RECENT_RESULT_COUNT),
+    hasBest: summary.hasBest || canSetBest(session),
   };
 }
 
-/** `sessions` must be ordered newest first. */
-export function computeConditionSummaries(
+/** `sessions` are in order of play, and follow the sessions that `summaries` covers. */
+export function addToSummaries(
+  summaries: ConditionSummaries,
   sessions: readonly FinishedSession[],
 ): ConditionSummaries {
-  const summaries: Record<string, ConditionSummary> = {};
-  for (const session of [...sessions].reverse()) {
-    const { conditionKey } = session;
-    summaries[conditionKey] = updateConditionSummary(summaries[conditionKey], session);
+  const nextSummaries = { ...summaries };
+  for (const session of sessions) {
+    const summary = nextSummaries[session.conditionKey] ?? EMPTY_SUMMARY;
+    nextSummaries[session.conditionKey] = addToSummary(summary, session);
   }
-  return summaries;
+  return nextSummaries;
 }
 
 function selectGameSummaries(summaries: ConditionSummaries, gameId: GameId) {
-  return Object.entries(summaries).filter(
-    ([conditionKey]) => parseConditionKey(conditionKey).gameId === gameId,
-  );
+  return Object.entries(summaries)
+    .filter(([conditionKey]) => parseConditionKey(conditionKey).gameId === gameId)
+    .map(([conditionKey, summary]) => ({ conditionKey, ...summary }));
 }
 
 /** The game's conditions that have a standard session, last played first. */
 function selectPlayedConditions(summaries: ConditionSummaries, gameId: GameId) {
   return selectGameSummaries(summaries, gameId)
-    .flatMap(([conditionKey, { sessionCount, lastStandardAt }]) =>
-      lastStandardAt ? { conditionKey, sessionCount, playedAtMs: Date.parse(lastStandardAt) } : [],
-    )
-    .sort((first, second) => second.playedAtMs - first.playedAtMs);
+    .filter(({ sessionCount }) => sessionCount > 0)
+    .sort((first, second) => second.lastStandardOrder - first.lastStandardOrder);
 }
 
-/** Counts standard sessions; on a tie, returns the condition played last. */
+/**
+ * Counts standard sessions, among the conditions that have a best if there are any. On a tie,
+ * returns the condition played last.
+ */
 export function selectMostPlayedConditionKey(
   summaries: ConditionSummaries,
   gameId: GameId,
 ): string | undefined {
-  const conditions = selectPlayedConditions(summaries, gameId);
+  const playedConditions = selectPlayedConditions(summaries, gameId);
+  const conditionsWithBest = playedConditions.filter(({ hasBest }) => hasBest);
+  const conditions = conditionsWithBest.length > 0 ? conditionsWithBest : playedConditions;
   const maxSessionCount = Math.max(...conditions.map(({ sessionCount }) => sessionCount));
   return conditions.find(({ sessionCount }) => sessionCount === maxSessionCount)?.conditionKey;
 }
@@ -80,7 +88,12 @@ export function selectLastPlayedAt(
   summaries: ConditionSummaries,
   gameId: GameId,
 ): string | undefined {
-  return selectGameSummaries(summaries, gameId)
-    .map(([, summary]) => summary.lastPlayedAt)
-    .reduce<string | undefined>(getLaterTimestamp, undefined);
+  return selectGameSummaries(summaries, gameId).sort(
+    (first, second) => second.lastPlayOrder - first.lastPlayOrder,
+  )[0]?.lastPlayedAt;
+}
+
+/** The `playOrder` of the latest session in any game; 0 if there is none. */
+export function selectLastPlayOrder(summaries: ConditionSummaries): number {
+  return Math.max(0, ...Object.values(summaries).map(({ lastPlayOrder }) => lastPlayOrder));
 }

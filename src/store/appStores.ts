@@ -9,9 +9,10 @@ export type AppStores = ReturnType<typeof createAppStores>;
 export function createAppStores({
   storage,
   idService,
-}: Pick<AppServices, 'storage' | 'idService'>) {
-  const records = createRecordStores(storage);
-  const sessionStore = createSessionStore(records, idService);
+  logService,
+}: Pick<AppServices, 'storage' | 'idService' | 'logService'>) {
+  const records = createRecordStores(storage, logService);
+  const sessionStore = createSessionStore(records, idService, logService);
   const recordsLoaded = records.loadRecords().then((unfinishedRecord) => {
     if (unfinishedRecord) sessionStore.getState().restoreSession(unfinishedRecord);
   });

@@ -1,193 +1,146 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  findOrphanedBlockKeys,
-  readDerivedRecords,
-  readSessionDetail,
-  scanSessions,
-  type DerivedRecords,
-} from '../services/storage/historyReads';
-import { buildItemBlockWrites } from '../services/storage/itemBlocks';
-import {
-  ACTIVE_SESSION_KEY,
-  buildSessionKey,
-  isBestKey,
-  isHistoryKey,
-  SUMMARIES_KEY,
-} from '../services/storage/keys';
-import type { RecordReader } from '../services/storage/recordReader';
-import { createSerialExecutor } from '../services/storage/serialExecutor';
-import type { Write } from '../services/storage/writeOrder';
-import type { WriteQueue } from '../services/storage/writeQueue';
-import {
-  buildDerivedWrites,
-  buildItemBlockRemovals,
-  buildRemoval,
-  buildWrite,
-} from '../services/storage/writes';
-import { isNewBest } from '../session/bests';
-import type { Best, FinishedSession, SessionWithItems } from '../session/records';
-import {
-  addToDerivedRecords,
-  computeDerivedRecords,
-  insertSession,
-  removeFromDerivedRecords,
-} from './historyUpdates';
+import { BATCH_SIZES, processInBatches } from '../services/storage/batches';
+import type { DerivedRepository } from '../services/storage/derivedRepository';
+import type { HistoryRepository } from '../services/storage/historyRepository';
+import { addToBests, isNewBest } from '../session/bests';
+import { addToSummaries, selectLastPlayOrder } from '../session/conditionSummaries';
+import type {
+  Best,
+  ConditionRecords,
+  FinishedSession,
+  Session,
+  SessionWithItems,
+} from '../session/records';
+import { createRebuilder } from './rebuilder';
 
-export interface BestComparison {
+export interface SessionResult extends SessionWithItems<FinishedSession> {
   isNewBest: boolean;
   previousBest: Best | undefined;
 }
 
-export interface HistoryState extends DerivedRecords {
-  /** Newest first; null until `loadSessions`. */
+export type HistoryChange =
+  | { kind: 'finish'; record: SessionWithItems<FinishedSession> }
+  | { kind: 'delete'; session: FinishedSession }
+  | { kind: 'discard' | 'clear' };
+
+export interface HistoryState extends ConditionRecords {
+  /** In reverse order of play; null until `loadSessions`. */
   sessions: readonly FinishedSession[] | null;
-  /** Reads storage on the first call, and again only after a rejected read. */
+  /** False until every session has been read. */
+  hasAllSessions: boolean;
+  /** True while the bests and summaries may disagree with the sessions; they are not stored then. */
+  needsRebuild: boolean;
+  /** A new object for each change. */
+  lastChange: HistoryChange | null;
+  /** Also rebuilds the bests and summaries. Reads storage again only after a rejected read. */
   loadSessions(): Promise<void>;
   /** `items` lacks the items of a block that cannot be read. */
   loadSessionDetail(sessionId: string): Promise<SessionWithItems<FinishedSession> | null>;
-  /** Call once per session. Also removes the stored active session. */
-  saveFinishedSession(record: SessionWithItems<FinishedSession>): BestComparison;
-  deleteSession(sessionId: string): Promise<void>;
-  clearHistory(): Promise<void>;
+  /** Call once per session. */
+  saveFinishedSession(record: SessionWithItems<FinishedSession>): SessionResult;
+  discardSession(session: Session): void;
+  /** Resolves when the bests and summaries are rebuilt. */
+  deleteSession(session: FinishedSession): Promise<void>;
+  clearHistory(): void;
 }
 
-export interface HistoryRepository {
-  store: StoreApi<HistoryState>;
-  loadDerivedRecords(): Promise<void>;
-  /** Saves `session` in one history change with `writes`. */
-  addSession(session: FinishedSession, writes: readonly Write[]): void;
-  /** Enqueues `writes` so that a kill among them makes the next launch rebuild. */
-  commitChange(writes: readonly Write[]): void;
-  /** Empties history and removes the matching keys; false if the keys cannot be listed. */
-  removeAllRecords(shouldRemoveKey: (key: string) => boolean): Promise<boolean>;
+const NO_RECORDS: ConditionRecords = { bests: {}, conditionSummaries: {} };
+
+/** `sessions` are in order of play, and follow the sessions in `records`. */
+function addSessions(records: ConditionRecords, sessions: readonly FinishedSession[]) {
+  return {
+    bests: addToBests(records.bests, sessions),
+    conditionSummaries: addToSummaries(records.conditionSummaries, sessions),
+  };
 }
 
-export function createHistoryRepository(
-  reader: RecordReader,
-  writeQueue: WriteQueue,
-  onRemovalFailure: () => void,
-): HistoryRepository {
-  // Loads and removals never overlap. Only the synchronous `addSession` can run during one.
-  const runSerially = createSerialExecutor();
-  let sessionsAddedDuringLoad: FinishedSession[] | null = null;
-  let areAllSessionsLoaded = false;
-  // False after a rejected read: the bests and summaries in memory may then lack a session.
-  let canSaveDerivedRecords = false;
-
-  const store = createStore<HistoryState>((_setState, getState) => ({
-    bests: {},
-    conditionSummaries: {},
-    sessions: null,
-    loadSessions: () => runSerially(loadSessions),
-    loadSessionDetail: (sessionId) => readSessionDetail(reader, sessionId),
-    saveFinishedSession({ session, items }) {
-      const previousBest = getState().bests[session.conditionKey];
-      const itemWrites = buildItemBlockWrites(session.id, items, 0);
-      addSession(session, [...itemWrites, buildRemoval(ACTIVE_SESSION_KEY)]);
-      return { isNewBest: isNewBest(previousBest, session), previousBest };
-    },
-    deleteSession: (sessionId) => runSerially(() => deleteSession(sessionId)),
-    async clearHistory() {
-      await removeAllRecords(isHistoryKey);
-    },
-  }));
-
-  function commitChange(
-    writes: readonly Write[],
-    { bests, conditionSummaries }: DerivedRecords = store.getState(),
-    sessions = store.getState().sessions,
-  ): void {
-    const derivedWrites = canSaveDerivedRecords
-      ? buildDerivedWrites(store.getState().bests, { bests, conditionSummaries })
-      : [buildRemoval(SUMMARIES_KEY)];
-    writeQueue.enqueueWrites([...writes, ...derivedWrites]);
-    store.setState({ bests, conditionSummaries, sessions });
-  }
-
-  async function loadDerivedRecords(): Promise<void> {
-    const storedRecords = await readDerivedRecords(reader);
-    if (storedRecords !== 'stale' && storedRecords !== 'unreadable') {
-      canSaveDerivedRecords = true;
-      store.setState(storedRecords);
-      return;
-    }
-
-    const { keys, sessions, isComplete } = await scanSessions(reader);
-    const derivedRecords = computeDerivedRecords(sessions);
-    store.setState(derivedRecords);
-    canSaveDerivedRecords = storedRecords === 'stale' && isComplete;
-    if (!canSaveDerivedRecords) return;
-
-    const obsoleteKeys = [
-      ...keys.filter(isBestKey),
-      ...(await findOrphanedBlockKeys(reader, keys)),
-    ];
-    // A best that still exists replaces the removal of its key.
-    commitChange([...obsoleteKeys.map(buildRemoval), ...buildDerivedWrites({}, derivedRecords)]);
-  }
-
-  async function loadSessions(): Promise<void> {
-    if (areAllSessionsLoaded) return;
-    sessionsAddedDuringLoad = [];
-    const scan = await scanSessions(reader);
-    const sessions = sessionsAddedDuringLoad.reduce(insertSession, scan.sessions);
-    sessionsAddedDuringLoad = null;
-    areAllSessionsLoaded = scan.isComplete;
-    store.setState({ sessions });
-  }
-
-  function addSession(session: FinishedSession, writes: readonly Write[]): void {
-    const state = store.getState();
-    sessionsAddedDuringLoad?.push(session);
-    commitChange(
-      [...writes, buildWrite(buildSessionKey(session.id), session)],
-      addToDerivedRecords(state, session),
-      state.sessions && insertSession(state.sessions, session),
-    );
-  }
-
-  async function deleteSession(sessionId: string): Promise<void> {
-    await loadSessions();
-    const state = store.getState();
-    const sessions = state.sessions ?? [];
-    const session = sessions.find(({ id }) => id === sessionId);
-    if (!session) {
-      if (!areAllSessionsLoaded) onRemovalFailure();
-      return;
-    }
-
-    if (!areAllSessionsLoaded) canSaveDerivedRecords = false;
-    const remainingSessions = sessions.filter((candidate) => candidate !== session);
-    commitChange(
-      [buildRemoval(buildSessionKey(sessionId)), ...buildItemBlockRemovals(session)],
-      removeFromDerivedRecords(state, session, remainingSessions),
-      remainingSessions,
-    );
-    await writeQueue.flushWrites();
-  }
-
-  function removeAllRecords(shouldRemoveKey: (key: string) => boolean): Promise<boolean> {
-    return runSerially(async () => {
-      // A flush that is recovering a locked key may still add a record.
-      await writeQueue.flushWrites();
-      const keys = await reader.listKeys();
-      if (!keys) {
-        onRemovalFailure();
-        return false;
-      }
-
-      canSaveDerivedRecords = true;
-      writeQueue.unlockKey(ACTIVE_SESSION_KEY);
-      commitChange(
-        [ACTIVE_SESSION_KEY, ...keys.filter(shouldRemoveKey)].map(buildRemoval),
-        computeDerivedRecords([]),
-        [],
-      );
-      await writeQueue.flushWrites();
-      return true;
+export function createHistoryStore(
+  history: HistoryRepository,
+  derived: DerivedRepository,
+): StoreApi<HistoryState> {
+  return createStore<HistoryState>((set, get) => {
+    const rebuildRecords = createRebuilder({
+      getRevision: () => get().lastChange,
+      async computeResult() {
+        const { records: sessions, isComplete } = get().hasAllSessions
+          ? { records: get().sessions ?? [], isComplete: true }
+          : await history.readSessions();
+        let records = NO_RECORDS;
+        await processInBatches(sessions.slice().reverse(), BATCH_SIZES.loadedSessions, (batch) => {
+          records = addSessions(records, batch);
+        });
+        return { sessions, isComplete, records };
+      },
+      applyResult({ sessions, isComplete, records }) {
+        if (isComplete) {
+          derived.saveConditionRecords(records);
+          set({ ...records, sessions, hasAllSessions: true, needsRebuild: false });
+        } else {
+          // Records from a part of the sessions only fill the gaps in those that are known.
+          const bests = { ...records.bests, ...get().bests };
+          const conditionSummaries = { ...records.conditionSummaries, ...get().conditionSummaries };
+          set({ bests, conditionSummaries, sessions });
+        }
+      },
     });
-  }
 
-  return { store, loadDerivedRecords, addSession, commitChange, removeAllRecords };
+    function commitChange(lastChange: HistoryChange, update: Partial<HistoryState> = {}): void {
+      set({ ...update, lastChange });
+      if (get().needsRebuild) void rebuildRecords();
+      else derived.saveConditionRecords(get());
+    }
+
+    return {
+      ...NO_RECORDS,
+      sessions: null,
+      hasAllSessions: false,
+      needsRebuild: true,
+      lastChange: null,
+
+      async loadSessions() {
+        if (get().needsRebuild || !get().hasAllSessions) await rebuildRecords();
+      },
+
+      loadSessionDetail: history.readSessionDetail,
+
+      saveFinishedSession({ session: endedSession, items }) {
+        const { bests, conditionSummaries, sessions } = get();
+        const minPlayOrder = selectLastPlayOrder(conditionSummaries) + 1;
+        const playOrder = Math.max(endedSession.playOrder, minPlayOrder);
+        const session = { ...endedSession, playOrder };
+        const record = { session, items };
+        history.saveSession(record);
+        commitChange(
+          { kind: 'finish', record },
+          { ...addSessions(get(), [session]), sessions: sessions && [session].concat(sessions) },
+        );
+        const previousBest = bests[session.conditionKey];
+        return { ...record, previousBest, isNewBest: isNewBest(previousBest, session) };
+      },
+
+      discardSession(session) {
+        history.removeSession(session);
+        commitChange({ kind: 'discard' });
+      },
+
+      async deleteSession(session) {
+        const sessions = get().sessions?.filter(({ id }) => id !== session.id) ?? null;
+        const bests = Object.fromEntries(
+          Object.entries(get().bests).filter(([, best]) => best.sessionId !== session.id),
+        );
+        history.removeSession(session);
+        commitChange({ kind: 'delete', session }, { sessions, bests, needsRebuild: true });
+        await rebuildRecords();
+        // After a rejected read, Home would lack this condition's best until the next rebuild.
+        await get().loadSessions();
+      },
+
+      clearHistory() {
+        history.removeHistory();
+        const update = { ...NO_RECORDS, sessions: [], hasAllSessions: true, needsRebuild: false };
+        commitChange({ kind: 'clear' }, update);
+      },
+    };
+  });
 }

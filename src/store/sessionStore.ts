@@ -2,16 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readClock } from '../services/clock';
 import type { IdService } from '../services/ids';
-import { finishSession } from '../session/completion';
+import type { LogService } from '../services/log';
 import { createSessionState, restoreSessionState } from '../session/initialState';
-import type { FinishedSession, SessionWithItems } from '../session/records';
+import type { SessionWithItems } from '../session/records';
 import { reduceSession, type SessionEvent } from '../session/reducer';
 import type { SessionRequest } from '../session/requests';
 import { isPaused, isUnfinished, type SessionState } from '../session/state';
-import type { BestComparison } from './historyStore';
+import type { SessionResult } from './historyStore';
 import type { RecordStores } from './recordStores';
 
-export type SessionResult = SessionWithItems<FinishedSession> & BestComparison;
+export type { SessionResult };
 
 export interface SessionStoreState {
   /** A finished state stays until the next start, so that Play can read it while it unmounts. */
@@ -20,6 +20,7 @@ export interface SessionStoreState {
   result: SessionResult | null;
   /** Returns false, and starts nothing, while another session is unfinished. */
   startSession(request: SessionRequest): boolean;
+  /** A session that cannot continue is ended, and becomes `result`. */
   restoreSession(record: SessionWithItems): void;
   dispatchEvent(event: SessionEvent): void;
   discardSession(): void;
@@ -29,15 +30,18 @@ export interface SessionStoreState {
 export function createSessionStore(
   records: RecordStores,
   idService: IdService,
+  logService: LogService,
 ): StoreApi<SessionStoreState> {
-  /** A session with no answers is discarded and has no result. */
-  function saveResult({ session, items }: SessionWithItems, endedAt: string): SessionResult | null {
-    if (session.answered === 0) {
-      records.discardActiveSession(session);
+  /** Null if the session cannot continue. */
+  function restoreState(record: SessionWithItems): SessionState | null {
+    // The next question depends on every earlier item.
+    if (record.items.length !== record.session.answered) return null;
+    try {
+      return restoreSessionState(record, readClock());
+    } catch (error) {
+      logService.logError(`session ${record.session.id} could not be restored`, error);
       return null;
     }
-    const record = { session: finishSession(session, endedAt), items };
-    return { ...record, ...records.historyStore.getState().saveFinishedSession(record) };
   }
 
   return createStore<SessionStoreState>((set, get) => ({
@@ -59,9 +63,8 @@ export function createSessionStore(
     },
 
     restoreSession(record) {
-      const sessionState = restoreSessionState(record, readClock());
-      if (sessionState) set({ sessionState });
-      else saveResult(record, record.items.at(-1)?.answeredAt ?? record.session.startedAt);
+      const sessionState = restoreState(record);
+      set(sessionState ? { sessionState } : { result: records.endSession(record) });
     },
 
     dispatchEvent(event) {
@@ -70,7 +73,9 @@ export function createSessionStore(
       const now = readClock();
       const sessionState = reduceSession(previousState, event, now);
       if (sessionState.phase.kind === 'finished') {
-        set({ sessionState, result: saveResult(sessionState, now.isoTime) });
+        // A session with no answers returns to where it started, which may be Results.
+        const result = records.endSession(sessionState, now.isoTime) ?? get().result;
+        set({ sessionState, result });
         return;
       }
       set({ sessionState });
@@ -86,7 +91,7 @@ export function createSessionStore(
         sessionState: reduceSession(sessionState, { type: 'end' }, readClock()),
         result: null,
       });
-      records.discardActiveSession(sessionState.session);
+      records.historyStore.getState().discardSession(sessionState.session);
     },
 
     clearResult() {

@@ -1,7 +1,9 @@
-import { computeBests, isNewBest, updateBest } from '../../src/session/bests';
+import { addToBests, isNewBest } from '../../src/session/bests';
 import { createSessionFixture } from '../support/recordFixtures';
 
 const UNLIMITED = { options: { questionCount: null }, isFullSet: false };
+
+const computeBests = (sessions) => addToBests({}, sessions);
 
 test.each([
   ['a full set', {}, true],
@@ -16,7 +18,7 @@ test.each([
   const session = createSessionFixture(overrides);
 
   expect(isNewBest(undefined, session)).toBe(isEligible);
-  expect(updateBest(undefined, session) !== undefined).toBe(isEligible);
+  expect(session.conditionKey in computeBests([session])).toBe(isEligible);
 });
 
 test('a best describes the session with the highest score', () => {
@@ -35,21 +37,11 @@ test('a best describes the session with the highest score', () => {
   });
 });
 
-test('the earlier of two equal scores holds the best, in either order', () => {
-  const laterSession = createSessionFixture({ endedAt: '2027-01-02T10:00:00.000Z' });
-  const earlierSession = createSessionFixture({ endedAt: '2027-01-01T10:00:00.000Z' });
-  const expectedBests = computeBests([earlierSession]);
+test('of two equal scores, the one played first is the best, whatever their timestamps', () => {
+  const firstSession = createSessionFixture({ endedAt: '2027-01-02T10:00:00.000Z' });
+  const secondSession = createSessionFixture({ endedAt: '2020-01-01T10:00:00.000Z' });
 
-  expect(computeBests([earlierSession, laterSession])).toEqual(expectedBests);
-  expect(computeBests([laterSession, earlierSession])).toEqual(expectedBests);
-});
-
-test('an equal score is not a new best, even with an earlier timestamp', () => {
-  const best = updateBest(undefined, createSessionFixture());
-
-  expect(isNewBest(best, createSessionFixture({ endedAt: '2020-01-01T10:00:00.000Z' }))).toBe(
-    false,
-  );
+  expect(computeBests([firstSession, secondSession])).toEqual(computeBests([firstSession]));
 });
 
 test('each condition has its own best', () => {

@@ -1,5 +1,5 @@
 import {
-  computeConditionSummaries,
+  addToSummaries,
   selectLastPlayedAt,
   selectLastPlayedConditionKey,
   selectMostPlayedConditionKey,
@@ -18,7 +18,7 @@ function summarizeSessions(...sessionOverrides) {
   const sessions = sessionOverrides.map((overrides, index) =>
     createSessionFixture({ endedAt: getTimestamp(index + 1), ...overrides }),
   );
-  return computeConditionSummaries(sessions.reverse());
+  return addToSummaries({}, sessions);
 }
 
 test('keeps the latest three results, newest first', () => {
@@ -36,18 +36,32 @@ test('keeps the latest three results, newest first', () => {
   ]);
 });
 
-test.each(['replay', 'practice'])('a %s session changes only lastPlayedAt', (mode) => {
+test.each(['replay', 'practice'])('a %s session changes only the last play', (mode) => {
   expect(summarizeSessions({}, { mode })[LEVEL_1_KEY]).toEqual({
     ...summarizeSessions({})[LEVEL_1_KEY],
+    lastPlayedAt: getTimestamp(2),
+    lastPlayOrder: Date.parse(getTimestamp(2)),
+  });
+});
+
+test('the timestamps follow the order of play when the wall clock moves back', () => {
+  expect(summarizeSessions({ endedAt: getTimestamp(9) }, {})[LEVEL_1_KEY]).toMatchObject({
+    lastStandardAt: getTimestamp(2),
     lastPlayedAt: getTimestamp(2),
   });
 });
 
-test('timestamps stay at their maximum when the wall clock moves back', () => {
-  expect(summarizeSessions({ endedAt: getTimestamp(9) }, {})[LEVEL_1_KEY]).toMatchObject({
-    lastStandardAt: getTimestamp(9),
-    lastPlayedAt: getTimestamp(9),
-  });
+test('the most-played condition is one with a best, if any has one', () => {
+  const endedEarly = { level: 2, isFullSet: false };
+  const summaries = summarizeSessions({}, endedEarly, endedEarly);
+
+  expect(selectMostPlayedConditionKey(summaries, 'percentage')).toBe(LEVEL_1_KEY);
+});
+
+test('a game with no best still has a most-played condition', () => {
+  const summaries = summarizeSessions({ isFullSet: false });
+
+  expect(selectMostPlayedConditionKey(summaries, 'percentage')).toBe(LEVEL_1_KEY);
 });
 
 test('the most-played condition has the most standard sessions', () => {

@@ -26,7 +26,7 @@ export async function relaunchStores({ closedMs = 0 } = {}) {
 /** Creates the real stores on fake timers, with no renderer. */
 export async function launchStores(storage = createMemoryStorage()) {
   jest.useFakeTimers({ now: new Date('2027-01-11T10:00:00Z') });
-  services = { storage, idService: createIdService() };
+  services = { storage, idService: createIdService(), logService: { logError: jest.fn() } };
   await relaunchStores();
 }
 

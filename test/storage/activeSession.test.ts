@@ -47,6 +47,25 @@ test('a pause does not write a full block again', async () => {
   expect(await recordLastSave(50, 50)).toMatchObject([{ keys: ['activeSession'] }]);
 });
 
+test.each([
+  [120, ['item:active:100']],
+  [100, []],
+])('finishing after %i answers writes only the blocks %j', async (answered, expectedKeys) => {
+  const storage = recordCalls(createMemoryStorage());
+  const stores = await launchRecordStores(storage);
+  const record = createActiveRecord('active', answered);
+  stores.saveActiveSession(record);
+  await stores.flushWrites();
+  storage.calls.length = 0;
+
+  stores.endSession(record);
+  await stores.flushWrites();
+
+  const writtenKeys = storage.calls.flatMap(({ keys }) => keys);
+  expect(writtenKeys.filter((key) => key.startsWith('item:'))).toEqual(expectedKeys);
+  expect((await loadAllRecords(storage)).finishedRecords[0].items).toEqual(record.items);
+});
+
 test('pads a short record to 1,025 characters', async () => {
   const storage = await storeActiveRecord(createActiveRecord('active', 0));
 
@@ -66,7 +85,7 @@ test('discarding removes the record and its item blocks', async () => {
   const storage = await storeActiveRecord(createActiveRecord('active', 120));
   const stores = await launchRecordStores(storage);
 
-  stores.discardActiveSession(stores.activeRecord.session);
+  stores.getHistory().discardSession(stores.activeRecord.session);
   await stores.flushWrites();
 
   expect([...storage.entries.keys()]).toEqual(['formatVersion']);

@@ -20,7 +20,8 @@ test('a session saved in AsyncStorage loads at the next launch', async () => {
 });
 
 test('Reset empties AsyncStorage', async () => {
-  await stores.resetAllData();
+  stores.resetAllData();
+  await stores.flushWrites();
 
   expect(await deviceStorage.getAllKeys()).toEqual([]);
   expect(await deviceStorage.getItem('formatVersion')).toBeNull();

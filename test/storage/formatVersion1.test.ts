@@ -1,7 +1,16 @@
 // The fixture stands for data on players' phones. Never regenerate it; migrate it on read.
+import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import storedEntries from '../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { expectConsistentDerivedRecords, isWrite, loadAllRecords, recordCalls } from './harness';
+import {
+  expectConsistentDerivedRecords,
+  isKeyListing,
+  isWrite,
+  launchAppStores,
+  launchRecordStores,
+  loadAllRecords,
+  recordCalls,
+} from './harness';
 
 let storage;
 let records;
@@ -53,6 +62,47 @@ test('opens the bests and summaries', () => {
   expectConsistentDerivedRecords(records);
 });
 
-test('needs no repair', () => {
-  expect(storage.calls.filter(isWrite)).toEqual([]);
+test('needs no repair, and gains only the skill states', () => {
+  expect(storage.calls.filter(isWrite)).toMatchObject([{ keys: ['skillStates'] }]);
+});
+
+test('launches without reading history', async () => {
+  const recordedStorage = recordCalls(createMemoryStorage(storedEntries));
+
+  await launchRecordStores(recordedStorage);
+
+  expect(recordedStorage.calls.filter(isKeyListing)).toEqual([]);
+});
+
+test('schedules each miss from its UTC date', () => {
+  const states = Object.values(records.skillStates).flatMap(Object.values);
+
+  expect(new Set(states.flatMap(({ dueDate }) => dueDate ?? []))).toEqual(new Set(['2027-01-05']));
+});
+
+test('rebuilds any best whose key is missing', async () => {
+  for (const key of Object.keys(records.bests)) {
+    const damagedStorage = createMemoryStorage(storedEntries);
+    damagedStorage.entries.delete(`best:${key}`);
+
+    expect((await launchRecordStores(damagedStorage)).getHistory().bests).toEqual(records.bests);
+  }
+});
+
+test('saves every answer of the unfinished session when its generator has changed', async () => {
+  const generatorVersion = jest.replaceProperty(
+    GAME_DEFINITIONS.percentage,
+    'generatorVersion',
+    99,
+  );
+  const updatedStorage = createMemoryStorage(storedEntries);
+
+  await launchAppStores(updatedStorage);
+  generatorVersion.restore();
+
+  const updatedRecords = await loadAllRecords(updatedStorage);
+  const [endedRecord, ...earlierRecords] = updatedRecords.finishedRecords;
+  expect(endedRecord.items).toEqual(records.activeRecord.items);
+  expect(earlierRecords).toEqual(records.finishedRecords);
+  expectConsistentDerivedRecords(updatedRecords);
 });

@@ -1,5 +1,7 @@
-import { computeBests } from '../../src/session/bests';
-import { computeConditionSummaries } from '../../src/session/conditionSummaries';
+import { addToBests } from '../../src/session/bests';
+import { addToSummaries } from '../../src/session/conditionSummaries';
+import { addToSkillStates } from '../../src/session/skillStates';
+import { createAppStores } from '../../src/store/appStores';
 import { createRecordStores } from '../../src/store/recordStores';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { createItemFixtures, createSessionFixture } from '../support/recordFixtures';
@@ -18,7 +20,7 @@ export function createFinishedRecord(overrides = {}) {
 
 /** An Unlimited session after `answered` correct answers. */
 export function createActiveRecord(id, answered) {
-  return createFinishedRecord({
+  const record = createFinishedRecord({
     id,
     answered,
     score: answered,
@@ -27,6 +29,8 @@ export function createActiveRecord(id, answered) {
     isFullSet: false,
     options: { questionCount: null },
   });
+  delete record.session.playOrder;
+  return record;
 }
 
 /** Awaits `beforeCall({ method, keys, value })` before each call to `storage`. */
@@ -83,12 +87,15 @@ export function copyEntries(storage) {
 }
 
 export async function launchRecordStores(storage) {
-  const stores = createRecordStores(storage);
+  const logError = jest.fn();
+  const stores = createRecordStores(storage, { logError });
   const activeRecord = await stores.loadRecords();
   await stores.flushWrites();
   return {
     ...stores,
     activeRecord,
+    logError,
+    getSkills: stores.skillStore.getState,
     getHistory: stores.historyStore.getState,
     getSettings: () => stores.settingsStore.getState().settings,
     updateSettings: stores.settingsStore.getState().updateSettings,
@@ -96,11 +103,28 @@ export async function launchRecordStores(storage) {
   };
 }
 
+/** Also restores the unfinished session, or ends it. */
+export async function launchAppStores(storage) {
+  const stores = createAppStores({ storage, logService: { logError: jest.fn() } });
+  await stores.recordsLoaded;
+  await stores.flushWrites();
+  return stores;
+}
+
+/** Loads the sessions and the skill states, and attempts every pending write. */
+export async function settleStores(stores) {
+  await stores.getHistory().loadSessions();
+  await stores.getSkills().loadSkillStates();
+  await stores.flushWrites();
+}
+
 /** Launches on `storage` and returns everything that the player can see. */
 export async function loadAllRecords(storage) {
   const stores = await launchRecordStores(storage);
-  await stores.getHistory().loadSessions();
-  const { sessions, bests, conditionSummaries, loadSessionDetail } = stores.getHistory();
+  // Taken before `loadSessions`, which would correct stored values that are wrong.
+  const { bests, conditionSummaries } = stores.getHistory();
+  await settleStores(stores);
+  const { sessions, loadSessionDetail } = stores.getHistory();
   return {
     settings: stores.getSettings(),
     activeRecord: stores.activeRecord,
@@ -108,12 +132,16 @@ export async function loadAllRecords(storage) {
     sessions,
     bests,
     conditionSummaries,
+    skillStates: stores.getSkills().skillStates,
   };
 }
 
-export function expectConsistentDerivedRecords({ sessions, bests, conditionSummaries }) {
-  expect(bests).toEqual(computeBests(sessions));
-  expect(conditionSummaries).toEqual(computeConditionSummaries(sessions));
+export function expectConsistentDerivedRecords(records) {
+  const recordsInPlayOrder = records.finishedRecords.toReversed();
+  const sessions = recordsInPlayOrder.map(({ session }) => session);
+  expect(records.bests).toEqual(addToBests({}, sessions));
+  expect(records.conditionSummaries).toEqual(addToSummaries({}, sessions));
+  expect(records.skillStates).toEqual(recordsInPlayOrder.reduce(addToSkillStates, {}));
 }
 
 export async function storeActiveRecord(activeRecord, storage = createMemoryStorage()) {

@@ -1,12 +1,16 @@
 import * as fc from 'fast-check';
 
-import { DEFAULT_SETTINGS } from '../../src/constants/settings';
-import { computeBests } from '../../src/session/bests';
+import { createRandomSource, shuffleElements } from '../../src/games/random';
+import {
+  selectLastPlayedAt,
+  selectLastPlayedConditionKey,
+} from '../../src/session/conditionSummaries';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { createStorageWithHistory } from '../support/recordFixtures';
 import {
   blockCalls,
   createFinishedRecord,
+  expectConsistentDerivedRecords,
   isKeyListing,
   isWrite,
   launchRecordStores,
@@ -43,14 +47,31 @@ describe('saveFinishedSession', () => {
     expect(comparison).toMatchObject({ isNewBest, previousBest: { sessionId: 'low' } });
   });
 
-  test('inserts into loaded sessions by end time', async () => {
-    const stores = await launchRecordStores(await createStorageWithHistory([HIGH_RECORD]));
+  test('lists the session first, even if its timestamp is earlier', async () => {
+    const storage = await createStorageWithHistory([HIGH_RECORD]);
+    const stores = await launchRecordStores(storage);
     await stores.getHistory().loadSessions();
 
     stores.getHistory().saveFinishedSession(LOW_RECORD);
+    await stores.flushWrites();
 
-    expect(stores.getHistory().sessions).toEqual([HIGH_RECORD.session, LOW_RECORD.session]);
+    expect(stores.getHistory().sessions).toMatchObject([{ id: 'low' }, { id: 'high' }]);
+    expect((await loadAllRecords(storage)).sessions).toEqual(stores.getHistory().sessions);
   });
+
+  test.each([false, true])(
+    'a session dated 2100 is last played only until the next one (after a rebuild: %s)',
+    async (isRebuilt) => {
+      const futureRecord = createFinishedRecord({ level: 4, endedAt: '2100-01-01T10:00:00.000Z' });
+      const storage = await createStorageWithHistory([futureRecord, LOW_RECORD]);
+      if (isRebuilt) storage.entries.delete('conditionSummaries');
+
+      const { conditionSummaries } = await loadAllRecords(storage);
+
+      expect(selectLastPlayedAt(conditionSummaries, 'percentage')).toBe(LOW_RECORD.session.endedAt);
+      expect(selectLastPlayedConditionKey(conditionSummaries, 'percentage')).toBe(conditionKey);
+    },
+  );
 
   test('a tie keeps the best after the wall clock is set back', async () => {
     const firstRecord = createFinishedRecord({ score: 5, endedAt: '2027-01-02T10:00:00.000Z' });
@@ -63,15 +84,13 @@ describe('saveFinishedSession', () => {
     expect(Object.values(bests)).toMatchObject([{ sessionId: firstRecord.session.id }]);
   });
 
-  test('stores the best scores that a rebuild would compute, however the wall clock moves', async () => {
-    const listBestScores = (bests) => Object.values(bests).map((best) => best.bestScore);
+  test('stores the records that a rebuild would compute, however the wall clock moves', async () => {
     const resultArbitrary = fc.record({ score: fc.nat(3), day: fc.integer({ min: 1, max: 4 }) });
     const property = fc.asyncProperty(fc.array(resultArbitrary), async (results) => {
       const records = results.map(({ score, day }) =>
         createFinishedRecord({ score, endedAt: `2027-01-0${day}T10:00:00.000Z` }),
       );
-      const { bests, sessions } = await loadAllRecords(await createStorageWithHistory(records));
-      expect(listBestScores(bests)).toEqual(listBestScores(computeBests(sessions)));
+      expectConsistentDerivedRecords(await loadAllRecords(await createStorageWithHistory(records)));
     });
 
     await fc.assert(property, { seed: 1, numRuns: 50 });
@@ -79,22 +98,31 @@ describe('saveFinishedSession', () => {
 });
 
 describe('reading', () => {
-  test('sessions load newest first, whatever the order of the keys', async () => {
-    const records = Array.from({ length: 9 }, () => createFinishedRecord()).reverse();
-    const orderArbitrary = fc.shuffledSubarray(records, { minLength: records.length });
-    const property = fc.asyncProperty(orderArbitrary, async (shuffledRecords) => {
-      const storage = await createStorageWithHistory(shuffledRecords);
-      expect((await loadAllRecords(storage)).finishedRecords).toEqual(records);
-    });
+  test.each([9, 1100])(
+    '%i sessions load newest first, whatever the order of the keys',
+    async (count) => {
+      const sessions = Array.from(
+        { length: count },
+        () => createFinishedRecord().session,
+      ).reverse();
+      const entries = shuffleElements(createRandomSource(1, 'keys', 0), sessions).map((session) => [
+        `session:${session.id}`,
+        JSON.stringify(session),
+      ]);
 
-    await fc.assert(property, { seed: 1, numRuns: 20 });
-  });
+      const stores = await launchRecordStores(createMemoryStorage(Object.fromEntries(entries)));
 
-  test('launch leaves sessions unloaded, also after a rebuild', async () => {
-    const storage = await createStorageWithHistory([LOW_RECORD]);
-    storage.entries.delete('conditionSummaries');
+      expect(stores.getHistory().sessions).toEqual(sessions);
+    },
+  );
 
-    expect((await launchRecordStores(storage)).getHistory().sessions).toBeNull();
+  test('loading an intact history writes nothing', async () => {
+    const practiceRecord = createFinishedRecord({ level: 2, mode: 'practice' });
+    const storage = recordCalls(await createStorageWithHistory([LOW_RECORD, practiceRecord]));
+
+    await loadAllRecords(storage);
+
+    expect(storage.calls.filter(isWrite)).toEqual([]);
   });
 
   test('the list and the detail include a session whose writes are pending', async () => {
@@ -111,7 +139,7 @@ describe('reading', () => {
     const storage = await createStorageWithHistory([LOW_RECORD]);
     const stores = await launchRecordStores(rejectCalls(storage, isWrite));
 
-    await stores.getHistory().deleteSession('low');
+    await stores.getHistory().deleteSession(LOW_RECORD.session);
 
     expect(await stores.getHistory().loadSessionDetail('low')).toBeNull();
   });
@@ -173,77 +201,21 @@ describe('history size', () => {
   test('a small history loads without a timer', async () => {
     jest.useFakeTimers();
 
-    expect((await loadAllRecords(await createStorageOfSize(100))).sessions).toHaveLength(100);
+    expect((await loadAllRecords(await createStorageOfSize(50))).sessions).toHaveLength(50);
   });
 
-  test('a delete from loaded sessions reads nothing', async () => {
-    const storage = recordCalls(await createStorageWithHistory([LOW_RECORD, HIGH_RECORD]));
+  test("a delete from loaded sessions reads only its own level's answers", async () => {
+    const records = [LOW_RECORD, HIGH_RECORD, createFinishedRecord({ level: 2 })];
+    const storage = recordCalls(await createStorageWithHistory(records));
     const stores = await launchRecordStores(storage);
     await stores.getHistory().loadSessions();
     storage.calls.length = 0;
 
-    await stores.getHistory().deleteSession('high');
+    await stores.getHistory().deleteSession(HIGH_RECORD.session);
+    await stores.getSkills().loadSkillStates();
 
-    expect(storage.calls.filter((call) => !isWrite(call))).toEqual([]);
-  });
-});
-
-describe('removing', () => {
-  let storage;
-  let stores;
-
-  beforeEach(async () => {
-    storage = await createStorageWithHistory([LOW_RECORD, HIGH_RECORD]);
-    stores = await launchRecordStores(storage);
-  });
-
-  test('deleting the best session passes the best to the next highest', async () => {
-    await stores.getHistory().deleteSession('high');
-
-    expect(stores.getHistory().bests[conditionKey].sessionId).toBe('low');
-    expect((await loadAllRecords(storage)).bests).toEqual(stores.getHistory().bests);
-  });
-
-  test('concurrent deletes of every session leave no history key', async () => {
-    await Promise.all(['low', 'high', 'high'].map(stores.getHistory().deleteSession));
-
-    expect([...storage.entries.keys()]).toEqual(['formatVersion']);
-    expect(stores.getHistory().bests).toEqual({});
-  });
-
-  test('Clear all removes even corrupt history, and keeps the settings', async () => {
-    stores.updateSettings({ haptics: false });
-    storage.entries.set('session:corrupt', '{');
-
-    await stores.getHistory().clearHistory();
-
-    expect([...storage.entries.keys()]).toEqual(['formatVersion', 'settings']);
-  });
-
-  test('Clear all during a load leaves the list empty', async () => {
-    await Promise.all([stores.getHistory().loadSessions(), stores.getHistory().clearHistory()]);
-
-    expect(stores.getHistory().sessions).toEqual([]);
-  });
-
-  test('Reset empties storage and every store', async () => {
-    stores.updateSettings({ haptics: false });
-    storage.entries.set('unknownKey', '1');
-
-    await stores.resetAllData();
-
-    const { sessions, bests, conditionSummaries } = stores.getHistory();
-    expect(storage.entries.size).toBe(0);
-    expect([sessions, bests, conditionSummaries]).toEqual([[], {}, {}]);
-    expect(stores.getSettings()).toEqual(DEFAULT_SETTINGS);
-  });
-
-  test('the first write after Reset stores the format version again', async () => {
-    await stores.resetAllData();
-
-    stores.updateSettings({ haptics: false });
-    await stores.flushWrites();
-
-    expect(storage.entries.get('formatVersion')).toBe('1');
+    expect(storage.calls.filter((call) => !isWrite(call))).toMatchObject([
+      { keys: ['item:low:0'] },
+    ]);
   });
 });

@@ -1,50 +1,85 @@
+import * as v from 'valibot';
+
+import { GAME_IDS } from '../../src/constants/games';
+import { GAME_DEFINITIONS } from '../../src/games/definitions';
+import { addToSummaries } from '../../src/session/conditionSummaries';
 import {
-  bestSchema,
   finishedSessionSchema,
-  parseRecord,
   summariesSchema,
-} from '../../src/services/storage/schemas';
-import { updateBest } from '../../src/session/bests';
-import { updateConditionSummary } from '../../src/session/conditionSummaries';
+  unfinishedSessionSchema,
+} from '../../src/session/records';
+import { listConditions } from '../support/conditions';
 import { createSessionFixture } from '../support/recordFixtures';
 
 const SESSION = createSessionFixture();
-
-function parseValue(value, schema) {
-  return parseRecord(JSON.stringify(value), schema);
-}
+const SUMMARY = addToSummaries({}, [SESSION])[SESSION.conditionKey];
 
 test.each([
-  ['is not JSON', 'percentage'],
-  ['names an object property', 'constructor'],
-  ['has an unknown game', SESSION.conditionKey.replace('percentage', 'chess')],
-  ['has an unknown level', SESSION.conditionKey.replace('"level":1', '"level":7')],
-  ['lacks an option', SESSION.conditionKey.replace('"calculator":false,', '')],
-  ['is not canonical', ` ${SESSION.conditionKey}`],
-])('a record is invalid if its conditionKey %s', (_name, conditionKey) => {
-  const best = updateBest(undefined, SESSION);
-  const summary = updateConditionSummary(undefined, SESSION);
-  const summaries = { [SESSION.conditionKey]: summary, [conditionKey]: summary };
-
-  expect(parseValue({ ...SESSION, conditionKey }, finishedSessionSchema)).toBeUndefined();
-  expect(parseValue({ ...best, conditionKey }, bestSchema)).toBeUndefined();
-  expect(parseValue(summaries, summariesSchema)).toBeUndefined();
+  ['is canonical', true, SESSION.conditionKey],
+  ['is not JSON', false, 'percentage'],
+  ['names an object property', false, 'constructor'],
+  ['has an unknown game', false, SESSION.conditionKey.replace('percentage', 'chess')],
+  ['has an unknown level', false, SESSION.conditionKey.replace('"level":1', '"level":7')],
+  ['lacks an option', false, SESSION.conditionKey.replace('"calculator":false,', '')],
+  ['has a value that is not offered', false, SESSION.conditionKey.replace(':10', ':1000000')],
+  ['is not canonical', false, ` ${SESSION.conditionKey}`],
+])('summaries with a key that %s are valid: %s', (_name, isValid, conditionKey) => {
+  expect(v.is(summariesSchema, { [conditionKey]: SUMMARY })).toBe(isValid);
 });
 
 test.each([
   { endedAt: null },
   { endedAt: 'yesterday' },
+  { endedAt: '2027-01-08T10:00:00+05' },
   { status: 'paused' },
-  { answered: -1 },
+  { answered: 0 },
   { answered: 1e15 },
   { score: '7' },
-  { level: 2 },
+  { durationMs: Infinity },
+  { options: null },
 ])('a finished session changed to %j is invalid', (change) => {
-  expect(parseValue({ ...SESSION, ...change }, finishedSessionSchema)).toBeUndefined();
+  expect(v.is(finishedSessionSchema, { ...SESSION, ...change })).toBe(false);
 });
 
-test.each([{ durationMs: 1234.56 }, { futureField: true }])('a session keeps %j', (change) => {
-  const session = { ...SESSION, ...change };
+test.each([
+  { futureField: true },
+  { playOrder: undefined },
+  { playOrder: 1e300 },
+  { conditionKey: '' },
+])('a finished session changed to %p opens as it was', (change) => {
+  expect(v.parse(finishedSessionSchema, { ...SESSION, ...change })).toEqual(SESSION);
+});
 
-  expect(parseValue(session, finishedSessionSchema)).toEqual(session);
+test.each([
+  [{}, true],
+  [{ options: { stepsBack: 0 } }, false],
+  [{ options: { stepsBack: 25 } }, false],
+  [{ options: { questionCount: 1_000_000 } }, false],
+  [{ questionCount: 1_000_000 }, false],
+])('an unfinished N-back session with %j is valid: %s', (overrides, isValid) => {
+  const session = createSessionFixture({ gameId: 'nback', status: 'paused', ...overrides });
+
+  expect(v.is(unfinishedSessionSchema, session)).toBe(isValid);
+});
+
+// iOS moves a longer value to a file, and drops its key if one read of that file fails.
+test.each(GAME_IDS)('a standard %s session of 400 answers fits in 1,024 characters', (gameId) => {
+  const typeTotals = { answered: 80, correct: 80, totalResponseMs: 2_000_000 };
+  const typeIds = GAME_DEFINITIONS[gameId].questionTypes.map(({ id }) => id);
+
+  for (const { level, options } of listConditions(gameId)) {
+    const session = createSessionFixture({
+      id: '84449599-0fbc-453a-9e9f-ae894eb8f064',
+      gameId,
+      level,
+      options: { ...options, seed: 2 ** 32 - 1, digitSpeedSec: 0.8 },
+      isFullSet: false,
+      answered: 400,
+      score: 400,
+      durationMs: 12_000_000,
+      pausedMs: 12_000_000,
+      totalsByType: Object.fromEntries(typeIds.map((typeId) => [typeId, typeTotals])),
+    });
+    expect(JSON.stringify(session).length).toBeLessThanOrEqual(1024);
+  }
 });

@@ -1,5 +1,6 @@
 import { finishSession } from '../../src/session/completion';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { createStorageWithHistory } from '../support/recordFixtures';
 import {
   blockCalls,
   copyEntries,
@@ -12,6 +13,7 @@ import {
   loadAllRecords,
   recordCalls,
   rejectCalls,
+  settleStores,
 } from './harness';
 
 function createPlaySteps(sessionId, answerCount) {
@@ -37,9 +39,13 @@ const SCRIPT = [
   ...createPlaySteps('discarded', 51),
   {
     removedIds: ['discarded'],
-    execute: (stores) => stores.discardActiveSession(createActiveRecord('discarded', 51).session),
+    execute: (stores) =>
+      stores.getHistory().discardSession(createActiveRecord('discarded', 51).session),
   },
-  { removedIds: ['long'], execute: (stores) => stores.getHistory().deleteSession('long') },
+  {
+    removedIds: ['long'],
+    execute: (stores) => stores.getHistory().deleteSession(createActiveRecord('long', 52).session),
+  },
   ...createSessionSteps('second', 6, '2027-01-04T10:00:00.000Z'),
   { removedIds: ['first', 'second'], execute: (stores) => stores.getHistory().clearHistory() },
   ...createSessionSteps('third', 7, '2027-01-05T10:00:00.000Z'),
@@ -53,7 +59,7 @@ async function runScript(storage, { beforeStep, afterStep } = {}) {
   for (const step of SCRIPT) {
     beforeStep?.(step);
     await step.execute(stores);
-    await stores.flushWrites();
+    await settleStores(stores);
     await afterStep?.(step, stores);
   }
 }
@@ -183,20 +189,20 @@ test('play continues through any number of failed writes, and one retry stores i
   const referenceStores = await launchRecordStores(referenceStorage);
   for (const [stepIndex, lastStep] of SCRIPT.entries()) {
     await lastStep.execute(referenceStores);
-    await referenceStores.flushWrites();
+    await settleStores(referenceStores);
     const storage = createMemoryStorage();
     const failingStorage = rejectCalls(storage, isWrite);
     const stores = await launchRecordStores(failingStorage);
     for (const step of SCRIPT.slice(0, stepIndex + 1)) await step.execute(stores);
 
     failingStorage.stopRejecting();
-    await stores.flushWrites();
+    await settleStores(stores);
 
     expect(copyEntries(storage)).toEqual(copyEntries(referenceStorage));
   }
 });
 
-test.each(['item:', 'session:', 'best:', 'conditionSummaries'])(
+test.each(['item:', 'session:', 'best:', 'conditionSummaries', 'skillStates'])(
   'a session that finishes while a write of %s is in flight is safe at any later kill',
   async (keyPrefix) => {
     const storage = createMemoryStorage();
@@ -221,3 +227,34 @@ test.each(['item:', 'session:', 'best:', 'conditionSummaries'])(
     }
   },
 );
+
+test('on a full disk, deleting old sessions frees the space for a failed save', async () => {
+  const oldRecords = Array.from({ length: 5 }, () => createFinishedRecord());
+  const newRecord = createFinishedRecord();
+  const storage = await createStorageWithHistory(oldRecords);
+  const isDiskFull = () => storage.entries.has(`item:${oldRecords.at(-1).session.id}:0`);
+  const stores = await launchRecordStores(
+    rejectCalls(storage, ({ method }) => method === 'setItem' && isDiskFull()),
+  );
+  stores.getHistory().saveFinishedSession(newRecord);
+  await stores.flushWrites();
+  expect(stores.hasSaveFailed()).toBe(true);
+
+  for (const { session } of oldRecords) await stores.getHistory().deleteSession(session);
+  await stores.flushWrites();
+
+  expect(stores.hasSaveFailed()).toBe(false);
+  expect((await loadAllRecords(storage)).finishedRecords).toEqual([newRecord]);
+});
+
+test('the cause of a failed write is logged', async () => {
+  const stores = await launchRecordStores(rejectCalls(createMemoryStorage(), isWrite));
+
+  stores.updateSettings({ haptics: false });
+  await stores.flushWrites();
+
+  expect(stores.logError).toHaveBeenCalledWith(
+    expect.stringContaining('settings'),
+    new Error('setItem rejected'),
+  );
+});

@@ -1,3 +1,4 @@
+import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import type { Item } from '../../src/games/item';
 import { buildConditionKey, getDefaultCondition } from '../../src/session/condition';
 import type {
@@ -10,6 +11,7 @@ import { createRecordStores } from '../../src/store/recordStores';
 import { createMemoryStorage } from './memoryStorage';
 
 type SessionOverrides = Partial<Omit<Session, 'options' | 'conditionKey'>> & {
+  playOrder?: number;
   options?: Partial<SessionOptions>;
 };
 
@@ -24,10 +26,11 @@ export function createSessionFixture(overrides: SessionOverrides = {}) {
   const options = {
     ...getDefaultCondition(gameId).options,
     seed: 1,
-    generatorVersion: 1,
+    generatorVersion: GAME_DEFINITIONS[gameId].generatorVersion,
     digitSpeedSec: 1,
     ...overrides.options,
   };
+  const endedAt = overrides.endedAt ?? '2027-01-01T10:01:00.000Z';
   sessionCount += 1;
   return {
     id: `fixture-${String(sessionCount).padStart(6, '0')}`,
@@ -36,7 +39,8 @@ export function createSessionFixture(overrides: SessionOverrides = {}) {
     mode: 'standard',
     status: 'completed',
     startedAt: '2027-01-01T10:00:00.000Z',
-    endedAt: '2027-01-01T10:01:00.000Z',
+    endedAt,
+    playOrder: Date.parse(endedAt),
     questionCount: options.questionCount ?? null,
     isFullSet: true,
     answered: 10,

@@ -34,7 +34,7 @@ export function ClearAllButton() {
           confirmLabel="Clear history"
           onConfirm={() => {
             setIsConfirming(false);
-            void clearHistory();
+            clearHistory();
           }}
           onCancel={() => setIsConfirming(false)}
         />

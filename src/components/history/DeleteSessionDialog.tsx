@@ -24,7 +24,7 @@ export function DeleteSessionDialog({ session, onDelete, onCancel }: DeleteSessi
       message={`${GAME_METADATA[session.gameId].name} · ${dateText}\n${bestWarning}This cannot be undone.`}
       confirmLabel="Delete"
       onConfirm={() => {
-        void deleteSession(session.id);
+        void deleteSession(session);
         onDelete();
       }}
       onCancel={onCancel}

@@ -14,7 +14,7 @@ export function ResetButton() {
 
   function confirmReset() {
     setConfirmation(null);
-    void resetAllData();
+    resetAllData();
     navigateHome();
   }
 

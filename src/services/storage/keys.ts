@@ -2,6 +2,7 @@ export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SETTINGS_KEY = 'settings';
 export const ACTIVE_SESSION_KEY = 'activeSession';
 export const SUMMARIES_KEY = 'conditionSummaries';
+export const SKILL_STATES_KEY = 'skillStates';
 
 const SESSION_PREFIX = 'session:';
 const ITEM_BLOCK_PREFIX = 'item:';
@@ -33,8 +34,4 @@ export function buildBestKey(conditionKey: string): string {
 
 export function isBestKey(key: string): boolean {
   return key.startsWith(BEST_PREFIX);
-}
-
-export function isHistoryKey(key: string): boolean {
-  return isSessionKey(key) || isItemBlockKey(key) || isBestKey(key);
 }

@@ -1,116 +1,68 @@
-import { FORMAT_VERSION_KEY, SUMMARIES_KEY } from './keys';
-import type { KeyValueStorage } from './keyValueStorage';
-import { FORMAT_VERSION } from './schemas';
-import { createSerialExecutor } from './serialExecutor';
-import { selectNextWrites, type Write } from './writeOrder';
+import type { LogService } from '../log';
 
-/** Reads a key again and enqueues whatever must be kept of it. False if the read rejects. */
-type RecoverKey = () => Promise<boolean>;
+/**
+ * A task runs only when no task of an earlier stage is pending. So an erasure removes nothing newer
+ * than itself, a removal frees a full disk for the save that failed, and a finished session is
+ * stored before `activeSession` is replaced.
+ */
+const STAGES = ['erase', 'remove', 'finish', 'update'] as const;
 
-export interface WriteQueue {
-  /** Replaces any pending write to the same keys, then starts a flush. */
-  enqueueWrites(writes: readonly Write[]): void;
-  /** Stops at the first failure and leaves the rest pending. Never rejects. */
-  flushWrites(): Promise<void>;
-  /** Excludes locked keys. */
-  getPendingWrites(): Write[];
-  /** Holds back writes to `key`. A flush that has one calls `recoverKey`, and unlocks on true. */
-  lockKey(key: string, recoverKey: RecoverKey): void;
-  unlockKey(key: string): void;
-  /** Stores `formatVersion` before the next value, so that empty storage has no key at all. */
-  markFormatVersionMissing(): void;
+export interface WriteTask {
+  /** Names what is written. A task replaces the pending task with the same key. */
+  key: string;
+  stage: (typeof STAGES)[number];
+  /** Must be idempotent: after a rejection, the next flush calls it again. */
+  run(): Promise<void>;
 }
 
+export type WriteQueue = ReturnType<typeof createWriteQueue>;
+
+/** Runs one task at a time. */
 export function createWriteQueue(
-  storage: KeyValueStorage,
+  { logError }: LogService,
   onFlushEnd: (hasFailed: boolean) => void,
-): WriteQueue {
-  const pendingWrites = new Map<string, Write>();
-  const lockedKeys = new Map<string, RecoverKey>();
-  const runSerially = createSerialExecutor();
-  let mustRemoveSummaries = false;
-  let isFormatVersionMissing = false;
+) {
+  let pendingTasks: readonly WriteTask[] = [];
+  let lastFlush = Promise.resolve();
 
-  function getPendingWrites(): Write[] {
-    return [...pendingWrites.values()].filter(({ key }) => !lockedKeys.has(key));
+  /** A task that is already running still completes. */
+  function removeTasks(isMatch: (task: WriteTask) => boolean): void {
+    pendingTasks = pendingTasks.filter((task) => !isMatch(task));
   }
 
-  function markCompleted(write: Write): void {
-    // A write that replaced this one while it was in flight stays pending.
-    if (pendingWrites.get(write.key) === write) pendingWrites.delete(write.key);
+  function hasTask(isMatch: (task: WriteTask) => boolean): boolean {
+    return pendingTasks.some(isMatch);
   }
 
-  /** Makes one storage call; false if none is due. Choosing per call keeps late writes in order. */
-  async function applyNextWrite(): Promise<boolean> {
-    // `conditionSummaries` is absent while history changes, so launch detects a kill in between.
-    if (mustRemoveSummaries) {
-      await storage.multiRemove([SUMMARIES_KEY]);
-      mustRemoveSummaries = false;
-      return true;
-    }
-
-    const writes = selectNextWrites(getPendingWrites());
-    const [firstWrite] = writes;
-    if (!firstWrite) return false;
-    if (firstWrite.value === null) {
-      const removals = writes.filter(({ value }) => value === null);
-      await storage.multiRemove(removals.map(({ key }) => key));
-      removals.forEach(markCompleted);
-    } else {
-      await storage.setItem(firstWrite.key, firstWrite.value);
-      markCompleted(firstWrite);
-    }
-    return true;
+  function findNextTask(failedTasks: readonly WriteTask[]): WriteTask | undefined {
+    const firstStage = STAGES.find((stage) => hasTask((task) => task.stage === stage));
+    return pendingTasks.find((task) => task.stage === firstStage && !failedTasks.includes(task));
   }
 
-  /** Returns false if a key with a pending write stays locked. */
-  async function recoverLockedKeys(): Promise<boolean> {
-    let areAllRecovered = true;
-    for (const [key, recoverKey] of lockedKeys) {
-      if (!pendingWrites.has(key)) continue;
-      if (await recoverKey()) lockedKeys.delete(key);
-      else areAllRecovered = false;
-    }
-    return areAllRecovered;
-  }
-
-  function flushWrites(): Promise<void> {
-    return runSerially(async () => {
+  async function runTasks(): Promise<void> {
+    const failedTasks: WriteTask[] = [];
+    for (let task = findNextTask(failedTasks); task; task = findNextTask(failedTasks)) {
       try {
-        const areAllRecovered = await recoverLockedKeys();
-        while (await applyNextWrite());
-        onFlushEnd(!areAllRecovered);
-      } catch {
-        onFlushEnd(true);
+        await task.run();
+        removeTasks((pendingTask) => pendingTask === task);
+      } catch (error) {
+        logError(`the ${task.stage} task for ${task.key} failed`, error);
+        failedTasks.push(task);
       }
-    });
+    }
+    onFlushEnd(pendingTasks.length > 0);
   }
 
-  function enqueueWrites(writes: readonly Write[]): void {
-    if (isFormatVersionMissing && writes.some(({ value }) => value !== null)) {
-      const key = FORMAT_VERSION_KEY;
-      pendingWrites.set(key, { key, value: String(FORMAT_VERSION) });
-      isFormatVersionMissing = false;
-    }
-    for (const write of writes) {
-      pendingWrites.set(write.key, write);
-      if (write.key === SUMMARIES_KEY) mustRemoveSummaries = true;
-    }
-    void flushWrites();
+  /** Never rejects; a task that fails stays pending. */
+  function flushTasks(): Promise<void> {
+    lastFlush = lastFlush.then(runTasks);
+    return lastFlush;
   }
 
-  return {
-    enqueueWrites,
-    flushWrites,
-    getPendingWrites,
-    lockKey(key, recoverKey) {
-      lockedKeys.set(key, recoverKey);
-    },
-    unlockKey(key) {
-      lockedKeys.delete(key);
-    },
-    markFormatVersionMissing() {
-      isFormatVersionMissing = true;
-    },
-  };
+  function enqueueTask(task: WriteTask): void {
+    pendingTasks = [...pendingTasks.filter(({ key }) => key !== task.key), task];
+    void flushTasks();
+  }
+
+  return { enqueueTask, removeTasks, hasTask, flushTasks };
 }
