@@ -29,9 +29,9 @@ describe.each(GAME_IDS)('%s', (gameId) => {
     const { items, question } = getSessionState();
     await relaunchStores();
 
+    expect(getSessionState().items).toEqual(items);
     expect(getSessionState()).toMatchObject({
       session: { status: 'paused', answered: 4 },
-      items,
       question: { prompt: question.prompt, answer: question.answer },
     });
   });
