@@ -1,14 +1,13 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { adaptLegacyType } from '../legacyTemplates';
 import { generateTemplateQuestion } from '../templateQuestions';
 import type { QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
-import { BASE_AMOUNT_TEMPLATES } from './baseAmountQuestions';
-import { CHANGE_TEMPLATES } from './changeQuestions';
-import { COMPARED_AMOUNT_TEMPLATES } from './comparedAmountQuestions';
-import { DISCOUNT_TEMPLATES } from './discountQuestions';
-import { RATE_TEMPLATES } from './rateQuestions';
+import { BASE_AMOUNT_TEMPLATES } from './baseAmount';
+import { CHANGE_TEMPLATES } from './change';
+import { COMPARED_AMOUNT_TEMPLATES } from './comparedAmount';
+import { DISCOUNT_TEMPLATES } from './discount';
+import { RATE_TEMPLATES } from './rate';
 
 const QUESTION_TYPES: readonly QuestionType[] = [
   { id: 'baseAmount', label: 'Base amount', templates: BASE_AMOUNT_TEMPLATES },
@@ -16,7 +15,7 @@ const QUESTION_TYPES: readonly QuestionType[] = [
   { id: 'rate', label: 'Rate', templates: RATE_TEMPLATES },
   { id: 'discount', label: 'Discount', templates: DISCOUNT_TEMPLATES },
   { id: 'change', label: 'Change', templates: CHANGE_TEMPLATES },
-].map(adaptLegacyType);
+];
 
 export const percentageGame: GameDefinition = {
   generatorVersion: 2,

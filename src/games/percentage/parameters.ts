@@ -1,100 +1,112 @@
 import type { Level } from '../../constants/games';
 import { createRange } from '../../utils/arrays';
-import { sampleElement } from '../random';
-import type { TemplateContext } from '../legacyTemplates';
+import { sampleElement, sampleUntil, type RandomSource } from '../random';
+import type { TemplateContext } from '../templates';
+import { computeNaiveReversal } from './amounts';
+import type { SettingParameters, SettingRanges } from './settings';
+import { hasMentalBaseSteps } from './steps/baseSteps';
+import { hasIntegerPartSteps } from './steps/partSteps';
 
-type Predicate = (value: number) => boolean;
-
-const RATES: Record<Level, readonly number[]> = {
+/** Levels 1 to 3 have no rate in common, so no question occurs at two levels. */
+export const LEVEL_RATES: Record<Level, readonly number[]> = {
   1: [10, 25, 50],
   2: [5, 20, 30, 40, 60, 70, 75, 80, 90],
-  3: createRange(5, 95, 5),
-  4: createRange(5, 75, 5),
+  3: [15, 35, 45, 55, 65, 85, 95],
+  4: [10, 15, 20, 25, 30, 35, 40, 60, 70, 75],
 };
 
-const BASES: Record<Level, readonly number[]> = {
-  1: createRange(10, 200, 2),
-  2: createRange(20, 400, 10),
-  3: createRange(40, 600, 20),
-  4: createRange(40, 1000, 20),
-};
-
-/** Each divides 100, so applying one is a single division. */
-const SIMPLE_RATES = [10, 20, 25, 50];
-
-/** Every `rate` in this game is in percentage points. Exact whenever the result is whole. */
-export function computePart(rate: number, base: number): number {
-  return (rate * base) / 100;
+export interface RateParameters extends SettingParameters {
+  rate: number;
+  base: number;
 }
 
-export function applyIncrease(rate: number, base: number): number {
-  return computePart(100 + rate, base);
+export interface TwoRateParameters extends SettingParameters {
+  firstRate: number;
+  secondRate: number;
+  base: number;
 }
 
-export function applyDecrease(rate: number, base: number): number {
-  return computePart(100 - rate, base);
-}
+export type RatePair = readonly [firstRate: number, secondRate: number];
 
-export function computeBase(rate: number, part: number): number {
-  return (part * 100) / rate;
-}
-
-export function computeRate(part: number, base: number): number {
-  return (part * 100) / base;
-}
-
-function sampleValue(
-  { randomSource }: TemplateContext,
-  values: readonly number[],
-  isValid?: Predicate,
-): number {
-  return sampleElement(randomSource, isValid ? values.filter(isValid) : values);
-}
-
-export function sampleRate(context: TemplateContext, isValid?: Predicate): number {
-  return sampleValue(context, RATES[context.level], isValid);
-}
-
-export function sampleSimpleRate(context: TemplateContext, isValid?: Predicate): number {
-  return sampleValue(context, SIMPLE_RATES, isValid);
-}
-
-/** For totals above 100%: undoing 145% or 185% would need a mental division by 29 or 37. */
-export function sampleRoundRate(context: TemplateContext): number {
-  return sampleRate(context, (rate) => rate % 10 === 0 || rate % 25 === 0);
-}
-
-/**
- * Draws a base of which `rate` percent is whole. From Level 2 the candidates include 400, which
- * stays whole after any rate followed by a simple rate.
- */
-export function sampleBase(context: TemplateContext, rate: number, isValid?: Predicate): number {
-  const bases = BASES[context.level].filter((base) => Number.isInteger(computePart(rate, base)));
-  return sampleValue(context, bases, isValid);
-}
-
-/** `part` is `rate` percent of `base`, and `remainder` is the rest of `base`. */
-export function sampleShare(context: TemplateContext) {
-  const rate = sampleRate(context);
-  const base = sampleBase(context, rate);
-  const part = computePart(rate, base);
-  return { rate, base, part, remainder: base - part };
-}
-
-/** Applies `applyRate` to `base` twice, at a rate of the level and then at a simple rate. */
-export function sampleTwoSteps(
-  context: TemplateContext,
-  applyRate: (rate: number, base: number) => number,
+/** Draws a setting that allows `rates`, and a valid base; undefined if that setting has none. */
+function sampleSettingAndBase(
+  randomSource: RandomSource,
+  settings: readonly SettingRanges[],
+  rates: readonly number[],
+  isValidBase: (base: number) => boolean,
 ) {
-  const firstRate = sampleRate(context);
-  const secondRate = sampleSimpleRate(context);
-  const applyBothRates = (base: number) => applyRate(secondRate, applyRate(firstRate, base));
-  const base = sampleBase(context, firstRate, (value) => Number.isInteger(applyBothRates(value)));
-  return {
-    firstRate,
-    secondRate,
-    base,
-    intermediate: applyRate(firstRate, base),
-    result: applyBothRates(base),
-  };
+  const candidates = settings.filter(({ rateRange: [min, max] = [0, Infinity] }) =>
+    rates.every((rate) => rate >= min && rate <= max),
+  );
+  if (candidates.length === 0) return undefined;
+
+  const setting = sampleElement(randomSource, candidates);
+  // A base of 100 would make the part equal to the rate.
+  const bases = createRange(...setting.baseRange).filter(
+    (base) => base !== 100 && isValidBase(base),
+  );
+  if (bases.length === 0) return undefined;
+
+  const presentation = { settingIndex: settings.indexOf(setting) };
+  return { base: sampleElement(randomSource, bases), presentation };
+}
+
+function sampleDefined<T>(sampleCandidate: () => T | undefined): T {
+  return sampleUntil(sampleCandidate, (candidate) => candidate !== undefined) as T;
+}
+
+interface RateConstraints {
+  /** The default is the level's entry in `LEVEL_RATES`. */
+  rates?: readonly number[];
+  isValid?(rate: number, base: number): boolean;
+}
+
+export function sampleRateParameters(
+  { randomSource, level }: TemplateContext,
+  settings: readonly SettingRanges[],
+  { rates = LEVEL_RATES[level], isValid = () => true }: RateConstraints = {},
+): RateParameters {
+  return sampleDefined(() => {
+    const rate = sampleElement(randomSource, rates);
+    const isValidBase = (base: number) => hasIntegerPartSteps(rate, base) && isValid(rate, base);
+    const sample = sampleSettingAndBase(randomSource, settings, [rate], isValidBase);
+    return sample && { rate, ...sample };
+  });
+}
+
+interface TwoRateConstraints {
+  sampleRates(): RatePair;
+  isValid(firstRate: number, secondRate: number, base: number): boolean;
+}
+
+export function sampleTwoRateParameters(
+  randomSource: RandomSource,
+  settings: readonly SettingRanges[],
+  { sampleRates, isValid }: TwoRateConstraints,
+): TwoRateParameters {
+  return sampleDefined(() => {
+    const rates = sampleRates();
+    const [firstRate, secondRate] = rates;
+    const isValidBase = (base: number) =>
+      hasIntegerPartSteps(firstRate, base) && isValid(firstRate, secondRate, base);
+    const sample = sampleSettingAndBase(randomSource, settings, rates, isValidBase);
+    return sample && { firstRate, secondRate, ...sample };
+  });
+}
+
+export function sampleRatePair(
+  randomSource: RandomSource,
+  firstRates: readonly number[],
+  secondRates: readonly number[] = firstRates,
+): RatePair {
+  return [sampleElement(randomSource, firstRates), sampleElement(randomSource, secondRates)];
+}
+
+/** True if the rise can be undone without long division, and its classic mistake is an integer. */
+export function isReversibleIncrease(rate: number, base: number): boolean {
+  return Number.isInteger(computeNaiveReversal(rate, base)) && hasMentalBaseSteps(100 + rate, base);
+}
+
+export function isReversibleDecrease(rate: number, base: number): boolean {
+  return isReversibleIncrease(-rate, base);
 }

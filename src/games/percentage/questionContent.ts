@@ -1,33 +1,39 @@
 import { formatNumber } from '../../utils/numberFormat';
-import type { QuestionContent } from '../types';
+import type { BarFigure } from '../figures/bar';
+import type { PromptTable } from '../item';
+import type { TemplateContent } from '../templates';
+import type { Unit } from './amounts';
 
-interface IntegerQuestion {
-  prompt: string;
+export interface Solution {
   answer: number;
-  unit?: '$' | '%' | 'L';
+  unit?: Unit;
   explanation: string;
+  steps: readonly string[];
+  figure: BarFigure;
+}
+
+interface IntegerQuestion extends Solution {
+  prompt: string;
+  table?: PromptTable;
   mistake: { value: number; message: string };
 }
 
 function groupDigits(text: string): string {
-  return text.replace(/\d+/g, (digits) => formatNumber(digits));
+  return text.replace(/\d{4,}/g, (digits) => formatNumber(digits));
 }
 
-/** Groups every number in the texts by thousands, and omits a `mistake` that cannot be typed. */
-export function createIntegerQuestion({
-  prompt,
-  answer,
-  unit,
-  explanation,
-  mistake,
-}: IntegerQuestion): QuestionContent {
-  const isMistakeTypeable = Number.isInteger(mistake.value) && mistake.value >= 0;
+/** Groups the texts' numbers by thousands, and omits a `mistake` that is correct or not typeable. */
+export function createIntegerContent(question: IntegerQuestion): TemplateContent {
+  const { prompt, answer, explanation, steps, mistake } = question;
+  const isDiagnosable =
+    Number.isInteger(mistake.value) && mistake.value > 0 && mistake.value !== answer;
   return {
+    ...question,
     prompt: groupDigits(prompt),
     answer: { kind: 'integer', value: String(answer) },
-    unit,
     explanation: groupDigits(explanation),
-    mistake: isMistakeTypeable
+    steps: steps.map(groupDigits),
+    mistake: isDiagnosable
       ? { value: String(mistake.value), message: groupDigits(mistake.message) }
       : undefined,
   };

@@ -1,0 +1,50 @@
+import type { QuestionTemplate } from '../../templates';
+import { computeAmounts } from '../amounts';
+import { formatAmount } from '../bars/labels';
+import { solveIncreaseRate } from '../changeRateSolutions';
+import { sampleRateParameters, type RateParameters } from '../parameters';
+import { createIntegerContent } from '../questionContent';
+import { getSetting, type Setting } from '../settings';
+
+const RATES = [10, 20, 25, 30, 40, 50, 75];
+const NAMES = { base: 'Old', part: 'Rise', result: 'New' };
+
+// `base` is the old rate, in percentage points.
+const SETTINGS: readonly Setting[] = [
+  {
+    baseRange: [2, 12, 1],
+    buildPrompt: ({ base, total }) =>
+      `The interest rate on a loan goes from ${base}% to ${total}%. By what percentage does the interest charged on it rise?`,
+  },
+  {
+    baseRange: [8, 40, 2],
+    buildPrompt: ({ base, total }) =>
+      `A party’s share of the vote goes from ${base}% to ${total}%, with the same number of voters. By what percentage do its votes rise?`,
+  },
+  {
+    baseRange: [4, 20, 2],
+    rateRange: [10, 50],
+    buildPrompt: ({ base, total }) =>
+      `Sales tax goes from ${base}% to ${total}%. By what percentage does the tax on the same purchase rise?`,
+  },
+];
+
+export const relativeRateChangeTemplate: QuestionTemplate<RateParameters> = {
+  id: 'relativeRateChange',
+  levels: [3],
+  lessonId: 'points',
+  sampleParameters: (context) => sampleRateParameters(context, SETTINGS, { rates: RATES }),
+  buildContent(parameters) {
+    const amounts = computeAmounts(parameters);
+    const { rate, base, part } = amounts;
+    return createIntegerContent({
+      prompt: getSetting(SETTINGS, parameters).buildPrompt(amounts),
+      ...solveIncreaseRate(amounts, NAMES, 'points'),
+      explanation: `The rise is ${formatAmount(part, 'points')}, and ${part} is ${rate}% of the original ${base}.`,
+      mistake: {
+        value: part,
+        message: `That is the rise in percentage points. Compare it with the original ${base}.`,
+      },
+    });
+  },
+};
