@@ -6,37 +6,23 @@ import { parseNumbers } from './promptData';
 
 const sumValues = (elements) => computeSum(elements.map(({ value }) => value));
 
-function listBlocks({ segments }) {
-  let end = 0;
-  return segments.flatMap(({ value, blockCount = 1, blockLabel, variant }) =>
-    Array.from({ length: blockCount }, () => {
-      const start = end;
-      end += value / blockCount;
-      return { start, end, value: value / blockCount, label: blockLabel, variant };
-    }),
-  );
-}
-
-/** Each bracket and heading, with the sum of the whole blocks that it covers. */
+/** Each bracket and heading, with the length that it covers. */
 function listLabelledRanges({ bars }) {
   return bars.flatMap((bar) => {
-    const blocks = listBlocks(bar);
     const bracketRanges = (bar.brackets ?? []).map((bracket) => ({
       ...bracket,
-      value: sumValues(
-        blocks.filter(({ start, end }) => start >= bracket.start && end <= bracket.end),
-      ),
+      value: Math.min(bracket.end, sumValues(bar.segments)) - bracket.start,
     }));
     const barRange = {
       label: bar.valueLabel,
       isEmphasized: bar.isEmphasized,
-      value: sumValues(blocks.filter(({ variant }) => variant !== 'dashed')),
+      value: sumValues(bar.segments.filter(({ variant }) => variant !== 'dashed')),
     };
     return bar.valueLabel ? [...bracketRanges, barRange] : bracketRanges;
   });
 }
 
-/** The value of each emphasized range: a rate of the range labelled 100%, points of its bar, or an amount. */
+/** Each emphasized length: as a rate of the range labelled 100%, in points of a bar, or as it is. */
 function deriveAnswers(figure, unit) {
   const ranges = listLabelledRanges(figure);
   const values = ranges.filter(({ isEmphasized }) => isEmphasized).map(({ value }) => value);
@@ -59,7 +45,7 @@ describe.each(listTemplates(percentageGame.questionTypes))('the figure of $id', 
   const findViolation = (isValid) =>
     getTemplateSample('percentage', id).find((question) => !isValid(question));
 
-  test('the emphasized blocks give the answer', () => {
+  test('the length of the emphasized range gives the answer', () => {
     const isValid = ({ figure, unit, answer }) =>
       deriveAnswers(figure, unit).join() === answer.value;
 

@@ -1,7 +1,7 @@
 import { sampleElement } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { computeBase, computePart } from '../amounts';
-import { createBaseScale, createSegments, describeBlocks } from '../bars/blockScale';
+import { createBaseScale, createBracket, createSegments } from '../bars/blockScale';
 import { createBarFigure, formatRateAmount } from '../bars/labels';
 import { sampleTwoRateParameters, type RatePair, type TwoRateParameters } from '../parameters';
 import { createIntegerContent } from '../questionContent';
@@ -54,23 +54,20 @@ function buildDifferenceFigure(
 ) {
   const scale = createBaseScale(firstRate - secondRate, base);
   const commonSegment = { value: computePart(secondRate, base), variant: 'muted' } as const;
-  return createBarFigure(
-    [
-      { label: `${names[1]}: ${secondRate}%`, segments: [commonSegment] },
-      {
-        label: `${names[0]}: ${firstRate}%`,
-        valueLabel: `Difference: ${formatRateAmount(scale.rate, base)}`,
-        segments: [commonSegment, ...createSegments(scale, [0, scale.rate], 'tinted')],
-      },
-      {
-        label: 'Everyone',
-        valueLabel: formatRateAmount(100, base),
-        isEmphasized: true,
-        segments: createSegments(scale, [0, 100], 'solid'),
-      },
-    ],
-    describeBlocks(scale),
-  );
+  return createBarFigure([
+    { label: `${names[1]}: ${secondRate}%`, segments: [commonSegment] },
+    {
+      label: `${names[0]}: ${firstRate}%`,
+      segments: [commonSegment, ...createSegments(scale, [0, scale.rate], 'tinted')],
+      brackets: [createBracket(scale, 'below', [secondRate, firstRate], 'Difference')],
+    },
+    {
+      label: 'Everyone',
+      valueLabel: formatRateAmount(100, base),
+      isEmphasized: true,
+      segments: createSegments(scale, [0, 100], 'solid'),
+    },
+  ]);
 }
 
 export const baseFromShareGapTemplate: QuestionTemplate<TwoRateParameters> = {
