@@ -14,7 +14,7 @@ interface SessionParameters extends SessionRequest {
 }
 
 function createSession(parameters: SessionParameters, startedAt: string): Session {
-  const { id, mode, seed, digitSpeedSec, practiceTargets } = parameters;
+  const { id, mode, seed, digitSpeedSec, practiceTargets, excludedSignatures } = parameters;
   const condition = extractCondition(parameters.condition);
   const { generatorVersion } = GAME_DEFINITIONS[condition.gameId];
   return {
@@ -22,7 +22,14 @@ function createSession(parameters: SessionParameters, startedAt: string): Sessio
     gameId: condition.gameId,
     conditionKey: buildConditionKey(condition),
     level: condition.level,
-    options: { ...condition.options, seed, generatorVersion, digitSpeedSec, practiceTargets },
+    options: {
+      ...condition.options,
+      seed,
+      generatorVersion,
+      digitSpeedSec,
+      practiceTargets,
+      excludedSignatures,
+    },
     mode,
     status: 'inProgress',
     startedAt,

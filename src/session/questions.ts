@@ -1,4 +1,5 @@
 import { GAME_DEFINITIONS } from '../games/definitions';
+import type { Item } from '../games/item';
 import type { Question } from '../games/types';
 import type { Session, SessionWithItems } from './records';
 
@@ -18,5 +19,19 @@ export function generateNextQuestion({ session, items }: SessionWithItems): Ques
     questionCount,
     items,
     practiceTargets: options.practiceTargets,
+    excludedSignatures: options.excludedSignatures,
   });
+}
+
+/**
+ * The question that `item` answered, with the parts that are not stored. Null if the generator has
+ * changed since, or if an earlier item, on which the question depends, could not be read.
+ */
+export function regenerateQuestion(
+  { session, items }: SessionWithItems,
+  item: Item,
+): Question | null {
+  if (!hasCurrentGenerator(session) || items[item.index] !== item) return null;
+  const question = generateNextQuestion({ session, items: items.slice(0, item.index) });
+  return question?.signature === item.signature ? question : null;
 }

@@ -43,8 +43,19 @@ describe('a session of another generatorVersion', () => {
     expect(screen.getByText(/^This session cannot be replayed/)).toBeOnTheScreen();
   });
 
-  test('offers neither Replay nor practice', () => {
-    expect(screen.queryByRole('button', { name: /^Replay|^Practise/ })).toBeNull();
+  test('offers no Replay', () => {
+    expect(screen.queryByRole('button', { name: 'Replay' })).toBeNull();
+  });
+
+  test('shows the stored text without steps', () => {
+    expect(screen.getAllByText(/^25% of 80 is 20/)).not.toEqual([]);
+    expect(screen.queryByText('Show steps')).toBeNull();
+  });
+
+  test('can still be practised', async () => {
+    await pressButton(/^Practise/);
+
+    expect(getSessionState().question.templateId).toBe('salePrice');
   });
 });
 

@@ -1,21 +1,21 @@
 import { useStartSession } from '../../hooks/useStartSession';
+import { createMissPracticeRequest, listPracticeMisses } from '../../session/practice';
 import type { SessionWithItems } from '../../session/records';
-import { listPracticeTargets } from '../../session/requests';
 import { ActionButton } from '../ui/ActionButton';
 import { TargetIcon } from '../ui/icons';
 
 /** Renders nothing if the session has no miss that can be practised. */
 export function PracticeButton({ record }: { record: SessionWithItems }) {
   const startSession = useStartSession();
-  const practiceTargets = listPracticeTargets(record);
-  if (practiceTargets.length === 0) return null;
+  const missCount = listPracticeMisses(record).length;
+  if (missCount === 0) return null;
 
   return (
     <ActionButton
-      label={`Practise misses (${practiceTargets.length})`}
+      label={`Practise misses (${missCount})`}
       icon={TargetIcon}
       variant="secondary"
-      onPress={() => startSession({ condition: record.session, mode: 'practice', practiceTargets })}
+      onPress={() => startSession(createMissPracticeRequest(record))}
     />
   );
 }
