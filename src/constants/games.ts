@@ -15,6 +15,10 @@ export function isGameId(value: unknown): value is GameId {
   return GAME_IDS.some((gameId) => gameId === value);
 }
 
+export function parseLevel(text: string | undefined): Level | undefined {
+  return LEVELS.find((level) => String(level) === text);
+}
+
 interface GameMetadata {
   name: string;
   category: string;

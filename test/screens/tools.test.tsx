@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { findLesson } from '../../src/games/guides';
 import { formatNumber } from '../../src/utils/numberFormat';
 import { pressButton } from '../support/app';
 import { listFormulaKeys } from '../support/calculatorKeys';
@@ -113,7 +114,8 @@ describe('a combination question', () => {
   test('the guide sheet shows the lesson and keeps the typed input', async () => {
     await typeCharacters('3');
     await pressButton('Guide');
-    expect(screen.getByRole('heading', { name: 'Counting combinations' })).toBeOnTheScreen();
+    const { title } = findLesson('probability', getSessionState().question.lessonId);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
     await pressButton('Close');
     expect(screen.getByLabelText('Your answer: 3')).toBeOnTheScreen();

@@ -20,12 +20,3 @@ test('Setup with a best and a level suggestion', async ({ player }) => {
   await player.openSetup('probability');
   await player.captureScreen('setup-level-suggestion', 'Try Level 3');
 });
-
-for (const gameId of ['probability', 'magnitude'] as const) {
-  test(`Guide of ${gameId}`, async ({ player }) => {
-    await player.launchApp();
-    await player.openSetup(gameId);
-    await player.pressButton('Review guide');
-    await player.captureScreen(`guide-${gameId}`, /^Lesson 1 of/);
-  });
-}

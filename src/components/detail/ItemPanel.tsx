@@ -2,18 +2,26 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAME_METADATA } from '../../constants/games';
-import { SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { findTypeLabel } from '../../games/definitions';
 import type { Item } from '../../games/item';
-import type { Session } from '../../session/records';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { regenerateQuestion } from '../../session/questions';
+import type { Session, SessionWithItems } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
+import { FigureView } from '../figures/FigureView';
 import { AnswerLine } from '../ui/AnswerLine';
+import { DataTable } from '../ui/DataTable';
+import { Explanation } from '../ui/Explanation';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MathText } from '../ui/MathText';
 import { Overline } from '../ui/Overline';
 import { RowPanel } from '../ui/Panel';
 import { ThemedText } from '../ui/ThemedText';
 import { Verdict } from '../ui/Verdict';
+import { StimulusSections } from './StimulusSections';
+
+const PANEL_INSET = SPACE.lg + BORDER_WIDTH.hairline;
 
 function formatItemTitle({ gameId, options }: Session, { index, type }: Item): string {
   // N-back's first `stepsBack` trials are numbered in Play, but have no item.
@@ -24,47 +32,67 @@ function formatItemTitle({ gameId, options }: Session, { index, type }: Item): s
 }
 
 interface ItemPanelProps {
-  session: Session;
+  record: SessionWithItems;
   item: Item;
+  /** The earlier items are not listed, so the stimuli that they introduced show with this one. */
+  isIsolated: boolean;
 }
 
-export const ItemPanel = memo(function ItemPanel({ session, item }: ItemPanelProps) {
+export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: ItemPanelProps) {
+  const { session } = record;
+  const figureWidth = useContentWidth() - 2 * PANEL_INSET;
+  const {
+    stimuli = [],
+    restoreStimuli = stimuli,
+    figure,
+    steps,
+  } = regenerateQuestion(record, item) ?? {};
   const answerProps = {
     variant: 'label',
     isDigitSequence: session.gameId === 'digitSpan',
   } as const;
   return (
-    <RowPanel>
-      <View style={styles.group}>
-        <Overline role="heading" color="accent">
-          {formatItemTitle(session, item)}
-        </Overline>
-        <MathText variant="label">{item.prompt}</MathText>
-      </View>
-      <View style={styles.group}>
-        <View style={layoutStyles.splitRow}>
-          <Verdict isCorrect={item.isCorrect} />
-          <ThemedText variant="caption" color="textSecondary" isTabular>
-            {formatSeconds(item.responseMs)}
-          </ThemedText>
+    <>
+      <StimulusSections stimuli={isIsolated ? restoreStimuli : stimuli} />
+      <RowPanel>
+        <View style={styles.group}>
+          <Overline role="heading" color="accent">
+            {formatItemTitle(session, item)}
+          </Overline>
+          <MathText variant="label">{item.prompt}</MathText>
+          {item.table && <DataTable table={item.table} />}
+          {figure && (
+            <View style={styles.figure}>
+              <FigureView figure={figure} width={figureWidth} />
+            </View>
+          )}
         </View>
-        <AnswerLine
-          label="Your answer"
-          answer={item.givenAnswer ?? 'No response'}
-          {...answerProps}
-        />
-        <AnswerLine
-          label="Correct answer"
-          answer={item.correctAnswer}
-          color="success"
-          {...answerProps}
-        />
-      </View>
-      <MathText color="textSecondary">{item.explanation}</MathText>
-    </RowPanel>
+        <View style={styles.group}>
+          <View style={layoutStyles.splitRow}>
+            <Verdict isCorrect={item.isCorrect} />
+            <ThemedText variant="caption" color="textSecondary" isTabular>
+              {formatSeconds(item.responseMs)}
+            </ThemedText>
+          </View>
+          <AnswerLine
+            label="Your answer"
+            answer={item.givenAnswer ?? 'No response'}
+            {...answerProps}
+          />
+          <AnswerLine
+            label="Correct answer"
+            answer={item.correctAnswer}
+            color="success"
+            {...answerProps}
+          />
+        </View>
+        <Explanation reason={item.explanation} steps={steps} />
+      </RowPanel>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.xs },
+  figure: { paddingVertical: SPACE.sm },
 });

@@ -44,7 +44,7 @@ export function SessionReview({ record }: { record: SessionWithItems<FinishedSes
       ListFooterComponent={BottomInset}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <ItemPanel session={session} item={item} />
+          <ItemPanel record={record} item={item} isIsolated={isMissesOnly} />
         </View>
       )}
     />

@@ -1,61 +1,44 @@
-import { useRef } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView, type Text } from 'react-native';
+import { router } from 'expo-router';
 
-import type { Lesson } from '../../constants/guides/lesson';
-import { SPACE } from '../../constants/theme';
-import { useInitialFocus } from '../../hooks/useScreenReader';
-import { useTheme } from '../../hooks/useTheme';
+import { GAME_METADATA, type GameId, type Level } from '../../constants/games';
+import type { Lesson } from '../../games/lesson';
+import { useLastPlayedCondition } from '../../hooks/useLastPlayedCondition';
 import { BackHeader } from '../ui/BackHeader';
-import { Overline } from '../ui/Overline';
 import { ScreenFrame } from '../ui/ScreenFrame';
-import { ScrollBody } from '../ui/ScrollBody';
-import { ThemedText } from '../ui/ThemedText';
-import { LessonMarkdown } from './LessonMarkdown';
+import { LessonList } from './LessonList';
+import { LessonPage } from './LessonPage';
 
 interface GuideScreenProps {
-  title: string;
+  gameId: GameId;
   lessons: readonly Lesson[];
-  /** The question type whose lesson the guide opens at. */
-  initialType: string | undefined;
+  /** The list of lessons shows unless a lesson has this id. */
+  lessonId: string | undefined;
+  /** The level for practice. Defaults to the level last played. */
+  level: Level | undefined;
 }
 
-export function GuideScreen({ title, lessons, initialType }: GuideScreenProps) {
-  const { isLargeText } = useTheme();
-  const scrollRef = useRef<ScrollView>(null);
-  const initialTitleRef = useInitialFocus<Text>();
+/** Adds no route, so Back leaves the guide from any lesson. */
+function openLesson(lessonId: string | undefined) {
+  router.setParams({ lesson: lessonId });
+}
 
-  function scrollToLesson(event: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y, animated: false });
-  }
+export function GuideScreen({ gameId, lessons, lessonId, level }: GuideScreenProps) {
+  const lastCondition = useLastPlayedCondition(gameId);
+  const lesson = lessons.find(({ id }) => id === lessonId);
 
   return (
-    <ScreenFrame header={<BackHeader title={title} />}>
-      <ScrollBody ref={scrollRef}>
-        {lessons.map((lesson, index) => {
-          const isInitial = lesson.questionType === initialType;
-          return (
-            <View
-              key={lesson.questionType}
-              style={styles.lesson}
-              onLayout={isInitial ? scrollToLesson : undefined}
-            >
-              <Overline color="accent">{`Lesson ${index + 1} of ${lessons.length}`}</Overline>
-              <ThemedText
-                ref={isInitial ? initialTitleRef : undefined}
-                role="heading"
-                variant={isLargeText ? 'heading' : 'title'}
-              >
-                {lesson.title}
-              </ThemedText>
-              <LessonMarkdown markdown={lesson.markdown} />
-            </View>
-          );
-        })}
-      </ScrollBody>
+    <ScreenFrame header={<BackHeader title={`${GAME_METADATA[gameId].name} guide`} />}>
+      {lesson ? (
+        <LessonPage
+          key={lesson.id}
+          lesson={lesson}
+          lessons={lessons}
+          condition={{ ...lastCondition, level: level ?? lastCondition.level }}
+          onSelect={openLesson}
+        />
+      ) : (
+        <LessonList lessons={lessons} onSelect={openLesson} />
+      )}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  lesson: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
-});

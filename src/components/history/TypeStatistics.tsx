@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import type { GameId } from '../../constants/games';
-import { findLesson } from '../../constants/guides';
 import { SPACE } from '../../constants/theme';
-import { findTypeLabel } from '../../games/definitions';
+import { GAME_DEFINITIONS } from '../../games/definitions';
+import { findFirstLesson } from '../../games/guides';
 import type { Condition } from '../../games/types';
 import type { FinishedSession } from '../../session/records';
 import { findWeakestType, selectRecentSessions, sumTotalsByType } from '../../session/statistics';
@@ -17,8 +17,10 @@ import { Panel } from '../ui/Panel';
 import { ThemedText } from '../ui/ThemedText';
 
 function WeakestTypePanel({ gameId, type }: { gameId: GameId; type: string }) {
-  const typeLabel = findTypeLabel(gameId, type);
-  if (!typeLabel) return null;
+  const questionType = GAME_DEFINITIONS[gameId].questionTypes.find(({ id }) => id === type);
+  if (!questionType) return null;
+  const { label: typeLabel, templates } = questionType;
+  const lesson = findFirstLesson(gameId, templates);
 
   return (
     <Panel isTinted style={[layoutStyles.splitRow, styles.panel]}>
@@ -26,13 +28,13 @@ function WeakestTypePanel({ gameId, type }: { gameId: GameId; type: string }) {
         <Overline>Weakest type</Overline>
         <ThemedText variant="label">{typeLabel}</ThemedText>
       </View>
-      {findLesson(gameId, type) && (
+      {lesson && (
         <ActionButton
           label="Review lesson"
           icon={BookOpenIcon}
           variant="accent"
           isSmall
-          onPress={() => router.navigate(`/guide/${gameId}?lesson=${type}`)}
+          onPress={() => router.navigate(`/guide/${gameId}?lesson=${lesson.id}`)}
         />
       )}
     </Panel>

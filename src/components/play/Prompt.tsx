@@ -4,33 +4,45 @@ import { SPACE } from '../../constants/theme';
 import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useSessionState } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
+import { DataTable } from '../ui/DataTable';
 import { MathText } from '../ui/MathText';
 import { SessionOverline } from './SessionOverline';
 
 const LONG_PROMPT_LENGTH = 90;
 
-export function Prompt({ takesFocus = false }: { takesFocus?: boolean }) {
+function selectVariant(isLong: boolean, isCompact: boolean) {
+  if (isLong && isCompact) return 'button';
+  return isLong || isCompact ? 'heading' : 'prompt';
+}
+
+interface PromptProps {
+  takesFocus?: boolean;
+  /** Uses the smallest text, so that the figure and the feedback fit. */
+  isAnswered?: boolean;
+}
+
+export function Prompt({ takesFocus = false, isAnswered = false }: PromptProps) {
   const textRef = useInitialFocus<Text>(takesFocus);
   const { isCompact } = useTheme();
-  const prompt = useSessionState(({ question }) => question.prompt);
-  const [shortVariant, longVariant] = isCompact
-    ? (['heading', 'button'] as const)
-    : (['prompt', 'heading'] as const);
+  const { prompt, table } = useSessionState(({ question }) => question);
+  const isLong = prompt.length > LONG_PROMPT_LENGTH || table !== undefined;
 
   return (
-    <View style={styles.prompt}>
+    <View style={[styles.prompt, !isAnswered && styles.unanswered]}>
       <SessionOverline />
       <MathText
         ref={textRef}
         role="heading"
-        variant={prompt.length > LONG_PROMPT_LENGTH ? longVariant : shortVariant}
+        variant={isAnswered ? 'button' : selectVariant(isLong, isCompact)}
       >
-        {isCompact ? prompt : prompt.replaceAll('\n', '\n\n')}
+        {isCompact || isAnswered ? prompt : prompt.replaceAll('\n', '\n\n')}
       </MathText>
+      {table && <DataTable table={table} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  prompt: { gap: SPACE.sm },
+  unanswered: { paddingTop: SPACE.sm },
 });

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import type { GameId } from '../../constants/games';
-import { GUIDE_LESSONS } from '../../constants/guides';
+import type { GameId, Level } from '../../constants/games';
+import { GUIDE_LESSONS } from '../../games/guides';
 import { useHistoryStore } from '../../hooks/useStores';
 import { selectLastPlayedAt } from '../../session/conditionSummaries';
 import { ActionButton } from '../ui/ActionButton';
@@ -10,7 +10,7 @@ import { IconNote } from '../ui/IconNote';
 import { BookOpenIcon, InfoIcon } from '../ui/icons';
 
 /** Renders nothing for a game without a guide. */
-export function GuideButton({ gameId }: { gameId: GameId }) {
+export function GuideButton({ gameId, level }: { gameId: GameId; level: Level }) {
   const isFirstRun = useHistoryStore(
     (state) => selectLastPlayedAt(state.conditionSummaries, gameId) === undefined,
   );
@@ -28,7 +28,7 @@ export function GuideButton({ gameId }: { gameId: GameId }) {
         label="Review guide"
         icon={BookOpenIcon}
         variant="secondary"
-        onPress={() => router.navigate(`/guide/${gameId}`)}
+        onPress={() => router.navigate(`/guide/${gameId}?level=${level}`)}
       />
     </>
   );

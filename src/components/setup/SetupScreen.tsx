@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { GAME_METADATA, LEVELS, type GameId, type Level } from '../../constants/games';
 import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { OptionField, OptionValue } from '../../games/types';
+import { useLastPlayedCondition } from '../../hooks/useLastPlayedCondition';
 import { useStartSession } from '../../hooks/useStartSession';
-import { useHistoryStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
-import { buildConditionKey, getDefaultCondition, parseConditionKey } from '../../session/condition';
-import { selectLastPlayedConditionKey } from '../../session/conditionSummaries';
+import { buildConditionKey } from '../../session/condition';
 import { ActionButton } from '../ui/ActionButton';
 import { BackHeader } from '../ui/BackHeader';
 import { ScreenFrame } from '../ui/ScreenFrame';
@@ -27,12 +26,7 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
   const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
   const { canPinTallFooter } = useTheme();
   const startSession = useStartSession();
-  const lastConditionKey = useHistoryStore((state) =>
-    selectLastPlayedConditionKey(state.conditionSummaries, gameId),
-  );
-  const [condition, setCondition] = useState(() =>
-    lastConditionKey ? parseConditionKey(lastConditionKey) : getDefaultCondition(gameId),
-  );
+  const [condition, setCondition] = useState(useLastPlayedCondition(gameId));
 
   function setLevel(level: Level) {
     setCondition({ ...condition, level });
@@ -47,7 +41,7 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
       <ScrollBody
         footer={
           <>
-            {canPinTallFooter && <GuideButton gameId={gameId} />}
+            {canPinTallFooter && <GuideButton gameId={gameId} level={condition.level} />}
             <ActionButton
               label="Start"
               onPress={() => startSession({ condition, mode: 'standard' })}
@@ -56,7 +50,7 @@ export function SetupScreen({ gameId }: { gameId: GameId }) {
         }
       >
         <GameTitle gameId={gameId} />
-        {!canPinTallFooter && <GuideButton gameId={gameId} />}
+        {!canPinTallFooter && <GuideButton gameId={gameId} level={condition.level} />}
         <Section title="Level">
           <SegmentedControl
             label="Level"

@@ -1,14 +1,13 @@
-import { findLesson } from '../../constants/guides';
+import { findLesson } from '../../games/guides';
 import { useSessionState } from '../../hooks/useStores';
-import { LessonMarkdown } from '../guide/LessonMarkdown';
-import { Sheet } from '../ui/Sheet';
+import { LessonSheet } from '../guide/LessonSheet';
 import { CalculatorSheet } from './CalculatorSheet';
 import type { Tool } from './ToolButtons';
 
 export function ToolSheet({ tool, onClose }: { tool: Tool; onClose(): void }) {
   const supportFormula = useSessionState(({ question }) => question.supportFormula);
   const lesson = useSessionState(({ session, question }) =>
-    findLesson(session.gameId, question.type),
+    findLesson(session.gameId, question.lessonId),
   );
 
   switch (tool) {
@@ -17,12 +16,6 @@ export function ToolSheet({ tool, onClose }: { tool: Tool; onClose(): void }) {
     case 'support':
       return <CalculatorSheet formula={supportFormula} onClose={onClose} />;
     case 'guide':
-      return (
-        lesson && (
-          <Sheet title={lesson.title} isFullHeight onClose={onClose}>
-            <LessonMarkdown markdown={lesson.markdown} />
-          </Sheet>
-        )
-      );
+      return lesson && <LessonSheet lesson={lesson} onClose={onClose} />;
   }
 }

@@ -17,7 +17,7 @@ export function Verdict({ isCorrect, isLarge }: { isCorrect: boolean; isLarge?: 
         color={color}
         weight="fill"
       />
-      <ThemedText variant={isLarge ? 'prompt' : 'label'} color={color}>
+      <ThemedText variant={isLarge ? 'heading' : 'label'} color={color}>
         {isCorrect ? 'Correct' : 'Incorrect'}
       </ThemedText>
     </View>
