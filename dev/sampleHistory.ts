@@ -7,12 +7,9 @@ import {
 import type { Condition } from '../src/games/types';
 import type { KeyValueStorage } from '../src/services/storage/keyValueStorage';
 import { createSessionState } from '../src/session/initialState';
+import { createMissPracticeRequest, listPracticeMisses } from '../src/session/practice';
 import type { FinishedSession, Session, SessionWithItems } from '../src/session/records';
-import {
-  createReplayRequest,
-  listPracticeTargets,
-  type SessionRequest,
-} from '../src/session/requests';
+import { createReplayRequest, type SessionRequest } from '../src/session/requests';
 import { createRecordStores } from '../src/store/recordStores';
 import { createInstant, playSampleSession, sampleChance, type SamplePlayer } from './samplePlayer';
 
@@ -71,9 +68,7 @@ function sampleFollowUpRequest(
 ): SessionRequest | null {
   if (sampleChance(randomSource, REPLAY_PERCENT)) return createReplayRequest(record.session);
   if (!sampleChance(randomSource, PRACTICE_PERCENT)) return null;
-  const practiceTargets = listPracticeTargets(record);
-  if (practiceTargets.length === 0) return null;
-  return { condition: record.session, mode: 'practice', practiceTargets };
+  return listPracticeMisses(record).length > 0 ? createMissPracticeRequest(record) : null;
 }
 
 /** The first sessions take each favourite condition in turn, so that six cover every game. */

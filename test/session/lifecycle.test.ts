@@ -1,6 +1,7 @@
 import { GAME_IDS } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
-import { createReplayRequest, listPracticeTargets } from '../../src/session/requests';
+import { createMissPracticeRequest, listPracticeMisses } from '../../src/session/practice';
+import { createReplayRequest } from '../../src/session/requests';
 import { createItemFixtures, createSessionFixture } from '../support/recordFixtures';
 import {
   answerQuestions,
@@ -159,19 +160,20 @@ describe('replay and practice requests', () => {
     expect(listQuestions(replay)).toEqual(listQuestions(original));
   });
 
-  test('a session of another generator version has neither replay nor practice', () => {
+  test('a session of another generator version has practice but no replay', () => {
     const session = createSessionFixture({ options: { generatorVersion: 0 } });
 
     expect(createReplayRequest(session)).toBeNull();
-    expect(listPracticeTargets({ session, items: createItemFixtures(session) })).toEqual([]);
+    expect(listPracticeMisses({ session, items: createItemFixtures(session) })).toHaveLength(
+      session.answered - session.correct,
+    );
   });
 
   test.each(['percentage', 'planning', 'probability', 'magnitude'])(
     '%s practice asks the template of each miss and sets no best',
     (gameId) => {
       const original = playSession(gameId, 7, { isCorrect: false });
-      const practiceTargets = listPracticeTargets(original);
-      const practice = playSession(gameId, 10, { mode: 'practice', practiceTargets });
+      const practice = playSession(gameId, 10, createMissPracticeRequest(original));
 
       expect(practice).toMatchObject({
         session: { status: 'completed' },
@@ -184,10 +186,10 @@ describe('replay and practice requests', () => {
   test('practice has at most 20 questions', () => {
     const original = playSession('magnitude', 25, { isCorrect: false, options: UNLIMITED });
 
-    expect(listPracticeTargets(original)).toHaveLength(20);
+    expect(listPracticeMisses(original)).toHaveLength(20);
   });
 
   test.each(['digitSpan', 'nback'])('%s has no practice', (gameId) => {
-    expect(listPracticeTargets(playSession(gameId, 2, { isCorrect: false }))).toEqual([]);
+    expect(listPracticeMisses(playSession(gameId, 2, { isCorrect: false }))).toEqual([]);
   });
 });
