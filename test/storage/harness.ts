@@ -5,8 +5,7 @@ import { createAppStores } from '../../src/store/appStores';
 import { createRecordStores } from '../../src/store/recordStores';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { createItemFixtures, createSessionFixture } from '../support/recordFixtures';
-
-const STORAGE_METHODS = ['getItem', 'setItem', 'multiGet', 'multiRemove', 'getAllKeys'];
+import { STORAGE_METHODS } from '../support/storageConnection';
 
 let recordCount = 0;
 

@@ -1,4 +1,4 @@
-const STORAGE_METHODS = ['getItem', 'setItem', 'multiGet', 'multiRemove', 'getAllKeys'];
+export const STORAGE_METHODS = ['getItem', 'setItem', 'multiGet', 'multiRemove', 'getAllKeys'];
 
 /** One process's access to `storage`. After `disconnect`, a call has no effect and never settles. */
 export function connectStorage(storage) {
