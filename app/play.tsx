@@ -1,18 +1,25 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 
 import { PlayScreen } from '../src/components/play/PlayScreen';
-import { HomeRedirect } from '../src/components/shell/HomeRedirect';
+import { navigateBack, navigateHome } from '../src/components/shell/navigation';
 import { GameTheme } from '../src/components/ui/GameTheme';
 import { useSessionStore } from '../src/hooks/useStores';
 import { isUnfinished } from '../src/session/state';
+import type { SessionStoreState } from '../src/store/sessionStore';
 
 /** Pops back to Results if it is in the stack, and otherwise replaces Play with it. */
 function navigateToResults() {
   router.dismissTo('/results');
 }
 
-function ResultsRedirect() {
-  useFocusEffect(navigateToResults);
+function selectExitNavigation({ sessionState, result }: SessionStoreState): () => void {
+  const session = sessionState?.session;
+  if (session?.answered === 0) return session.mode === 'standard' ? navigateHome : navigateBack;
+  return result ? navigateToResults : navigateHome;
+}
+
+function ExitRedirect() {
+  useFocusEffect(useSessionStore(selectExitNavigation));
   return null;
 }
 
@@ -21,9 +28,8 @@ export default function PlayRoute() {
   const gameId = useSessionStore(({ sessionState }) =>
     isUnfinished(sessionState) ? sessionState.session.gameId : null,
   );
-  const hasResult = useSessionStore(({ result }) => result !== null);
 
-  if (!gameId) return hasResult ? <ResultsRedirect /> : <HomeRedirect />;
+  if (!gameId) return <ExitRedirect />;
   // Behind a screen that a link opened, Play must neither block navigation nor show its dialog.
   if (!isFocused) return null;
   return (

@@ -4,3 +4,7 @@ import { router } from 'expo-router';
 export function navigateHome() {
   router.dismissTo('/');
 }
+
+export function navigateBack() {
+  if (router.canGoBack()) router.back();
+}

@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { navigateBack } from '../shell/navigation';
 import { IconButton } from './ActionButton';
 import { CaretLeftIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
-
-function navigateBack() {
-  if (router.canGoBack()) router.back();
-}
 
 export function BackHeader({ title, action }: { title?: string; action?: ReactNode }) {
   const { isLargeText } = useTheme();
