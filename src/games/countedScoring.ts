@@ -9,8 +9,8 @@ const LOW_ACCURACY = 0.5;
 
 /** One point per correct answer. */
 export const countedScoring: Scoring = {
-  summarizeResult(items) {
-    return { score: countMatches(items, (item) => item.isCorrect), extraCounts: [] };
+  computeScore(items) {
+    return { score: countMatches(items, (item) => item.isCorrect) };
   },
   formatScoreSuffix({ answered }) {
     return `/${answered}`;

@@ -18,8 +18,10 @@ export const itemSchema = v.object({
   index: countSchema,
   type: v.string(),
   templateId: v.string(),
-  /** Absent in the games without templates, and in items of generator version 1. */
+  /** Absent from items of generator version 1. */
   signature: v.optional(v.string()),
+  /** N-back only: the digits from the one N steps back to the trial's own, such as `717`. */
+  trialDigits: v.optional(v.pipe(v.string(), v.regex(/^\d{2,4}$/))),
   prompt: v.string(),
   table: v.optional(promptTableSchema),
   correctAnswer: v.string(),

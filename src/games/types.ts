@@ -118,8 +118,9 @@ export interface QuestionContent {
 export interface Question extends QuestionContent {
   type: string;
   templateId: string;
-  /** From `buildSignature`. Absent in the games without templates. */
+  /** From `buildSignature`. */
   signature?: string;
+  trialDigits?: Item['trialDigits'];
   lessonId?: string;
   /** Shown before the prompt. */
   stimuli: readonly Stimulus[];
@@ -153,25 +154,27 @@ export interface QuestionContext extends PracticeOptions {
   items: readonly Pick<Item, 'signature' | 'isCorrect'>[];
 }
 
-export interface ScoreTotals {
+interface Score {
   score: number;
-  answered: number;
-  correct: number;
+  /** The score of a perfect player, in a game where that is not `answered`. */
+  maxScore?: number;
 }
 
-interface ResultSummary {
-  score: number;
-  extraCounts: readonly { label: string; count: number }[];
+export interface ScoreTotals extends Score {
+  answered: number;
+  correct: number;
 }
 
 /** Consecutive `high` results suggest the next level, and consecutive `low` ones the previous. */
 export type ResultRating = 'high' | 'medium' | 'low';
 
 export interface Scoring {
-  summarizeResult(items: readonly Item[]): ResultSummary;
-  /** The text that follows the score: `/20`, ` digits`. */
-  formatScoreSuffix(totals: Pick<ScoreTotals, 'score' | 'answered'>): string;
-  formatShareLine(condition: Condition, totals: ScoreTotals): string;
+  computeScore(items: readonly Item[]): Score;
+  /** The text that follows the score: `/20`, ` digits`, ` of 6`. */
+  formatScoreSuffix(totals: ScoreTotals, options: GameOptions): string;
+  /** One sentence, in a game whose score does not say how the session went. */
+  describeResult?(items: readonly Item[]): string | undefined;
+  formatShareLine(condition: Condition, totals: ScoreTotals, items: readonly Item[]): string;
   rateResult(options: GameOptions, totals: ScoreTotals): ResultRating;
 }
 

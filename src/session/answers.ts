@@ -16,6 +16,7 @@ function createItem(state: SessionState, input: string | null, isCorrect: boolea
     type: question.type,
     templateId: question.templateId,
     signature: question.signature,
+    trialDigits: question.trialDigits,
     prompt: question.prompt,
     table: question.table,
     correctAnswer: formatCorrectAnswer(question),
@@ -51,7 +52,7 @@ export function recordAnswer(state: SessionState, input: string | null): Session
       ...session,
       answered: items.length,
       correct: session.correct + itemTotals.correct,
-      score: GAME_DEFINITIONS[session.gameId].scoring.summarizeResult(items).score,
+      ...GAME_DEFINITIONS[session.gameId].scoring.computeScore(items),
       isFullSet: nextQuestion === null,
       totalsByType: {
         ...session.totalsByType,

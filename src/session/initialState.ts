@@ -60,6 +60,7 @@ function createState(
     input: '',
     isInputOverLimit: false,
     responseStartMs: 0,
+    resumeAtMs: null,
     lastEventAt: now,
   };
   return enterStimulus(state, 0, session.durationMs);

@@ -3,6 +3,7 @@ import { recordAnswer } from './answers';
 import { enterNextFrame, enterNextQuestion, enterPhase } from './phases';
 import {
   isPaused,
+  isResuming,
   selectCurrentItem,
   selectStimulus,
   type Instant,
@@ -10,6 +11,7 @@ import {
 } from './state';
 
 const MAX_TIMER_DELAY_MS = 100;
+const RESUME_DELAY_MS = 1000;
 
 /** Events that a paused session ignores. */
 type PlayEvent =
@@ -26,9 +28,10 @@ export type SessionEvent = PlayEvent | { type: 'pause' } | { type: 'resume' } | 
 function advanceClock(state: SessionState, now: Instant): SessionState {
   const { session } = state;
   const elapsedMs = now.monotonicMs - state.lastEventAt.monotonicMs;
-  const durations = isPaused(state)
-    ? { pausedMs: session.pausedMs + elapsedMs }
-    : { durationMs: session.durationMs + elapsedMs };
+  const durations =
+    isPaused(state) || isResuming(state)
+      ? { pausedMs: session.pausedMs + elapsedMs }
+      : { durationMs: session.durationMs + elapsedMs };
   return { ...state, lastEventAt: now, session: { ...session, ...durations } };
 }
 
@@ -92,6 +95,17 @@ function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
   }
 }
 
+function handleResume(state: SessionState): SessionState {
+  if (!isPaused(state)) return state;
+  const { phase, session, lastEventAt } = state;
+  const isTimed = phase.kind === 'stimulus' && phase.deadlineMs !== null;
+  return {
+    ...state,
+    session: { ...session, status: 'inProgress' },
+    resumeAtMs: isTimed ? lastEventAt.monotonicMs + RESUME_DELAY_MS : null,
+  };
+}
+
 /** Pure. An event that does not apply to the current phase only advances the clock. */
 export function reduceSession(
   previousState: SessionState,
@@ -102,12 +116,14 @@ export function reduceSession(
   const state = advanceClock(previousState, now);
   switch (event.type) {
     case 'pause':
-      return { ...state, session: { ...state.session, status: 'paused' } };
+      return { ...state, session: { ...state.session, status: 'paused' }, resumeAtMs: null };
     case 'resume':
-      return { ...state, session: { ...state.session, status: 'inProgress' } };
+      return handleResume(state);
     case 'end':
-      return enterPhase(state, { kind: 'finished' });
+      return enterPhase({ ...state, resumeAtMs: null }, { kind: 'finished' });
     default:
+      if (isResuming(state))
+        return event.type === 'timeout' ? { ...state, resumeAtMs: null } : state;
       return isPaused(state) ? state : reducePlayEvent(state, event);
   }
 }

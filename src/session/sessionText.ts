@@ -1,9 +1,9 @@
-import type { GameId } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
+import type { Condition, ScoreTotals } from '../games/types';
 import { formatAccuracy, formatCount } from '../utils/numberFormat';
 import { isFullSession } from './completion';
-import { describeCondition } from './condition';
-import type { Best, Session, SessionMode } from './records';
+import { describeCondition, parseConditionKey } from './condition';
+import type { Best, Session, SessionMode, SessionWithItems } from './records';
 
 export const MODE_LABELS: Record<SessionMode, string | undefined> = {
   standard: undefined,
@@ -11,17 +11,22 @@ export const MODE_LABELS: Record<SessionMode, string | undefined> = {
   practice: 'Practice',
 };
 
-/** Gives `18/20`, `7 digits` or `5 points`. */
-export function formatScore(result: { gameId: GameId; score: number; answered: number }): string {
-  return `${result.score}${GAME_DEFINITIONS[result.gameId].scoring.formatScoreSuffix(result)}`;
+/** Gives `18/20`, `7 digits` or `4 of 6`. */
+export function formatScore(result: Condition & ScoreTotals): string {
+  const { scoring } = GAME_DEFINITIONS[result.gameId];
+  return `${result.score}${scoring.formatScoreSuffix(result, result.options)}`;
 }
 
-export function formatBestScore({ gameId, bestScore, answered }: Best): string {
-  return formatScore({ gameId, score: bestScore, answered });
+function getBestTotals({ bestScore, bestAccuracy, answered }: Best): ScoreTotals {
+  return { score: bestScore, answered, correct: Math.round(bestAccuracy * answered) };
 }
 
-export function formatBestAccuracy({ bestAccuracy, answered }: Best): string {
-  return formatAccuracy({ correct: Math.round(bestAccuracy * answered), answered });
+export function formatBestScore(best: Best): string {
+  return formatScore({ ...parseConditionKey(best.conditionKey), ...getBestTotals(best) });
+}
+
+export function formatBestAccuracy(best: Best): string {
+  return formatAccuracy(getBestTotals(best));
 }
 
 /** A practice session has one question per miss, whatever its condition's question count. */
@@ -38,7 +43,7 @@ export function listSessionLabels(session: Session): string[] {
   return labels.filter((label) => label !== undefined);
 }
 
-export function formatShareLine(session: Session): string {
-  const line = GAME_DEFINITIONS[session.gameId].scoring.formatShareLine(session, session);
+export function formatShareLine({ session, items }: SessionWithItems): string {
+  const line = GAME_DEFINITIONS[session.gameId].scoring.formatShareLine(session, session, items);
   return [line, ...listSessionLabels(session)].join(' · ');
 }

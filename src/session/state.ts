@@ -35,6 +35,8 @@ export interface SessionState {
   isInputOverLimit: boolean;
   /** The play time from which `responseMs` is measured. */
   responseStartMs: number;
+  /** The `monotonicMs` at which play continues after Resume into a timed frame; otherwise null. */
+  resumeAtMs: number | null;
   lastEventAt: Instant;
 }
 
@@ -44,6 +46,11 @@ export function isUnfinished(state: SessionState | null): state is SessionState 
 
 export function isPaused(state: SessionState): boolean {
   return state.session.status === 'paused';
+}
+
+/** True during the "Get ready" that follows Resume. */
+export function isResuming(state: SessionState): boolean {
+  return state.resumeAtMs !== null;
 }
 
 /** The current question's item, once it is answered. */
@@ -67,7 +74,8 @@ export function selectDisplayNumber(state: SessionState): number {
 
 /** The `monotonicMs` at which a `timeout` event is due; null if no timer runs. */
 export function selectTimeoutMs(state: SessionState): number | null {
-  const { phase, session, lastEventAt } = state;
+  const { phase, session, resumeAtMs, lastEventAt } = state;
+  if (resumeAtMs !== null) return resumeAtMs;
   if (phase.kind !== 'stimulus' || phase.deadlineMs === null || isPaused(state)) return null;
   return lastEventAt.monotonicMs + phase.deadlineMs - session.durationMs;
 }

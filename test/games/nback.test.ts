@@ -1,4 +1,6 @@
+import { generateQuestionSeries } from '../../scripts/questionSeries';
 import { nbackGame } from '../../src/games/nback';
+import { countOutcomes } from '../../src/games/nback/outcomes';
 import { generateTrialDigits } from '../../src/games/nback/sequence';
 import { isUnfinished, selectDisplayNumber, selectFrame } from '../../src/session/state';
 import { createRange } from '../../src/utils/arrays';
@@ -44,6 +46,27 @@ test.each(listConditions('nback'))(
     }
   },
 );
+
+test.each(listConditions('nback'))(
+  'Level $level with $options never has three matches in a row',
+  ({ level, options: { stepsBack, questionCount: trialCount } }) => {
+    // Seed 655 first shuffles all six matches of Level 1, 1-back into one run.
+    for (const seed of createRange(600, 700)) {
+      const digits = generateTrialDigits({ seed, level, stepsBack, trialCount });
+      const matchFlags = digits.map((digit, index) => Number(digit === digits[index - stepsBack]));
+
+      expect(matchFlags.join('')).not.toContain('111');
+    }
+  },
+);
+
+test('two trials have the same signature only if they have the same digits', () => {
+  const questions = generateQuestionSeries(nbackGame, { level: 2, seed: 1, count: 200 });
+  const listFirstIndexes = (field) =>
+    questions.map((question) => questions.findIndex((other) => other[field] === question[field]));
+
+  expect(listFirstIndexes('signature')).toEqual(listFirstIndexes('trialDigits'));
+});
 
 describe.each([
   [1, 20],
@@ -107,7 +130,7 @@ describe.each([
 
 describe('responses', () => {
   beforeEach(() => {
-    startSession('nback');
+    startSession('nback', { options: { stepsBack: 2 } });
     waitUntilAnswerable();
   });
 
@@ -116,6 +139,14 @@ describe('responses', () => {
     selectChoice('No match', 600);
 
     expect(getSessionState().items).toMatchObject([{ givenAnswer: 'Match' }]);
+  });
+
+  test('the score does not depend on the wording of the items', () => {
+    answerQuestions(18);
+    const wording = { prompt: '', correctAnswer: '', givenAnswer: '', explanation: '' };
+    const items = getSessionStore().result.items.map((item) => ({ ...item, ...wording }));
+
+    expect(nbackGame.scoring.computeScore(items)).toEqual({ score: 6, maxScore: 6 });
   });
 
   test('the pace stays fixed after a response', () => {
@@ -148,10 +179,6 @@ describe('responses', () => {
 
     const { session, items } = getSessionStore().result;
     expect(session).toMatchObject({ score, correct: hitCount + 12 - falseAlarmCount });
-    expect(nbackGame.scoring.summarizeResult(items).extraCounts).toEqual([
-      { label: 'Hits', count: hitCount },
-      { label: 'Misses', count: 6 - hitCount },
-      { label: 'False alarms', count: falseAlarmCount },
-    ]);
+    expect(countOutcomes(items)).toEqual({ targetCount: 6, hitCount, falseAlarmCount });
   });
 });

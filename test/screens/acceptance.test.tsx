@@ -77,8 +77,10 @@ test('acceptance 4: Magnitude feedback stays until Next', async () => {
 });
 
 describe('N-back, 1 s into its first scored trial', () => {
+  const GET_READY_MS = 1000;
+
   beforeEach(async () => {
-    await launchGame('nback');
+    await launchGame('nback', { choices: ['Steps back (N): 2'] });
     await waitUntilAnswerable();
     await advanceClock(1000);
   });
@@ -96,6 +98,7 @@ describe('N-back, 1 s into its first scored trial', () => {
     await pressButton('Pause');
     await advanceClock(60_000);
     await pressButton('Resume');
+    await advanceClock(GET_READY_MS);
 
     await advanceClock(999);
     expect(screen.getByTestId('stimulus-character')).toHaveTextContent(digit);
@@ -109,7 +112,7 @@ describe('N-back, 1 s into its first scored trial', () => {
     await pressButton('Pause');
     await advanceClock(60_000);
     await pressButton('Resume');
-    await advanceClock(2000);
+    await advanceClock(GET_READY_MS + 2000);
     await endSession();
 
     // 1 s of lead-in, two unscored trials, 1 s before the pause and 2 s after it.

@@ -5,7 +5,7 @@ import { playToResults, startGame } from '../support/player';
 
 test.each([
   ['digitSpan', 3, '5 digits'],
-  ['nback', 18, '6 points'],
+  ['nback', 19, '6 of 6'],
   ['percentage', 8, '8 out of 10'],
   ['planning', 7, '7 out of 10'],
   ['probability', 9, '9 out of 10'],

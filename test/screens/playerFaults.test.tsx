@@ -118,7 +118,7 @@ describe('N-back', () => {
     async (delayMs, holdMs) => {
       await launchGame('nback');
       await waitUntilAnswerable();
-      await advanceClock(5 * 2500 + delayMs);
+      await advanceClock(6 * 2500 + delayMs);
 
       await touchControl('button', 'Match', { holdMs });
       await advanceClock(200);

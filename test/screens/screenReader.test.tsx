@@ -38,7 +38,7 @@ describe('announcements', () => {
     await launchGame('nback');
     await answerQuestions(1);
 
-    expect(listAnnouncements().join()).toMatch(/^Remember \d,Remember \d,\d,\d$/);
+    expect(listAnnouncements().join()).toMatch(/^Remember \d,\d,(Hit|Correct),\d$/);
   });
 
   test('Planning speaks each event with its day, time and priority', async () => {

@@ -54,7 +54,7 @@ test.each([
 
 test.each([
   ['planning', 10],
-  ['nback', 18],
+  ['nback', 19],
 ])('%s goes on with the next seed after %i questions', (gameId, count) => {
   const game = GAME_DEFINITIONS[gameId];
   const series = generateQuestionSeries(game, { level: 2, seed: 7, count: 2 * count });

@@ -2,6 +2,7 @@
 // data, and imports nothing from the engine.
 
 const MAX_TIMER_DELAY_MS = 100;
+const RESUME_DELAY_MS = 1000;
 
 export class ReferenceModel {
   answers = [];
@@ -9,6 +10,8 @@ export class ReferenceModel {
   pausedMs = 0;
   savedDurations = { durationMs: 0, pausedMs: 0 };
   isPaused = false;
+  // While this is not null, the session is in progress but `isPaused` stays true.
+  resumeDelayMs = null;
   isFinished = false;
 
   constructor(condition, getQuestion) {
@@ -60,6 +63,7 @@ export class ReferenceModel {
   }
 
   advanceClock(elapsedMs) {
+    if (this.isResuming()) this.resumeDelayMs -= elapsedMs;
     if (this.isPaused) this.pausedMs += elapsedMs;
     else this.durationMs += elapsedMs;
   }
@@ -82,17 +86,29 @@ export class ReferenceModel {
 
   handleTimeout() {
     if (this.getRemainingMs() === null) return;
+    if (this.isResuming()) {
+      this.resumeDelayMs = null;
+      this.isPaused = false;
+      return;
+    }
     const isStalled = this.durationMs > this.deadlineMs + MAX_TIMER_DELAY_MS;
     this.endFrame(isStalled ? this.durationMs : this.deadlineMs);
   }
 
   handlePause() {
-    if (!this.isPaused) this.saveDurations();
+    if (this.getStatus() !== 'paused') this.saveDurations();
     this.isPaused = true;
+    this.resumeDelayMs = null;
+  }
+
+  isResuming() {
+    return this.resumeDelayMs !== null;
   }
 
   handleResume() {
-    this.isPaused = false;
+    if (this.getStatus() !== 'paused') return;
+    if (this.deadlineMs === null) this.isPaused = false;
+    else this.resumeDelayMs = RESUME_DELAY_MS;
   }
 
   handleEnd() {
@@ -102,10 +118,12 @@ export class ReferenceModel {
   handleRelaunch() {
     Object.assign(this, this.savedDurations);
     this.isPaused = true;
+    this.resumeDelayMs = null;
     this.endQuestion(this.durationMs);
   }
 
   getRemainingMs() {
+    if (this.isResuming()) return this.resumeDelayMs;
     return this.isPaused || this.deadlineMs === null ? null : this.deadlineMs - this.durationMs;
   }
 
@@ -140,7 +158,7 @@ export class ReferenceModel {
   }
 
   getStatus() {
-    if (!this.isFinished) return this.isPaused ? 'paused' : 'inProgress';
+    if (!this.isFinished) return this.isPaused && !this.isResuming() ? 'paused' : 'inProgress';
     return this.condition.options.questionCount && !this.isFullSet() ? 'abandoned' : 'completed';
   }
 

@@ -1,7 +1,8 @@
 import { GAME_IDS } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
-import { selectFrame } from '../../src/session/state';
+import { isResuming, selectFrame } from '../../src/session/state';
 import {
+  advanceFrame,
   answerQuestions,
   dispatchAnswer,
   dispatchEvent,
@@ -20,6 +21,7 @@ afterEach(() => jest.restoreAllMocks());
 async function relaunchAndResume() {
   await relaunchStores({ closedMs: 3_600_000 });
   dispatchEvent('resume', { delayMs: 5000 });
+  if (isResuming(getSessionState())) advanceFrame();
 }
 
 describe.each(GAME_IDS)('%s', (gameId) => {

@@ -16,7 +16,6 @@ test.each([
   ['Planning L4 · 0/10 (0%)', { gameId: 'planning', level: 4, score: 0 }],
   ['Probability L2 · 10/10 (100%)', { gameId: 'probability', level: 2, score: 10 }],
   ['Digit Span L1 · span 7', { gameId: 'digitSpan', score: 7 }],
-  ['2-back L1 · score 5 (89%)', { gameId: 'nback', score: 5, correct: 16, answered: 18 }],
   ['Percentage L1 · 7/10 (70%) · Replay', { mode: 'replay' }],
   ['Percentage L1 · 7/10 (70%) · Practice', { mode: 'practice' }],
   ['Percentage L1 · 1/1 (100%) · Ended early', ONE_ANSWER],
@@ -25,16 +24,18 @@ test.each([
   ['Percentage L1 · 1/5 (20%)', { ...UNLIMITED, answered: 5 }],
   ['Digit Span L1 · span 3 · Ended early', { ...ONE_ANSWER, gameId: 'digitSpan', score: 3 }],
 ])('the share line reads %j', (expectedLine, overrides) => {
-  expect(formatShareLine(createSessionFixture(overrides))).toBe(expectedLine);
+  expect(formatShareLine({ session: createSessionFixture(overrides), items: [] })).toBe(
+    expectedLine,
+  );
 });
 
 test.each([
-  ['magnitude', 18, '18/20'],
+  ['magnitude', 18, '18/19'],
   ['digitSpan', 7, '7 digits'],
-  ['nback', 1, '1 point'],
-  ['nback', 0, '0 points'],
+  ['nback', 1, '1 of 6'],
+  ['nback', 0, '0 of 6'],
 ])('a %s score of %i reads %j', (gameId, score, expectedText) => {
-  expect(formatScore({ gameId, score, answered: 20 })).toBe(expectedText);
+  expect(formatScore(createSessionFixture({ gameId, score, answered: 19 }))).toBe(expectedText);
 });
 
 test("a best's accuracy rounds as its session's does", () => {

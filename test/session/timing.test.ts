@@ -34,6 +34,7 @@ describe('pause', () => {
     const frame = selectFrame(getSessionState());
     dispatchEvent('pause', { delayMs: 700 });
     dispatchEvent('resume', { delayMs: TEN_MINUTES_MS });
+    dispatchEvent('timeout', { delayMs: 1000 });
 
     expect(selectFrame(getSessionState())).toBe(frame);
     expect(getRemainingMs()).toBe(1300);
@@ -85,6 +86,46 @@ describe('pause', () => {
       session: { durationMs: 6000, pausedMs: 2 * TEN_MINUTES_MS },
       items: [{ responseMs: 5000 }],
     });
+  });
+});
+
+describe('the delay after Resume', () => {
+  beforeEach(() => {
+    startScoredTrial();
+    dispatchEvent('pause', { delayMs: 700 });
+    dispatchEvent('resume', { delayMs: 5000 });
+  });
+
+  test('lasts one second', () => {
+    expect(getRemainingMs()).toBe(1000);
+  });
+
+  test('counts as paused time, even if its timer is late', () => {
+    advanceFrame({ timerDelayMs: 400 });
+    dispatchAnswer(true);
+
+    expect(getSessionState()).toMatchObject({
+      session: { pausedMs: 6400 },
+      items: [{ responseMs: 700 }],
+    });
+  });
+
+  test('ignores a response', () => {
+    dispatchAnswer(true);
+
+    expect(getSessionState().items).toEqual([]);
+  });
+
+  test('is not extended by a second Resume', () => {
+    dispatchEvent('resume', { delayMs: 150 });
+
+    expect(getRemainingMs()).toBe(850);
+  });
+
+  test('is cancelled by Pause', () => {
+    dispatchEvent('pause', { delayMs: 900 });
+
+    expect(getRemainingMs()).toBeNull();
   });
 });
 

@@ -24,13 +24,6 @@ test('Results with confetti', async ({ page, player }) => {
   await player.captureScreen('results-confetti', 'New best');
 });
 
-test('Results of N-back', async ({ player }) => {
-  const condition = createCondition('nback', 2, { stepsBack: 2, questionCount: 20 });
-  await player.resumeSession(answerQuestions(createSession(condition), 17, [4, 9]));
-  await player.waitForText('N-back results');
-  await player.captureScreen('results-nback', 'False alarms');
-});
-
 test('A higher score that is not a best', async ({ player }) => {
   const condition = createCondition('digitSpan', 1);
   const bestState = answerQuestions(createSession(condition, 1), 5, [2, 3, 4]);

@@ -23,10 +23,8 @@ import { StimulusSections } from './StimulusSections';
 
 const PANEL_INSET = SPACE.lg + BORDER_WIDTH.hairline;
 
-function formatItemTitle({ gameId, options }: Session, { index, type }: Item): string {
-  // N-back's first `stepsBack` trials are numbered in Play, but have no item.
-  const displayNumber = index + 1 + (options.stepsBack ?? 0);
-  return [`${GAME_METADATA[gameId].questionNoun} ${displayNumber}`, findTypeLabel(gameId, type)]
+function formatItemTitle({ gameId }: Session, { index, type }: Item): string {
+  return [`${GAME_METADATA[gameId].questionNoun} ${index + 1}`, findTypeLabel(gameId, type)]
     .filter(Boolean)
     .join(' · ');
 }

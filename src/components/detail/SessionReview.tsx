@@ -4,11 +4,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import type { FinishedSession, SessionWithItems } from '../../session/records';
 import { formatCount } from '../../utils/numberFormat';
+import { ANSWER_OVERVIEWS } from '../results/answerOverviews';
 import { IconNote } from '../ui/IconNote';
 import { CheckCircleIcon, WarningCircleIcon } from '../ui/icons';
 import { BottomInset } from '../ui/BottomInset';
 import { layoutStyles } from '../ui/layoutStyles';
 import { RowPanel } from '../ui/Panel';
+import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ItemPanel } from './ItemPanel';
@@ -19,6 +21,13 @@ export function SessionReview({ record }: { record: SessionWithItems<FinishedSes
   const [isMissesOnly, setIsMissesOnly] = useState(false);
   const unreadableCount = session.answered - items.length;
 
+  if (ANSWER_OVERVIEWS[session.gameId]) {
+    return (
+      <ScrollBody>
+        <SessionOverview record={record} />
+      </ScrollBody>
+    );
+  }
   return (
     <FlatList
       data={isMissesOnly ? items.filter((item) => !item.isCorrect) : items}

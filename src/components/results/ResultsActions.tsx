@@ -36,7 +36,7 @@ export function ResultsActions({ record }: { record: SessionWithItems }) {
         <ActionButton
           label="Share"
           icon={ExportIcon}
-          onPress={() => shareService.shareText(formatShareLine(record.session))}
+          onPress={() => shareService.shareText(formatShareLine(record))}
           {...rowButtonProps}
         />
         <ActionButton label="Home" icon={HouseIcon} onPress={navigateHome} {...rowButtonProps} />

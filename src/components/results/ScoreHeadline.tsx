@@ -30,7 +30,7 @@ export function ScoreHeadline({ session }: { session: Session }) {
           color="textSecondary"
           maxFontSizeMultiplier={FONT_SCALE_LIMIT.score}
         >
-          {GAME_DEFINITIONS[session.gameId].scoring.formatScoreSuffix(session)}
+          {GAME_DEFINITIONS[session.gameId].scoring.formatScoreSuffix(session, session.options)}
         </ThemedText>
       </View>
     </View>

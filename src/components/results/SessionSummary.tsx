@@ -11,6 +11,7 @@ import { formatAccuracy, formatNumber } from '../../utils/numberFormat';
 import { Badge } from '../ui/Badge';
 import { MetricPanel } from '../ui/MetricPanel';
 import { ThemedText } from '../ui/ThemedText';
+import { ANSWER_OVERVIEWS } from './answerOverviews';
 import { ScoreHeadline } from './ScoreHeadline';
 import { TypeBreakdown } from './TypeBreakdown';
 
@@ -22,12 +23,10 @@ interface SessionSummaryProps {
 }
 
 /** The figures that Results and Session detail share. */
-export function SessionSummary({
-  title,
-  record: { session, items },
-  children,
-}: SessionSummaryProps) {
-  const { extraCounts } = GAME_DEFINITIONS[session.gameId].scoring.summarizeResult(items);
+export function SessionSummary({ title, record, children }: SessionSummaryProps) {
+  const { session, items } = record;
+  const resultText = GAME_DEFINITIONS[session.gameId].scoring.describeResult?.(items);
+  const AnswerOverview = ANSWER_OVERVIEWS[session.gameId];
   const missedBestText = useMissedBestText(session);
 
   return (
@@ -42,6 +41,7 @@ export function SessionSummary({
       </View>
       <View style={styles.score}>
         <ScoreHeadline session={session} />
+        {resultText !== undefined && <ThemedText isCentered>{resultText}</ThemedText>}
         <View style={styles.labels}>
           {listSessionLabels(session).map((label) => (
             <Badge key={label} label={label} />
@@ -61,11 +61,7 @@ export function SessionSummary({
           { label: 'Duration', value: formatDuration(session.durationMs) },
         ]}
       />
-      {extraCounts.length > 0 && (
-        <MetricPanel
-          metrics={extraCounts.map(({ label, count }) => ({ label, value: String(count) }))}
-        />
-      )}
+      {AnswerOverview && <AnswerOverview record={record} />}
       <TypeBreakdown gameId={session.gameId} totalsByType={session.totalsByType} />
     </View>
   );

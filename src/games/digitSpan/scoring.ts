@@ -5,9 +5,9 @@ const HIGH_SPAN = 7;
 const LOW_SPAN = 4;
 
 export const spanScoring: Scoring = {
-  summarizeResult(items) {
+  computeScore(items) {
     const spans = items.filter((item) => item.isCorrect).map((item) => item.correctAnswer.length);
-    return { score: Math.max(0, ...spans), extraCounts: [] };
+    return { score: Math.max(0, ...spans) };
   },
   formatScoreSuffix() {
     return ' digits';

@@ -4,7 +4,7 @@ import { nbackScoring } from './scoring';
 import { generateTrialQuestion } from './trials';
 
 export const nbackGame: GameDefinition = {
-  generatorVersion: 1,
+  generatorVersion: 2,
   optionFields: [
     {
       kind: 'select',

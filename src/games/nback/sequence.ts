@@ -10,9 +10,9 @@ import {
 
 const DIGITS = createRange(0, 9);
 const TARGET_PERCENT = 30;
+const MAX_TARGET_RUN_LENGTH = 2;
 const LURE_PERCENT_BY_LEVEL: Record<Level, number> = { 1: 0, 2: 10, 3: 20, 4: 30 };
 
-/** A lure is a non-target that equals the digit N−1 or N+1 back. */
 type TrialKind = 'target' | 'lure' | 'neutral';
 
 interface SequenceParameters {
@@ -24,6 +24,11 @@ interface SequenceParameters {
 
 export function getTargetCount(trialCount: number): number {
   return Math.round((trialCount * TARGET_PERCENT) / 100);
+}
+
+/** A lure is a non-target that equals the digit N−1 or N+1 back. */
+export function listLureDistances(stepsBack: number): number[] {
+  return [stepsBack - 1, stepsBack + 1].filter((distance) => distance > 0);
 }
 
 function listScoredTrialKinds({ level, stepsBack, trialCount }: SequenceParameters): TrialKind[] {
@@ -38,20 +43,30 @@ function listScoredTrialKinds({ level, stepsBack, trialCount }: SequenceParamete
 }
 
 function listCandidateDigits(digits: number[], stepsBack: number, kind: TrialKind): number[] {
-  const targetIndex = digits.length - stepsBack;
-  const targetDigit = getElement(digits, targetIndex);
+  const targetDigit = getElement(digits, digits.length - stepsBack);
   if (kind === 'target') return [targetDigit];
 
-  const isLure = (digit: number) =>
-    digit === digits[targetIndex - 1] || digit === digits[targetIndex + 1];
+  const lureDigits = listLureDistances(stepsBack).map((distance) => digits.at(-distance));
   const nonTargetDigits = DIGITS.filter((digit) => digit !== targetDigit);
-  return nonTargetDigits.filter((digit) => (kind === 'lure' ? isLure(digit) : !isLure(digit)));
+  return nonTargetDigits.filter((digit) => lureDigits.includes(digit) === (kind === 'lure'));
+}
+
+function hasLongTargetRun(kinds: readonly TrialKind[]): boolean {
+  let runLength = 0;
+  return kinds.some((kind) => {
+    runLength = kind === 'target' ? runLength + 1 : 0;
+    return runLength > MAX_TARGET_RUN_LENGTH;
+  });
 }
 
 /** Stops short at a lure trial whose only lure digit is also the target digit. */
 function sampleDigits(randomSource: RandomSource, stepsBack: number, kinds: TrialKind[]): number[] {
   const digits = Array.from({ length: stepsBack }, () => sampleElement(randomSource, DIGITS));
-  for (const kind of shuffleElements(randomSource, kinds)) {
+  const shuffledKinds = sampleUntil(
+    () => shuffleElements(randomSource, kinds),
+    (candidateKinds) => !hasLongTargetRun(candidateKinds),
+  );
+  for (const kind of shuffledKinds) {
     const candidateDigits = listCandidateDigits(digits, stepsBack, kind);
     if (candidateDigits.length === 0) break;
     digits.push(sampleElement(randomSource, candidateDigits));

@@ -1,6 +1,7 @@
 import { createRange, getElement } from '../../utils/arrays';
 import { formatCount } from '../../utils/numberFormat';
 import { createBlankFrame, createCharacterFrame } from '../frames';
+import { buildSignature } from '../templates';
 import type { Frame, Question, QuestionContext, Stimulus } from '../types';
 import {
   DEFAULT_STEPS_BACK,
@@ -10,10 +11,19 @@ import {
 } from './constants';
 import { generateTrialDigits } from './sequence';
 
+const TEMPLATE_ID = 'digitMatch';
 const LEAD_IN_MS = 1000;
 const DIGIT_MS = 2000;
 const BLANK_MS = 500;
 const UNSCORED_NOTE = 'Nothing to compare yet.';
+
+/** Keeps the screen transition out of the first digit's display time. */
+const LEAD_IN_STIMULUS: Stimulus = {
+  instruction: 'Get ready.',
+  note: UNSCORED_NOTE,
+  frames: [createBlankFrame(LEAD_IN_MS)],
+  displayNumber: 1,
+};
 
 function createTrialFrames(digit: number, announcementPrefix = ''): Frame[] {
   const digitFrame = createCharacterFrame(String(digit), DIGIT_MS);
@@ -29,21 +39,12 @@ function createUnscoredStimuli(
   trialIndex: number,
   stepsBack: number,
 ): Stimulus[] {
-  const firstIndex = trialIndex - stepsBack;
-  // The lead-in keeps the screen transition out of the first digit's display time.
-  const leadIn = {
-    instruction: 'Get ready.',
-    note: UNSCORED_NOTE,
-    frames: [createBlankFrame(LEAD_IN_MS)],
-    displayNumber: firstIndex + 1,
-  };
-  const trials = createRange(firstIndex, trialIndex - 1).map((index) => ({
+  return createRange(trialIndex - stepsBack, trialIndex - 1).map((index) => ({
     instruction: 'Remember this digit.',
     note: UNSCORED_NOTE,
     frames: createTrialFrames(getElement(digits, index), 'Remember '),
     displayNumber: index + 1,
   }));
-  return [leadIn, ...trials];
 }
 
 /** One question per scored trial; the first question also shows the unscored trials. */
@@ -57,6 +58,7 @@ export function generateTrialQuestion(context: QuestionContext): Question | null
   const digits = generateTrialDigits({ seed, level, stepsBack, trialCount });
   const digit = getElement(digits, trialIndex);
   const earlierDigit = getElement(digits, trialIndex - stepsBack);
+  const trialDigits = digits.slice(trialIndex - stepsBack, trialIndex + 1).join('');
   const distanceText = `${formatCount(stepsBack, 'step')} earlier`;
   const scoredStimulus = {
     instruction: `Same as ${distanceText}?`,
@@ -69,8 +71,10 @@ export function generateTrialQuestion(context: QuestionContext): Question | null
 
   return {
     type: 'trial',
-    templateId: 'digitMatch',
-    stimuli: items.length === 0 ? restoreStimuli : [scoredStimulus],
+    templateId: TEMPLATE_ID,
+    signature: buildSignature(TEMPLATE_ID, { trialDigits }),
+    trialDigits,
+    stimuli: items.length === 0 ? [LEAD_IN_STIMULUS, ...restoreStimuli] : [scoredStimulus],
     restoreStimuli,
     prompt: `Trial ${trialIndex + 1}: does ${digit} match the digit shown ${distanceText}?`,
     answer: {

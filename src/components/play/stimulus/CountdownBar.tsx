@@ -2,15 +2,16 @@ import { useEffect, useState } from 'react';
 import { Easing } from 'react-native';
 
 import { SIZE } from '../../../constants/theme';
-import { useStores } from '../../../hooks/useStores';
+import { useSessionState, useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
-import { selectStimulusRemainingMs } from '../../../session/state';
+import { isResuming, selectStimulusRemainingMs } from '../../../session/state';
 import { ProgressBar } from '../../ui/ProgressBar';
 
 const REDUCED_MOTION_STEP_MS = 500;
 
 /** Mounted once per stimulus and again on Resume. Runs one native animation to zero. */
 export function CountdownBar({ totalMs }: { totalMs: number }) {
+  const isStopped = useSessionState(isResuming);
   const { isReducedMotion } = useTheme();
   const { sessionStore } = useStores();
   const [initialRemainingMs] = useState(() => {
@@ -20,6 +21,7 @@ export function CountdownBar({ totalMs }: { totalMs: number }) {
   const [targetRemainingMs, setTargetRemainingMs] = useState(initialRemainingMs);
 
   useEffect(() => {
+    if (isStopped) return undefined;
     if (!isReducedMotion) {
       // eslint-disable-next-line react-hooks/set-state-in-effect -- The bar animates only when `progress` changes after mount.
       setTargetRemainingMs(0);
@@ -31,7 +33,7 @@ export function CountdownBar({ totalMs }: { totalMs: number }) {
       REDUCED_MOTION_STEP_MS,
     );
     return () => clearInterval(intervalId);
-  }, [isReducedMotion]);
+  }, [isReducedMotion, isStopped]);
 
   return (
     <ProgressBar

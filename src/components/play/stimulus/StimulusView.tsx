@@ -1,10 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, type ComponentType } from 'react';
 
+import type { GameId } from '../../../constants/games';
 import { useServices, useSessionState } from '../../../hooks/useStores';
-import { selectFrame, selectStimulus } from '../../../session/state';
+import { isResuming, selectFrame, selectStimulus } from '../../../session/state';
+import { TrialStimulus } from '../../nback/TrialStimulus';
 import { FrameView } from './FrameView';
+import { ResumeNotice } from './ResumeNotice';
 import { SelfPacedStimulus } from './SelfPacedStimulus';
-import { TimedStimulus } from './TimedStimulus';
+import { TimedStimulus, type TimedStimulusProps } from './TimedStimulus';
+
+/** The games that add a status or controls to `TimedStimulus`. */
+const TIMED_LAYOUTS: Partial<Record<GameId, ComponentType<TimedStimulusProps>>> = {
+  nback: TrialStimulus,
+};
 
 function CurrentFrame({ isTimed }: { isTimed: boolean }) {
   const { accessibilityService } = useServices();
@@ -21,13 +29,15 @@ function CurrentFrame({ isTimed }: { isTimed: boolean }) {
 
 export function StimulusView() {
   const stimulus = useSessionState(selectStimulus);
+  const gameId = useSessionState(({ session }) => session.gameId);
+  const isFrameHidden = useSessionState(isResuming);
   if (!stimulus) return null;
 
   const isTimed = stimulus.frames.every((frame) => frame.durationMs !== null);
-  const StimulusLayout = isTimed ? TimedStimulus : SelfPacedStimulus;
+  const StimulusLayout = isTimed ? (TIMED_LAYOUTS[gameId] ?? TimedStimulus) : SelfPacedStimulus;
   return (
     <StimulusLayout stimulus={stimulus}>
-      <CurrentFrame isTimed={isTimed} />
+      {isFrameHidden ? <ResumeNotice /> : <CurrentFrame isTimed={isTimed} />}
     </StimulusLayout>
   );
 }

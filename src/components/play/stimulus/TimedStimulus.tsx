@@ -12,13 +12,21 @@ import { layoutStyles } from '../../ui/layoutStyles';
 import { ThemedText } from '../../ui/ThemedText';
 import { SessionOverline } from '../SessionOverline';
 import { CountdownBar } from './CountdownBar';
-import { MatchButtons } from './MatchButtons';
+
+export interface TimedStimulusProps {
+  stimulus: Stimulus;
+  /** The current frame. */
+  children: ReactNode;
+  /** Shown under the timer bar. Its height must not change, or the frame would move. */
+  status?: ReactNode;
+  /** Shown at the bottom. They take the screen reader's focus in place of the instruction. */
+  controls?: ReactNode;
+}
 
 /** Never scrolls: the stimulus takes the space that the text and buttons leave. */
-export function TimedStimulus({ stimulus, children }: { stimulus: Stimulus; children: ReactNode }) {
+export function TimedStimulus({ stimulus, children, status, controls }: TimedStimulusProps) {
   const { isCompact } = useTheme();
   const instructionRef = useInitialFocus<Text>();
-  const hasMatchButtons = useSessionState(({ question }) => question.timeoutAnswer !== undefined);
   const stimulusStartMs = useSessionState((state) => state.responseStartMs);
 
   return (
@@ -27,7 +35,7 @@ export function TimedStimulus({ stimulus, children }: { stimulus: Stimulus; chil
         <View style={layoutStyles.stack}>
           <SessionOverline maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed} />
           <ThemedText
-            ref={hasMatchButtons ? undefined : instructionRef}
+            ref={controls ? undefined : instructionRef}
             role="heading"
             variant={isCompact ? 'button' : 'prompt'}
             maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
@@ -38,20 +46,9 @@ export function TimedStimulus({ stimulus, children }: { stimulus: Stimulus; chil
         <View style={styles.center}>
           <View style={styles.stimulus}>{children}</View>
           <CountdownBar key={stimulusStartMs} totalMs={sumFrameDurations(stimulus.frames)} />
+          {status}
         </View>
-        {hasMatchButtons && (
-          <View style={layoutStyles.stack}>
-            <ThemedText
-              variant="caption"
-              color="textSecondary"
-              isCentered
-              maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
-            >
-              {stimulus.note}
-            </ThemedText>
-            <MatchButtons isEnabled={stimulus.acceptsAnswer ?? false} />
-          </View>
-        )}
+        {controls}
       </View>
       <BottomInset />
     </>
