@@ -14,7 +14,7 @@ function createPlayedSession(stepsBack: number, trialCount: number) {
     digits[itemIndex + stepsBack] === digits[itemIndex + stepsBack - distance];
   const itemIndexes = createRange(0, trialCount - stepsBack - 2);
   const missIndexes = [[stepsBack], listLureDistances(stepsBack)].map((distances) =>
-    itemIndexes.findLastIndex((index) => distances.some((distance) => isRepeat(index, distance))),
+    itemIndexes.findIndex((index) => distances.some((distance) => isRepeat(index, distance))),
   );
   const condition = createCondition('nback', LEVEL, { stepsBack, questionCount: trialCount });
   return answerQuestions(createSession(condition), itemIndexes.length, missIndexes);
