@@ -56,6 +56,8 @@ const sessionSchema = v.object({
   /** True once the game's stop rule is met. */
   isFullSet: v.boolean(),
   ...scoreTotalsEntries,
+  /** N-back only: the matches among the answered trials. The first release did not store it. */
+  maxScore: v.optional(countSchema),
   durationMs: finiteSchema,
   pausedMs: finiteSchema,
   totalsByType: v.record(v.string(), typeTotalsSchema),

@@ -59,7 +59,7 @@ describe.each([
   test('in the confetti for a new best', async () => {
     await startGame('nback');
     await submitAnswer();
-    await advanceClock(18 * 2500);
+    await advanceClock(19 * 2500);
 
     expect(screen.getByText('New best')).toBeOnTheScreen();
     expect(screen.queryAllByTestId('confetti')).toHaveLength(isAnimated ? 1 : 0);
