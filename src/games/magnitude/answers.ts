@@ -1,15 +1,10 @@
-import type Fraction from 'fraction.js';
-
 import type { AnswerSpec, QuestionContent } from '../types';
+import { toPlainDecimal } from './decimals';
 
-export function createDecimalAnswer(value: Fraction | number): AnswerSpec {
-  return { kind: 'decimal', value: value.toString() };
+export function createDecimalAnswer(value: number): AnswerSpec {
+  return { kind: 'decimal', value: toPlainDecimal(value) };
 }
 
-/** Returns undefined for a negative `value`, which cannot be entered. */
-export function createMistake(
-  value: Fraction | number,
-  message: string,
-): QuestionContent['mistake'] {
-  return value.valueOf() < 0 ? undefined : { value: value.toString(), message };
+export function createMistake(value: number, message: string): QuestionContent['mistake'] {
+  return { value: toPlainDecimal(value), message };
 }

@@ -1,34 +1,56 @@
-import Fraction from 'fraction.js';
+// Every value is positive and has at most MAX_DIGIT_COUNT significant digits. Reading it at that
+// precision discards the binary rounding error of a sum, product or quotient, so results are exact.
 
-const MAX_VALUE = 1e15;
-const MAX_DECIMAL_PLACES = 3;
+const MAX_DIGIT_COUNT = 12;
 
-/** Returns `value` × 10^`exponent` exactly. A `value` of type number must be an integer. */
-export function shiftPoint(value: Fraction | number, exponent: number): Fraction {
-  return new Fraction(10).pow(exponent).mul(value);
+/** 0.045 gives the digits `45` and the leading exponent −2. */
+function splitDecimal(value: number): { digits: string; leadingExponent: number } {
+  const [mantissa = '', exponent] = value.toExponential(MAX_DIGIT_COUNT - 1).split('e');
+  return { digits: mantissa.replace(/\.|0+$/g, ''), leadingExponent: Number(exponent) };
 }
 
-/** Returns the exponent of the leading digit of `value`, which must be at least 1. */
-export function getLeadingExponent(value: Fraction): number {
-  return value.floor().toString().length - 1;
+/** Returns `value` × 10^`exponent`. */
+export function shiftDigits(value: number, exponent: number): number {
+  const { digits, leadingExponent } = splitDecimal(value);
+  return Number(`0.${digits}e${leadingExponent + 1 + exponent}`);
 }
 
-export function countTrailingZeros(value: Fraction): number {
-  const digits = value.toString();
-  return digits.length - digits.replace(/0+$/, '').length;
+/** The exponent of the first non-zero digit. */
+export function getLeadingExponent(value: number): number {
+  return splitDecimal(value).leadingExponent;
 }
 
-/** `value` must be at least 1. */
-export function roundToSignificantDigits(value: Fraction, digitCount: number): Fraction {
-  const exponent = getLeadingExponent(value) + 1 - digitCount;
-  return shiftPoint(shiftPoint(value, -exponent).round(), exponent);
+/** The exponent of the last non-zero digit. */
+export function getTrailingExponent(value: number): number {
+  const { digits, leadingExponent } = splitDecimal(value);
+  return leadingExponent + 1 - digits.length;
 }
 
-export function isInteger(value: Fraction): boolean {
-  return value.equals(value.floor());
+/** The digit of `value` that counts 10^`exponent`. */
+export function getDigit(value: number, exponent: number): number {
+  const { digits, leadingExponent } = splitDecimal(value);
+  return Number(digits[leadingExponent - exponent] ?? 0);
 }
 
-/** True if `value` may appear in a prompt or as an answer. */
-export function isWithinLimits(value: Fraction): boolean {
-  return value.gt(0) && value.lte(MAX_VALUE) && isInteger(shiftPoint(value, MAX_DECIMAL_PLACES));
+/** 450 and 0.045 both give 4.5. */
+export function getNormalMantissa(value: number): number {
+  return shiftDigits(value, -getLeadingExponent(value));
+}
+
+/** Rounds half up to a multiple of 10^`exponent`. */
+export function roundToExponent(value: number, exponent: number): number {
+  return shiftDigits(Math.round(shiftDigits(value, -exponent)), exponent);
+}
+
+export function roundToSignificantDigits(value: number, digitCount: number): number {
+  return roundToExponent(value, getLeadingExponent(value) + 1 - digitCount);
+}
+
+/** Unlike `String`, never gives an exponent. */
+export function toPlainDecimal(value: number): string {
+  const { digits, leadingExponent } = splitDecimal(value);
+  const integerLength = leadingExponent + 1;
+  if (integerLength <= 0) return `0.${'0'.repeat(-integerLength)}${digits}`;
+  if (integerLength >= digits.length) return digits.padEnd(integerLength, '0');
+  return `${digits.slice(0, integerLength)}.${digits.slice(integerLength)}`;
 }

@@ -1,6 +1,5 @@
 import { countedScoring } from '../countedScoring';
 import { createQuestionCountField } from '../options';
-import { adaptLegacyType } from '../legacyTemplates';
 import { generateTemplateQuestion } from '../templateQuestions';
 import type { QuestionType } from '../templates';
 import type { GameDefinition } from '../types';
@@ -14,7 +13,7 @@ const QUESTION_TYPES: readonly QuestionType[] = [
   POWER_OF_TEN_TYPE,
   UNIT_ALIGNMENT_TYPE,
   ESTIMATE_CHECK_TYPE,
-].map(adaptLegacyType);
+];
 
 export const magnitudeGame: GameDefinition = {
   generatorVersion: 2,

@@ -1,58 +1,37 @@
-import type Fraction from 'fraction.js';
-
 import type { Level } from '../../constants/games';
 import { sampleInteger, sampleUntil, type RandomSource } from '../random';
-import type { TemplateContext } from '../legacyTemplates';
-import { shiftPoint } from './decimals';
+import type { TemplateContext } from '../templates';
+import { shiftDigits } from './decimals';
+import { BILLION, MILLION, SCALE_STEP, THOUSAND } from './scales';
 
-/** `min` and `max` are in units of the last decimal place. */
-const MANTISSA_RANGES: Record<Level, { min: number; max: number; decimalPlaces: number }> = {
-  1: { min: 2, max: 99, decimalPlaces: 0 },
-  2: { min: 11, max: 99, decimalPlaces: 1 },
-  3: { min: 1, max: 499, decimalPlaces: 1 },
-  4: { min: 1, max: 999, decimalPlaces: 2 },
+/** The ranges are disjoint, so that no level repeats the questions of another. */
+const MANTISSA_RANGES: Record<Level, { min: number; max: number; exponent: number }> = {
+  1: { min: 2, max: 99, exponent: 0 },
+  2: { min: 11, max: 99, exponent: -1 },
+  3: { min: 101, max: 499, exponent: -1 },
+  4: { min: 11, max: 99, exponent: -2 },
 };
 
-const EXPONENT_RANGES: Record<Level, { min: number; max: number }> = {
-  1: { min: 1, max: 3 },
-  2: { min: 2, max: 5 },
-  3: { min: 3, max: 7 },
-  4: { min: 4, max: 12 },
-};
-
-/** Never returns 1, which would leave nothing to work out. */
-export function sampleMantissa({ randomSource, level }: TemplateContext): Fraction {
-  const { min, max, decimalPlaces } = MANTISSA_RANGES[level];
+/** Draws an integer that does not end in 0. */
+export function sampleSignificand(randomSource: RandomSource, min = 11, max = 99): number {
   return sampleUntil(
-    () => shiftPoint(sampleInteger(randomSource, min, max), -decimalPlaces),
-    (mantissa) => !mantissa.equals(1),
+    () => sampleInteger(randomSource, min, max),
+    (value) => value % 10 !== 0,
   );
 }
 
-/** `lowerBound` must be under 1, so that most draws are accepted at every level. */
-export function sampleMantissaAbove(context: TemplateContext, lowerBound: Fraction): Fraction {
-  return sampleUntil(
-    () => sampleMantissa(context),
-    (mantissa) => mantissa.gt(lowerBound),
-  );
-}
-
-export function sampleExponent({ randomSource, level }: TemplateContext): number {
-  const { min, max } = EXPONENT_RANGES[level];
-  return sampleInteger(randomSource, min, max);
-}
-
-export function sampleExponentPair(
-  context: TemplateContext,
-  isValid: (firstExponent: number, secondExponent: number) => boolean,
-): [number, number] {
-  return sampleUntil<[number, number]>(
-    () => [sampleExponent(context), sampleExponent(context)],
-    (exponents) => isValid(...exponents),
-  );
+/** Draws a value such as 47, 4.7, 14.7 or 0.47, by level. */
+export function sampleMantissa({ randomSource, level }: TemplateContext): number {
+  const { min, max, exponent } = MANTISSA_RANGES[level];
+  return shiftDigits(sampleSignificand(randomSource, min, max), exponent);
 }
 
 /** Draws from 2 to 9. */
 export function sampleDigit(randomSource: RandomSource): number {
   return sampleInteger(randomSource, 2, 9);
+}
+
+/** Level 1 stops at millions, and the others at billions. */
+export function sampleScale({ randomSource, level }: TemplateContext, minScale = THOUSAND): number {
+  return sampleInteger(randomSource, minScale, level === 1 ? MILLION : BILLION, SCALE_STEP);
 }

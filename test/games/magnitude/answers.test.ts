@@ -1,53 +1,44 @@
-import { magnitudeGame } from '../../../src/games/magnitude';
-import { parsePromptQuantities, parseQuantity, parseResponse } from './quantities';
-import { listTemplateQuestions } from './questionSample';
-import { ANSWER_SOLVERS, MISTAKE_SOLVERS } from './solvers';
+import { MISTAKE_SOLVERS } from './mistakeSolvers';
+import { parseClaim, parseResponse } from './quantities';
+import { listTemplateQuestions, QUESTIONS } from './questionSample';
+import { ANSWER_SOLVERS, parsePromptQuantities } from './solvers';
+import { TEMPLATE_IDS } from './templates';
 
-const CHOICE_FACTORS = {
-  Reasonable: 1n,
-  'Off by ×10': 10n,
-  'Off by ×10²': 100n,
-  'Off by ×10³': 1000n,
-};
+const CHOICE_FACTORS = { Reasonable: 1, 'Off by ×10': 10, 'Off by ×10²': 100, 'Off by ×10³': 1000 };
+const TEMPLATE_IDS_WITH_MISTAKE = [
+  ...new Set(QUESTIONS.filter(({ mistake }) => mistake).map(({ templateId }) => templateId)),
+];
 
 function isWithinTenPercent(value, reference) {
-  return 10n * value >= 9n * reference && 10n * value <= 11n * reference;
+  return value.sub(reference).abs().lte(reference.div(10));
 }
 
 /** True if a player who applies `solve` to the prompt responds with `value`. */
-function isSolverResponse(question, solve, { value, message }) {
-  const result = solve(parsePromptQuantities(question.prompt), question.prompt, message);
-  if (question.type !== 'estimateCheck') return parseResponse(question, value) === result;
+function isSolverResponse(question, solve, value) {
+  const result = solve(parsePromptQuantities(question.prompt), question);
+  if (question.type !== 'estimateCheck') return parseResponse(question, value).equals(result);
 
-  const claim = parseQuantity(question.prompt.split(' about ')[1]);
+  const claim = parseClaim(question);
   const factor = CHOICE_FACTORS[value];
-  return isWithinTenPercent(claim, result * factor) || isWithinTenPercent(claim * factor, result);
+  return (
+    isWithinTenPercent(claim, result.mul(factor)) || isWithinTenPercent(claim.mul(factor), result)
+  );
 }
 
-test('every template has a solver', () => {
-  const templateIds = magnitudeGame.questionTypes.flatMap(({ templates }) =>
-    templates.map(({ id }) => id),
-  );
+test.each(TEMPLATE_IDS)('the answer of %s follows from its prompt', (templateId) => {
+  const isMismatch = (question) =>
+    !isSolverResponse(question, ANSWER_SOLVERS[templateId], question.answer.value);
 
-  expect(new Set(Object.keys(ANSWER_SOLVERS))).toEqual(new Set(templateIds));
+  expect(listTemplateQuestions(templateId).find(isMismatch)).toBeUndefined();
 });
 
-test.each(Object.entries(ANSWER_SOLVERS))(
-  'the answer of %s follows from its prompt',
-  (templateId, solve) => {
-    const isMismatch = (question) => !isSolverResponse(question, solve, question.answer);
-
-    expect(listTemplateQuestions(templateId).filter(isMismatch)).toEqual([]);
-  },
-);
-
-test.each(Object.entries(MISTAKE_SOLVERS))(
+test.each(TEMPLATE_IDS_WITH_MISTAKE)(
   'the mistake of %s follows from the method that it names',
-  (templateId, solve) => {
-    const questions = listTemplateQuestions(templateId).filter(({ mistake }) => mistake);
-    const isMismatch = (question) => !isSolverResponse(question, solve, question.mistake);
+  (templateId) => {
+    const isMismatch = (question) =>
+      question.mistake &&
+      !isSolverResponse(question, MISTAKE_SOLVERS[templateId], question.mistake.value);
 
-    expect(questions).not.toHaveLength(0);
-    expect(questions.filter(isMismatch)).toEqual([]);
+    expect(listTemplateQuestions(templateId).find(isMismatch)).toBeUndefined();
   },
 );

@@ -1,142 +1,122 @@
-// A solver takes the prompt's quantities and its text, and returns a value in base units.
-import { divideQuantities, multiplyQuantities, ONE, parseQuantity } from './quantities';
+// A solver takes the prompt's quantities and the displayed question, and returns a value in base
+// units. For an estimate, it returns the true value in the unit of the claim.
+import {
+  addAll,
+  computePower,
+  divideAll,
+  findMaximum,
+  multiplyAll,
+  parseBareNumbers,
+  parseNumber,
+  parseQuantities,
+  parseQuantity,
+  parseScale,
+  subtractAll,
+} from './quantities';
 
-const getFirst = ([value]) => value;
-const computeSum = (values) => values.reduce((sum, value) => sum + value);
-const computeDifference = ([minuend, subtrahend]) => minuend - subtrahend;
-const computeProduct = ([first, second]) => multiplyQuantities(first, second);
-const computeQuotient = ([dividend, divisor]) => divideQuantities(dividend, divisor);
-const computeInverseQuotient = ([divisor, dividend]) => divideQuantities(dividend, divisor);
-const findMaximum = (values) => values.reduce((max, value) => (value > max ? value : max));
+const MINUTES_BY_PERIOD = {
+  second: '1/60',
+  minute: 1,
+  hour: 60,
+  day: 1440,
+  week: 10_080,
+  year: 525_600,
+};
 
-const computeLog10 = (value) => BigInt(String(value / ONE).length - 1);
-const countTrailingZeros = (value) => BigInt(/0*$/.exec(String(value / ONE))[0].length);
-/** The prompt's numbers without their scale words and units. */
-const parseFigures = (prompt) => prompt.match(/\d+(,\d{3})*(\.\d+)?/g).map(parseQuantity);
-const parseExponents = (prompt) =>
-  prompt
-    .match(/10[⁰¹²³⁴-⁹]+/g)
-    .map(parseQuantity)
-    .map(computeLog10);
-const parseScales = (prompt) =>
-  prompt.match(/(?<=in )\w+(?=s\b)/g).map((word) => parseQuantity(`1 ${word}`));
-const applyTableScale = ([entry], prompt) => multiplyQuantities(entry, parseScales(prompt)[0]);
+/** Matches a first line such as `1 L is 1,000 cm³.` or `A lakh is 100,000.` */
+export const DEFINITION_PATTERN = /^(1|A)\s\w+ is 1.*\n/;
 
-function computeDigitValue([digit, value]) {
-  const otherDigitPattern = new RegExp(`[^${digit / ONE}]`, 'g');
-  return BigInt(String(value).replace(otherDigitPattern, '0'));
+export function parsePromptQuantities(prompt) {
+  return parseQuantities(prompt.replace(DEFINITION_PATTERN, ''));
 }
+
+/** The cells in the rows or the column that the prompt names, or all cells if it names none. */
+export function readTable({ prompt, table }) {
+  const [headings, ...rows] = table.rows;
+  const isNamed = (heading) => heading !== '' && new RegExp(`\\b${heading}\\b`, 'i').test(prompt);
+  const hasScaledRows = headings[0] === '';
+  const columnIndex = hasScaledRows ? headings.findIndex(isNamed) : 1;
+  const namedRows = rows.filter(([heading]) => isNamed(heading));
+  return (namedRows.length > 0 ? namedRows : rows).map((row) => ({
+    entry: parseNumber(row[columnIndex]),
+    scale: parseScale(hasScaledRows ? row[0] : table.note),
+  }));
+}
+
+const readTableValues = (question) =>
+  readTable(question).map(({ entry, scale }) => entry.mul(scale));
+const addTableValues = (_values, question) => addAll(readTableValues(question));
+const getFirst = ([value]) => value;
+const divideSecondByFirst = ([divisor, dividend]) => dividend.div(divisor);
+const parseClaimUnit = (prompt) => parseQuantity(`1 ${/(\w+)\.\n[^\n]*$/.exec(prompt)[1]}`);
+const parsePeriods = (prompt) =>
+  [...prompt.matchAll(/ an? (second|minute|hour|day|week|year)\b/g)].map(
+    ([, name]) => MINUTES_BY_PERIOD[name],
+  );
 
 function findExponent([value, mantissa]) {
-  const zeros = /^1(0*)$/.exec(String(value / mantissa))[1];
-  return value % mantissa === 0n ? BigInt(zeros.length) * ONE : undefined;
+  return parseNumber(String(/^1(0*)$/.exec(value.div(mantissa).toString())[1].length));
 }
 
-/** For an estimate, the result is the true value that the claim is compared with. */
+function roundToFigures([value, figureCount]) {
+  const leadingExponent = Math.floor(Math.log10(value.valueOf()));
+  return value.roundTo(computePower(leadingExponent + 1 - figureCount.valueOf()));
+}
+
+function scaleRate(_values, { prompt }) {
+  const [ratePeriod, claimPeriod] = parsePeriods(prompt);
+  return parseBareNumbers(prompt)[0].mul(claimPeriod).div(ratePeriod);
+}
+
 export const ANSWER_SOLVERS = {
   wordsToDigits: getFirst,
   digitsToScale: getFirst,
-  digitValue: computeDigitValue,
+  digitValue: ([digit, value]) =>
+    parseNumber(value.toString().replace(new RegExp(`[^${digit}]`, 'g'), '0')),
   largestMixed: findMaximum,
+  roundToNearest: ([value, multiple]) => value.roundTo(multiple),
+  significantFigures: roundToFigures,
   findExponent,
-  composeScales: computeSum,
+  composeScales: addAll,
+  regionalScales: getFirst,
+  normalForm: getFirst,
   largestScientific: findMaximum,
-  scaleDifference: computeDifference,
-  scaleRatio: computeQuotient,
+  scaleDifference: subtractAll,
+  scaleRatio: divideAll,
 
-  multiplyByPower: computeProduct,
-  divideByPower: computeQuotient,
-  missingFactor: computeInverseQuotient,
-  roundProduct: computeProduct,
-  chainedShift: computeQuotient,
-  divideByDecimal: computeQuotient,
-  scientificProduct: computeProduct,
-  scientificQuotient: computeQuotient,
-  scientificSum: computeSum,
+  multiplyByPower: multiplyAll,
+  divideByPower: divideAll,
+  missingFactor: divideSecondByFirst,
+  roundProduct: multiplyAll,
+  chainedShift: divideAll,
+  negativePower: getFirst,
+  smallToScientific: (_values, { prompt }) => parseBareNumbers(prompt)[0],
+  divideByDecimal: divideAll,
+  scientificProduct: multiplyAll,
+  scientificQuotient: divideAll,
+  scientificSum: addAll,
 
   toSmallerUnit: getFirst,
   toLargerUnit: getFirst,
-  readReportScale: applyTableScale,
-  mixedUnitSum: computeSum,
-  changeReportScale: applyTableScale,
-  portionCount: computeInverseQuotient,
-  reportDifference: computeDifference,
+  readReportScale: addTableValues,
+  mixedUnitSum: addAll,
+  changeReportScale: addTableValues,
+  portionCount: divideSecondByFirst,
+  reportTotal: addTableValues,
+  reportDifference: (_values, question) => subtractAll(readTableValues(question)),
   squaredUnit: getFirst,
-  reportPerPerson: computeQuotient,
+  tankVolume: multiplyAll,
+  reportPerPerson: (_values, question) => divideAll(readTableValues(question)),
 
-  checkSum: (values) => computeSum(values.slice(0, 3)),
-  checkProduct: computeProduct,
-  checkConversion: getFirst,
-  checkQuotient: computeInverseQuotient,
-  checkPercent: (values) => computeProduct(values) / 100n,
-  checkReportTotal: computeProduct,
-  checkDuration: computeInverseQuotient,
-  checkTileCount: ([tileWidth, width, length]) =>
-    divideQuantities(multiplyQuantities(width, length), multiplyQuantities(tileWidth, tileWidth)),
-  checkRateChain: ([population, dailyAmount, , dayCount]) =>
-    multiplyQuantities(population, dailyAmount, dayCount),
-};
-
-/** The ratio of the mistaken unit factor to the true one: 1,000 for 100, or 100 for 1,000. */
-const getUnitFactorError = (prompt) => (/\bcm\b/.test(prompt) ? 10n * ONE : ONE / 10n);
-
-function solveQuotientWithWrongExponent(_values, prompt, message) {
-  const [dividend, , divisor] = parseFigures(prompt);
-  const [first, second] = parseExponents(prompt);
-  const exponent = message.startsWith('That divides') ? first / second : first + second;
-  return divideQuantities(dividend, divisor) * 10n ** exponent;
-}
-
-function solveSumWithoutAligning(_values, prompt) {
-  const [first, , second] = parseFigures(prompt);
-  return (first + second) * 10n ** parseExponents(prompt)[0];
-}
-
-function solveProductWithMultipliedExponents(values, prompt) {
-  const [first, second] = parseExponents(prompt);
-  return computeProduct(values) * 10n ** (first * second - first - second);
-}
-
-/** Each applies the wrong method that the template's mistake message names. */
-export const MISTAKE_SOLVERS = {
-  wordsToDigits: ([value]) => value / 1000n,
-  digitValue: (values) => computeDigitValue(values) / 10n,
-  largestMixed: (_values, prompt) => parseQuantity(/\d+(,\d{3})+/.exec(prompt)[0]),
-  findExponent: ([value]) => countTrailingZeros(value) * ONE,
-  composeScales: ([higherPart, lowerPart]) => higherPart + 10n * lowerPart,
-  scaleDifference: ([minuend, subtrahend]) => minuend - 10n * subtrahend,
-  scaleRatio: (_values, prompt) => computeQuotient(parseFigures(prompt)),
-
-  multiplyByPower: (_values, prompt) => computeProduct(parseFigures(prompt.replace('.', ''))),
-  divideByPower: ([dividend]) => dividend / 10n ** countTrailingZeros(dividend),
-  missingFactor: ([, product]) => 10n ** countTrailingZeros(product) * ONE,
-  roundProduct: (values) => computeProduct(values) / 10n,
-  chainedShift: computeProduct,
-  divideByDecimal: computeProduct,
-  scientificProduct: solveProductWithMultipliedExponents,
-  scientificQuotient: solveQuotientWithWrongExponent,
-  scientificSum: solveSumWithoutAligning,
-
-  toSmallerUnit: ([amount], prompt) => multiplyQuantities(amount, getUnitFactorError(prompt)),
-  toLargerUnit: ([amount], prompt) => divideQuantities(amount, getUnitFactorError(prompt)),
-  readReportScale: getFirst,
-  mixedUnitSum: (_values, prompt) =>
-    multiplyQuantities(
-      computeSum(parseFigures(prompt)),
-      parseQuantity(`1 ${prompt.split(' ').at(-1)}`),
-    ),
-  changeReportScale: getFirst,
-  portionCount: (values, prompt) =>
-    multiplyQuantities(computeInverseQuotient(values), getUnitFactorError(prompt)),
-  reportDifference: (values) => computeDifference(values) / 1000n,
-  squaredUnit: ([area], prompt) => divideQuantities(area, parseFigures(prompt)[1]),
-  reportPerPerson: (_values, prompt) => computeQuotient(parseFigures(prompt)),
-
-  checkProduct: (values) => computeProduct(values) / 10n,
-  checkQuotient: ([projectCount], _prompt, message) =>
-    divideQuantities(parseQuantity(message.split(' as ')[1]), projectCount),
-  checkPercent: (values) => computeProduct(values) / 10n,
-  checkReportTotal: (_values, prompt) => computeProduct(parseFigures(prompt)),
-  checkDuration: (_values, prompt) => computeInverseQuotient(parseFigures(prompt).slice(2)),
-  checkTileCount: (_values, prompt) => 10n * computeProduct(parseFigures(prompt).slice(3)),
+  checkSum: (values) => addAll(values.slice(0, 3)),
+  checkProduct: ([count, size]) => count.mul(size),
+  checkConversion: ([amount], { prompt }) => amount.div(parseClaimUnit(prompt)),
+  checkQuotient: divideSecondByFirst,
+  checkPercent: ([ratePercent, base]) => ratePercent.mul(base).div(100),
+  checkEveryday: scaleRate,
+  checkReportTotal: addTableValues,
+  checkDuration: ([rate, amount], { prompt }) => amount.div(rate).mul(parsePeriods(prompt)[0]),
+  checkTileCount: ([tileWidth, length, width]) => length.mul(width).div(tileWidth.pow(2)),
+  checkRateChain: (values, { prompt }) =>
+    multiplyAll(values.slice(0, 3)).div(parseClaimUnit(prompt)),
 };

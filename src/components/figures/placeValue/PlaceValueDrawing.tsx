@@ -6,7 +6,7 @@ import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
 import { FigureCaption } from '../FigureCaption';
 import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
-import { FigurePath } from '../FigurePath';
+import { buildArrowhead, FigurePath } from '../FigurePath';
 import { computePlaceValueLayout } from './placeValueLayout';
 
 export function PlaceValueDrawing({ figure, width }: DrawingProps<PlaceValueFigure>) {
@@ -17,7 +17,13 @@ export function PlaceValueDrawing({ figure, width }: DrawingProps<PlaceValueFigu
         {layout.cells.map((cell, index) => (
           <FigureCell key={index} {...cell} />
         ))}
-        {layout.arrowPath !== '' && <FigurePath data={layout.arrowPath} isEmphasized />}
+        {layout.arrows.map(({ shaftPath, tipX, tipY }, index) => (
+          <FigurePath
+            key={index}
+            data={shaftPath + buildArrowhead(tipX, tipY, 'down')}
+            isEmphasized
+          />
+        ))}
         {layout.roundingPath !== '' && <FigurePath data={layout.roundingPath} isEmphasized />}
         {layout.labels.map((label, index) => (
           <FigureLabel key={index} {...label} />

@@ -6,13 +6,13 @@ import { estimateLabelWidth } from '../labelMetrics';
 
 const CELL_GAP = BORDER_WIDTH.emphasis;
 const MIN_CELL_WIDTH = 18;
-/** Added to `CELL_GAP` between groups, and twice over at the decimal mark and the rounding line. */
-const GROUP_GAP = SPACE.xs;
+const EXTRA_GAP = SPACE.xs;
 
 export interface ColumnLayout {
   /** From left to right. */
   exponents: number[];
   cellWidth: number;
+  cellsEndX: number;
   /** Includes the part of the last heading that is wider than its group. */
   width: number;
   headings: { text: string; x: number }[];
@@ -24,15 +24,16 @@ function positionColumns(figure: PlaceValueFigure, cellWidth: number): ColumnLay
   const exponents = groups.flatMap((group) =>
     createRange(group.minExponent, group.maxExponent).reverse(),
   );
-  // One GROUP_GAP follows each of these columns.
+  const groupEndExponents = groups.map((group) => group.minExponent);
+  // One EXTRA_GAP follows each entry. Narrow cells keep the double gap for the decimal mark only.
   const gapExponents = [
-    ...groups.map((group) => group.minExponent),
-    0,
-    ...(roundingExponent === undefined ? [] : [roundingExponent, roundingExponent]),
+    ...groupEndExponents,
+    ...(cellWidth < MIN_CELL_WIDTH + EXTRA_GAP ? [0] : groupEndExponents),
+    ...(roundingExponent === undefined ? [] : [roundingExponent]),
   ];
   const getCenterX = (exponent: number) =>
     exponents.indexOf(exponent) * (cellWidth + CELL_GAP) +
-    countMatches(gapExponents, (gapExponent) => gapExponent > exponent) * GROUP_GAP +
+    countMatches(gapExponents, (gapExponent) => gapExponent > exponent) * EXTRA_GAP +
     cellWidth / 2;
 
   let headingsEndX = -Infinity;
@@ -44,7 +45,14 @@ function positionColumns(figure: PlaceValueFigure, cellWidth: number): ColumnLay
     return { text: label, x };
   });
   const cellsEndX = getCenterX(Math.min(...exponents)) + cellWidth / 2;
-  return { exponents, cellWidth, width: Math.max(cellsEndX, headingsEndX), headings, getCenterX };
+  return {
+    exponents,
+    cellWidth,
+    cellsEndX,
+    width: Math.max(cellsEndX, headingsEndX),
+    headings,
+    getCenterX,
+  };
 }
 
 /** Uses the widest cells that fit `availableWidth`, or the narrowest that hold a digit. */

@@ -5,7 +5,6 @@ import { SPACE } from '../../../constants/theme';
 import type { PlaceValueFigure, PlaceValueRow } from '../../../games/figures/placeValue';
 import type { CellVariant, FigureCell } from '../FigureCell';
 import type { FigureLabel } from '../FigureLabel';
-import { buildArrowhead } from '../FigurePath';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
 import { computeColumnLayout, type ColumnLayout } from './columnLayout';
 
@@ -71,8 +70,8 @@ function positionArrow(
     { x, y: middleY - offsetY, color: 'accent', children: operationLabel },
     { x, y: middleY + offsetY, color: 'textSecondary', variant: 'note', children: distanceLabel },
   ];
-  const shaft = `M${startX} ${y + SPACE.xs}V${middleY}H${endX}V${endY}`;
-  return { labels, path: shaft + buildArrowhead(endX, endY, 'down'), endX: x + halfWidth };
+  const shaftPath = `M${startX} ${y + SPACE.xs}V${middleY}H${endX}V${endY}`;
+  return { labels, shaftPath, tipX: endX, tipY: endY, labelsEndX: x + halfWidth };
 }
 
 export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth: number) {
@@ -91,7 +90,7 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
     color: 'textSecondary',
     children: text,
   }));
-  let arrowPath = '';
+  const arrows = [];
   let roundingPath = '';
   let { width } = columns;
   let y: number = LINE_HEIGHT;
@@ -107,24 +106,25 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
       };
       const arrow = positionArrow(row.shift, bounds);
       labels.push(...arrow.labels);
-      arrowPath += arrow.path;
-      width = Math.max(width, arrow.endX);
+      arrows.push(arrow);
+      width = Math.max(width, arrow.labelsEndX);
     }
     y += row.shift ? ARROW_HEIGHT : SPACE.xs;
     if (row.label !== undefined) {
       const color = row.isEmphasized ? 'accent' : 'text';
-      labels.push({ x: 0, y: y + LINE_HEIGHT / 2, anchor: 'start', color, children: row.label });
-      width = Math.max(width, estimateLabelWidth(row.label));
+      const x = Math.max(columns.cellsEndX, estimateLabelWidth(row.label));
+      labels.push({ x, y: y + LINE_HEIGHT / 2, anchor: 'end', color, children: row.label });
+      width = Math.max(width, x);
       y += LINE_HEIGHT;
     }
     cells.push(...positionCells(row, columns, y));
     if (row.value.includes('.')) {
-      labels.push({ x: getGapX(0), y: y + ROW_HEIGHT / 2, variant: 'total', children: '.' });
+      labels.push({ x: getGapX(0), y: y + ROW_HEIGHT / 2, variant: 'digit', children: '.' });
     }
     if (roundingExponent !== undefined) {
       roundingPath += `M${getGapX(roundingExponent)} ${y}v${ROW_HEIGHT}`;
     }
     y += ROW_HEIGHT;
   }
-  return { width, height: y + SPACE.xs, cells, labels, arrowPath, roundingPath };
+  return { width, height: y + SPACE.xs, cells, labels, arrows, roundingPath };
 }

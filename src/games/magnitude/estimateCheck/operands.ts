@@ -1,35 +1,38 @@
-import type Fraction from 'fraction.js';
-
+import { formatList } from '../../../utils/listFormat';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
-import type { TemplateContext } from '../../legacyTemplates';
-import { roundToSignificantDigits, shiftPoint } from '../decimals';
+import { roundToSignificantDigits, shiftDigits } from '../decimals';
 import { formatProse } from '../notation';
 import { sampleDigit } from '../parameters';
 
-/** A number such as 390, with the one-digit value that a player rounds it to, 400. */
-interface Operand {
-  exact: Fraction;
-  rounded: Fraction;
+/** Draws 19, 21, 29, … or 91, times a power of ten from 10^`minExponent` to 10^`maxExponent`. */
+export function sampleOperand(
+  randomSource: RandomSource,
+  minExponent: number,
+  maxExponent = minExponent,
+): number {
+  const significand = 10 * sampleDigit(randomSource) + sampleElement(randomSource, [-1, 1]);
+  return shiftDigits(significand, sampleInteger(randomSource, minExponent, maxExponent));
 }
 
-/** Draws 19, 21, 29, … or 91, times 10^`exponent`. */
-export function sampleScaledOperand(randomSource: RandomSource, exponent: number): Operand {
-  const multipleOfTen = 10 * sampleDigit(randomSource);
-  const offset = sampleElement(randomSource, [-1, 1]);
-  return {
-    exact: shiftPoint(multipleOfTen + offset, exponent),
-    rounded: shiftPoint(multipleOfTen, exponent),
-  };
+/** The one-digit value that a player rounds `operand` to: 390 gives 400. */
+export function roundOperand(operand: number): number {
+  return roundToSignificantDigits(operand, 1);
 }
 
-export function sampleOperand({ randomSource, level }: TemplateContext): Operand {
-  return sampleScaledOperand(randomSource, sampleInteger(randomSource, 0, level - 1));
+/** Omits the operands that are already round. */
+export function buildRoundingStep(operands: readonly number[]): string {
+  const roundings = [...new Set(operands)]
+    .filter((operand) => roundOperand(operand) !== operand)
+    .map((operand) => `${formatProse(operand)} to ${formatProse(roundOperand(operand))}`);
+  return `Round ${formatList(roundings, 'and')}.`;
 }
 
-/** Gives `600 ÷ 30 = 20`, or `800 ÷ 30 is about 27`. The quotient must be at least 1. */
-export function describeQuotient(dividend: Fraction, divisor: Fraction): string {
-  const quotient = dividend.div(divisor);
-  const roundedQuotient = roundToSignificantDigits(quotient, 2);
-  const relation = roundedQuotient.equals(quotient) ? '=' : 'is about';
-  return `${formatProse(dividend)} ÷ ${formatProse(divisor)} ${relation} ${formatProse(roundedQuotient)}`;
+/** Gives `40 × 60 = 2,400`. */
+export function formatProductEquation(first: number, second: number): string {
+  return `${formatProse(first)} × ${formatProse(second)} = ${formatProse(first * second)}`;
+}
+
+/** Gives `2,400 ÷ 60 = 40`. */
+export function formatQuotientEquation(dividend: number, divisor: number): string {
+  return `${formatProse(dividend)} ÷ ${formatProse(divisor)} = ${formatProse(dividend / divisor)}`;
 }

@@ -1,30 +1,30 @@
-import type { QuestionType } from '../../legacyTemplates';
-import {
-  generateChainedShiftQuestion,
-  generateDivideByDecimalQuestion,
-  generateScientificProductQuestion,
-  generateScientificQuotientQuestion,
-  generateScientificSumQuestion,
-} from './scientific';
-import {
-  generateDivideByPowerQuestion,
-  generateMissingFactorQuestion,
-  generateMultiplyByPowerQuestion,
-  generateRoundProductQuestion,
-} from './shifting';
+import type { QuestionType } from '../../templates';
+import { chainedShiftTemplate } from './chainedShift';
+import { divideByDecimalTemplate } from './divideByDecimal';
+import { divideByPowerTemplate } from './divideByPower';
+import { missingFactorTemplate } from './missingFactor';
+import { multiplyByPowerTemplate } from './multiplyByPower';
+import { negativePowerTemplate } from './negativePower';
+import { roundProductTemplate } from './roundProduct';
+import { scientificProductTemplate } from './scientificProduct';
+import { scientificQuotientTemplate } from './scientificQuotient';
+import { scientificSumTemplate } from './scientificSum';
+import { smallToScientificTemplate } from './smallToScientific';
 
 export const POWER_OF_TEN_TYPE: QuestionType = {
   id: 'powerOfTen',
   label: 'Powers of ten',
   templates: [
-    { id: 'multiplyByPower', levels: [1, 2], generateContent: generateMultiplyByPowerQuestion },
-    { id: 'divideByPower', levels: [1, 2], generateContent: generateDivideByPowerQuestion },
-    { id: 'missingFactor', levels: [1, 2], generateContent: generateMissingFactorQuestion },
-    { id: 'roundProduct', levels: [2], generateContent: generateRoundProductQuestion },
-    { id: 'chainedShift', levels: [2, 3], generateContent: generateChainedShiftQuestion },
-    { id: 'divideByDecimal', levels: [3, 4], generateContent: generateDivideByDecimalQuestion },
-    { id: 'scientificProduct', levels: [3, 4], generateContent: generateScientificProductQuestion },
-    { id: 'scientificQuotient', levels: [4], generateContent: generateScientificQuotientQuestion },
-    { id: 'scientificSum', levels: [4], generateContent: generateScientificSumQuestion },
+    multiplyByPowerTemplate,
+    divideByPowerTemplate,
+    missingFactorTemplate,
+    roundProductTemplate,
+    chainedShiftTemplate,
+    negativePowerTemplate,
+    smallToScientificTemplate,
+    divideByDecimalTemplate,
+    scientificProductTemplate,
+    scientificQuotientTemplate,
+    scientificSumTemplate,
   ],
 };

@@ -1,26 +1,34 @@
-import type { QuestionType } from '../../legacyTemplates';
-import { generateScaleDifferenceQuestion, generateScaleRatioQuestion } from './mixedScales';
-import { generateLargestMixedQuestion, generateLargestScientificQuestion } from './ordering';
-import {
-  generateComposeScalesQuestion,
-  generateDigitValueQuestion,
-  generateDigitsToScaleQuestion,
-  generateFindExponentQuestion,
-  generateWordsToDigitsQuestion,
-} from './reading';
+import type { QuestionType } from '../../templates';
+import { composeScalesTemplate } from './composeScales';
+import { digitsToScaleTemplate } from './digitsToScale';
+import { digitValueTemplate } from './digitValue';
+import { findExponentTemplate } from './findExponent';
+import { largestMixedTemplate } from './largestMixed';
+import { largestScientificTemplate } from './largestScientific';
+import { normalFormTemplate } from './normalForm';
+import { regionalScalesTemplate } from './regionalScales';
+import { roundToNearestTemplate } from './roundToNearest';
+import { scaleDifferenceTemplate } from './scaleDifference';
+import { scaleRatioTemplate } from './scaleRatio';
+import { significantFiguresTemplate } from './significantFigures';
+import { wordsToDigitsTemplate } from './wordsToDigits';
 
 export const READ_COMPARE_TYPE: QuestionType = {
   id: 'readCompare',
   label: 'Read and compare',
   templates: [
-    { id: 'wordsToDigits', levels: [1, 2], generateContent: generateWordsToDigitsQuestion },
-    { id: 'digitsToScale', levels: [1, 2], generateContent: generateDigitsToScaleQuestion },
-    { id: 'digitValue', levels: [1], generateContent: generateDigitValueQuestion },
-    { id: 'largestMixed', levels: [1, 2], generateContent: generateLargestMixedQuestion },
-    { id: 'findExponent', levels: [2, 3], generateContent: generateFindExponentQuestion },
-    { id: 'composeScales', levels: [2, 3], generateContent: generateComposeScalesQuestion },
-    { id: 'largestScientific', levels: [3, 4], generateContent: generateLargestScientificQuestion },
-    { id: 'scaleDifference', levels: [3, 4], generateContent: generateScaleDifferenceQuestion },
-    { id: 'scaleRatio', levels: [4], generateContent: generateScaleRatioQuestion },
+    wordsToDigitsTemplate,
+    digitsToScaleTemplate,
+    digitValueTemplate,
+    largestMixedTemplate,
+    roundToNearestTemplate,
+    significantFiguresTemplate,
+    findExponentTemplate,
+    composeScalesTemplate,
+    regionalScalesTemplate,
+    normalFormTemplate,
+    largestScientificTemplate,
+    scaleDifferenceTemplate,
+    scaleRatioTemplate,
   ],
 };

@@ -1,30 +1,30 @@
-import type { QuestionType } from '../../legacyTemplates';
-import {
-  generateMixedUnitSumQuestion,
-  generatePortionCountQuestion,
-  generateSquaredUnitQuestion,
-  generateToLargerUnitQuestion,
-  generateToSmallerUnitQuestion,
-} from './metricUnits';
-import {
-  generateChangeReportScaleQuestion,
-  generateReadReportScaleQuestion,
-  generateReportDifferenceQuestion,
-  generateReportPerPersonQuestion,
-} from './reportScales';
+import type { QuestionType } from '../../templates';
+import { changeReportScaleTemplate } from './changeReportScale';
+import { mixedUnitSumTemplate } from './mixedUnitSum';
+import { portionCountTemplate } from './portionCount';
+import { readReportScaleTemplate } from './readReportScale';
+import { reportDifferenceTemplate } from './reportDifference';
+import { reportPerPersonTemplate } from './reportPerPerson';
+import { reportTotalTemplate } from './reportTotal';
+import { squaredUnitTemplate } from './squaredUnit';
+import { tankVolumeTemplate } from './tankVolume';
+import { toLargerUnitTemplate } from './toLargerUnit';
+import { toSmallerUnitTemplate } from './toSmallerUnit';
 
 export const UNIT_ALIGNMENT_TYPE: QuestionType = {
   id: 'unitAlignment',
   label: 'Units and scales',
   templates: [
-    { id: 'toSmallerUnit', levels: [1, 2], generateContent: generateToSmallerUnitQuestion },
-    { id: 'toLargerUnit', levels: [1, 2], generateContent: generateToLargerUnitQuestion },
-    { id: 'readReportScale', levels: [1, 2], generateContent: generateReadReportScaleQuestion },
-    { id: 'mixedUnitSum', levels: [2, 3], generateContent: generateMixedUnitSumQuestion },
-    { id: 'changeReportScale', levels: [2, 3], generateContent: generateChangeReportScaleQuestion },
-    { id: 'portionCount', levels: [3], generateContent: generatePortionCountQuestion },
-    { id: 'reportDifference', levels: [3, 4], generateContent: generateReportDifferenceQuestion },
-    { id: 'squaredUnit', levels: [4], generateContent: generateSquaredUnitQuestion },
-    { id: 'reportPerPerson', levels: [4], generateContent: generateReportPerPersonQuestion },
+    toSmallerUnitTemplate,
+    toLargerUnitTemplate,
+    readReportScaleTemplate,
+    mixedUnitSumTemplate,
+    changeReportScaleTemplate,
+    portionCountTemplate,
+    reportTotalTemplate,
+    reportDifferenceTemplate,
+    squaredUnitTemplate,
+    tankVolumeTemplate,
+    reportPerPersonTemplate,
   ],
 };
