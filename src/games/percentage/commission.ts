@@ -3,6 +3,7 @@ import { sampleInteger } from '../random';
 import type { TemplateContext } from '../templates';
 import { computePart } from './amounts';
 import {
+  createBaseScale,
   createBlock,
   createPartScale,
   createPartSegments,
@@ -41,7 +42,8 @@ export function buildCommissionFigure(
   { rate, base, fixedPay }: CommissionParameters,
   target: 'sales' | 'pay',
 ): BarFigure {
-  const scale = createPartScale(rate, base, '$');
+  const createScale = target === 'sales' ? createBaseScale : createPartScale;
+  const scale = createScale(rate, base, '$');
   const commission = computePart(rate, base);
   return createBarFigure(
     [

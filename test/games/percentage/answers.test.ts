@@ -66,6 +66,7 @@ describe.each(TEMPLATE_IDS)('%s', (id) => {
     ['a number that is not an integer', /\d\.\d/],
     ['a number that is not positive', /[-−]\d|\b0\b/],
     ['a number without digit grouping', /\d{4}/],
+    ['a double space', /\w {2}/],
     ['a plural after 1', /\b1 ([a-z]{2,}s|are|people|children)\b/],
   ])('no text has %s', (_description, pattern) => {
     const isValid = ({ prompt, explanation, steps, mistake, figure }) =>

@@ -48,11 +48,13 @@ export function createSegments(
   [startRate, endRate]: RateRange,
   variant: BarSegment['variant'],
 ): BarSegment[] {
+  // Only a currency sign, and only in a wide block, leaves room for the digits.
+  const labelUnit = unit === '$' && blockRate > 10 ? unit : undefined;
   const createSegment = (segmentRate: number, segmentBlockRate: number) => ({
     value: computePart(segmentRate, base),
     variant,
     blockCount: segmentRate / segmentBlockRate,
-    blockLabel: formatAmount(computePart(segmentBlockRate, base), unit),
+    blockLabel: formatAmount(computePart(segmentBlockRate, base), labelUnit),
   });
   const alignedStart = Math.min(endRate, Math.ceil(startRate / blockRate) * blockRate);
   const alignedEnd = Math.max(alignedStart, Math.floor(endRate / blockRate) * blockRate);
@@ -63,14 +65,14 @@ export function createSegments(
   ].filter(({ value }) => value > 0);
 }
 
-/** The whole base: `variant` up to `scale.rate`, and muted after it. */
+/** The whole base: `variant` up to `scale.rate`, and outlined after it. */
 export function createPartSegments(
   scale: BlockScale,
   variant: BarSegment['variant'],
 ): BarSegment[] {
   return [
     ...createSegments(scale, [0, scale.rate], variant),
-    ...createSegments(scale, [scale.rate, 100], 'muted'),
+    ...createSegments(scale, [scale.rate, 100], 'outlined'),
   ];
 }
 

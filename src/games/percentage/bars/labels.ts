@@ -15,7 +15,7 @@ export function formatRateAmount(rate: number, base: number, unit?: Unit): strin
 }
 
 function listLabels({ label, valueLabel, brackets = [] }: Bar): string[] {
-  const heading = [label, valueLabel].filter(Boolean).join(': ');
+  const heading = [label, valueLabel].filter(Boolean).join(', ');
   return [heading, ...brackets.map((bracket) => bracket.label)].filter(Boolean);
 }
 

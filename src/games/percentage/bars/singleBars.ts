@@ -35,7 +35,7 @@ export function buildDecreaseFigure(
   const resultRange = [0, 100 - scale.rate] as const;
   const partRange = [100 - scale.rate, 100] as const;
   const segments = [
-    ...createSegments(scale, resultRange, target === 'part' ? 'muted' : 'solid'),
+    ...createSegments(scale, resultRange, target === 'part' ? 'outlined' : 'solid'),
     ...createSegments(scale, partRange, target === 'part' ? 'solid' : 'dashed'),
   ];
   const brackets = [
@@ -58,7 +58,7 @@ export function buildIncreaseFigure(
   const resultRange = [0, 100 + scale.rate] as const;
   const partRange = [100, 100 + scale.rate] as const;
   const segments = [
-    ...createSegments(scale, [0, 100], target === 'part' ? 'muted' : 'solid'),
+    ...createSegments(scale, [0, 100], target === 'part' ? 'outlined' : 'solid'),
     ...createSegments(scale, partRange, target === 'part' ? 'solid' : 'tinted'),
   ];
   const brackets = [

@@ -26,7 +26,7 @@ export function buildBaseBar(label: string, scale: BlockScale, isEmphasized: boo
     label,
     valueLabel: formatAmount(scale.base, scale.unit),
     isEmphasized,
-    segments: createSegments(scale, [0, 100], isEmphasized ? 'solid' : 'muted'),
+    segments: createSegments(scale, [0, 100], isEmphasized ? 'solid' : 'outlined'),
   };
 }
 
@@ -40,23 +40,24 @@ export function buildDeductionBar(
   return {
     label,
     valueLabel: formatAmount(result, unit),
-    segments: [createBlock(result, 'muted', unit), createBlock(deduction, 'dashed', unit)],
+    segments: [createBlock(result, 'tinted', unit), createBlock(deduction, 'dashed', unit)],
   };
 }
 
-/** In blocks of the amount before the stage. Added blocks are tinted, and removed ones dashed. */
+/** In blocks of the amount before the stage. Removed blocks are dashed. */
 export function buildStageBar(label: string, scale: BlockScale, isEmphasized: boolean): Bar {
   const { rate, base, unit } = scale;
   const changedSegments =
     rate > 100
       ? createSegments(scale, [100, rate], 'tinted')
       : createSegments(scale, [rate, 100], 'dashed');
+  const keptVariant = rate > 100 ? 'outlined' : 'tinted';
   return {
     label,
     valueLabel: formatAmount(computePart(rate, base), unit),
     isEmphasized,
     segments: [
-      ...createSegments(scale, [0, Math.min(rate, 100)], isEmphasized ? 'solid' : 'muted'),
+      ...createSegments(scale, [0, Math.min(rate, 100)], isEmphasized ? 'solid' : keptVariant),
       ...changedSegments,
     ],
   };

@@ -15,7 +15,7 @@ const SETTINGS: readonly NamedSetting<PartNames>[] = [
     baseRange: [80, 900, 20],
     names: { base: 'Seats', part: 'Sold' },
     buildPrompt: ({ rate, part }) =>
-      `A theatre has sold ${part} seats, which is ${rate}% of them. How many seats does it have?`,
+      `A theatre has sold ${part} of its seats, which is ${rate}% of them. How many seats does it have?`,
   },
   {
     baseRange: [40, 600, 10],

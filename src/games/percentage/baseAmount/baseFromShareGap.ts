@@ -53,7 +53,7 @@ function buildDifferenceFigure(
   names: readonly [string, string],
 ) {
   const scale = createBaseScale(firstRate - secondRate, base);
-  const commonSegment = { value: computePart(secondRate, base), variant: 'muted' } as const;
+  const commonSegment = { value: computePart(secondRate, base), variant: 'outlined' } as const;
   return createBarFigure([
     { label: `${names[1]}: ${secondRate}%`, segments: [commonSegment] },
     {

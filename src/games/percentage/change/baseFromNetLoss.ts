@@ -9,7 +9,7 @@ import { buildBaseSteps, hasMentalBaseSteps } from '../steps/baseSteps';
 import { buildRiseAndFallBars, VOLATILE_PRICES } from './riseAndFall';
 
 // An equal rise and fall lose `rate` percent of `rate` percent, which is an integer at these rates.
-const RATES = [10, 20, 30, 50];
+const RATES = [10, 20, 30, 40];
 
 export const baseFromNetLossTemplate: QuestionTemplate<RateParameters> = {
   id: 'baseFromNetLoss',
@@ -30,7 +30,7 @@ export const baseFromNetLossTemplate: QuestionTemplate<RateParameters> = {
       createBaseScale(lossRate, base, '$'),
       'below',
       [100 - lossRate, 100],
-      'Loss',
+      'Below the start',
     );
     return createIntegerContent({
       prompt: `${subject} rises by ${rate}%, then the new ${noun} falls by ${rate}%, ending $${loss} below where it started. What was it at first?`,

@@ -62,7 +62,7 @@ function buildPointFigure({ firstRate, secondRate, base }: TwoRateParameters) {
       segments: [
         ...createSegments(scale, [0, firstRate], 'tinted'),
         ...createSegments(scale, riseRange, 'solid'),
-        ...createSegments(scale, [secondRate, 100], 'muted'),
+        ...createSegments(scale, [secondRate, 100], 'outlined'),
       ],
       brackets: [
         {

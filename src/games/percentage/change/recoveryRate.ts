@@ -47,7 +47,7 @@ function buildRecoveryFigure({ rate, base, part, remainder }: Amounts, unit?: Un
       label: 'Back up',
       valueLabel: formatAmount(base, unit),
       segments: [
-        ...createSegments(scale, [0, scale.rate], 'muted'),
+        ...createSegments(scale, [0, scale.rate], 'outlined'),
         ...createSegments(scale, [scale.rate, 100], 'solid'),
       ],
       brackets: [

@@ -5,7 +5,7 @@ import type { SettingRanges } from '../settings';
 export const VOLATILE_PRICES: readonly (SettingRanges & { subject: string; noun: string })[] = [
   { subject: 'An air fare', noun: 'fare', baseRange: [80, 900, 10] },
   { subject: 'The price of a hotel room', noun: 'price', baseRange: [60, 400, 10] },
-  { subject: 'The value of an investment', noun: 'value', baseRange: [400, 3000, 100] },
+  { subject: 'The value of an investment', noun: 'value', baseRange: [400, 2400, 400] },
 ];
 
 export function buildRiseAndFallBars(

@@ -41,7 +41,7 @@ function buildInterestFigure({ rate, base, yearCount }: InterestParameters, base
   const scale = createPartScale(rate, base, '$');
   const yearBlock = createBlock(computePart(rate, base), 'solid', '$');
   const segments = [
-    createBlock(base, 'muted', '$'),
+    createBlock(base, 'outlined', '$'),
     ...createRange(1, yearCount).map(() => yearBlock),
   ];
   const brackets = [

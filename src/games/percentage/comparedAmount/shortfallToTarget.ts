@@ -55,7 +55,7 @@ function buildShortfallFigure({ rate, base, currentCount }: ShortfallParameters,
       brackets: [createBracket(scale, 'below', [0, rate], 'Target')],
     },
     {
-      segments: [createBlock(currentCount, 'muted'), createBlock(shortfall, 'solid')],
+      segments: [createBlock(currentCount, 'outlined'), createBlock(shortfall, 'solid')],
       brackets: [
         { side: 'below', start: 0, end: currentCount, label: `So far: ${currentCount}` },
         {

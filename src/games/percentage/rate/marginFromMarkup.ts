@@ -30,7 +30,7 @@ export const marginFromMarkupTemplate: QuestionTemplate<RateParameters> = {
       steps: [
         `The profit is ${rate}% of ${cost} = ${profit}.`,
         `The selling price is ${cost} + ${profit} = ${price}.`,
-        `Compare the profit with the price: ${profit}/${price} = ${new Fraction(profit, price).toFraction()} = ${marginRate}%.`,
+        `The margin is ${profit}/${price} = ${new Fraction(profit, price).toFraction()} = ${marginRate}%.`,
       ],
       figure: buildDecreaseFigure(createBaseScale(marginRate, price, '$'), MARGIN_NAMES, 'part'),
       mistake: {

@@ -1,6 +1,9 @@
 import { sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { computeAmounts, computePart, computeRate } from '../amounts';
+import { createBlock, createPartScale } from '../bars/blockScale';
+import { createBarFigure } from '../bars/labels';
+import { buildPartFigure } from '../bars/singleBars';
 import { sampleRateParameters, type RateParameters } from '../parameters';
 import { createIntegerContent } from '../questionContent';
 import { getSetting, type NamedSetting, type PartNames } from '../settings';
@@ -39,6 +42,20 @@ const SETTINGS: readonly NamedSetting<
   },
 ];
 
+function buildAdditionFigure({ rate, base, addedCount }: AdditionParameters, names: PartNames) {
+  const part = computePart(rate, base);
+  const { bars, caption } = buildPartFigure(createPartScale(rate, base), names, 'part');
+  const additionBar = {
+    label: `${names.part}: ${part - addedCount}, then ${addedCount} more`,
+    segments: [
+      createBlock(part - addedCount, 'tinted'),
+      createBlock(addedCount, 'tinted'),
+      createBlock(base - part, 'outlined'),
+    ],
+  };
+  return createBarFigure([additionBar, ...bars], caption);
+}
+
 export const rateAfterAdditionTemplate: QuestionTemplate<AdditionParameters> = {
   id: 'rateAfterAddition',
   levels: [3],
@@ -63,6 +80,7 @@ export const rateAfterAdditionTemplate: QuestionTemplate<AdditionParameters> = {
         `The part grows: ${oldPart} + ${addedCount} = ${part}.`,
         `The whole grows too: ${oldBase} + ${addedCount} = ${base}.`,
       ]),
+      figure: buildAdditionFigure(parameters, names),
       mistake: {
         value: computeRate(part, oldBase),
         message: `That compares with the first ${oldBase}, but the whole has grown to ${base}.`,

@@ -12,12 +12,14 @@ export function solveRate(
   names: PartNames,
   countSteps: readonly string[] = [],
 ): Solution {
-  const countClause =
-    countSteps.length > 0 ? `That is ${computePart(rate, base)} out of ${base}: ` : '';
+  const explanation =
+    countSteps.length > 0
+      ? `The whole is ${base}, and ${computePart(rate, base)} is ${rate}% of ${base}.`
+      : `${describeRate(rate, base)}.`;
   return {
     answer: rate,
     unit: '%',
-    explanation: `${countClause}${describeRate(rate, base)}.`,
+    explanation,
     steps: [...countSteps, ...buildRateSteps(rate, base)],
     figure: buildPartFigure(createPartScale(rate, base), names, 'part'),
   };

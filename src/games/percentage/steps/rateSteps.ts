@@ -26,7 +26,7 @@ function measurePart(rate: number, base: number): [reference: string, comparison
   }
   if (rate % 100 === 0) {
     const multiple = rate === 100 ? 'as much again' : `${rate / 100} times that`;
-    return [`${base} is 100%`, `${part} is ${multiple}, or ${rate}%`];
+    return [`Count ${base} as 100%`, `${part} is ${multiple}, or ${rate}%`];
   }
 
   const referenceRate = Math.max(10, getUnitRate(rate));
