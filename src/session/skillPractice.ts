@@ -1,9 +1,6 @@
 import { GAME_IDS, LEVELS } from '../constants/games';
-import type { PracticeOptions } from '../games/types';
-import { createRange, getElement } from '../utils/arrays';
-import { getDefaultCondition, parseConditionKey } from './condition';
-import { selectLastPlayedConditionKey } from './conditionSummaries';
-import type { ConditionSummaries } from './records';
+import type { Condition, GameOptions } from '../games/types';
+import { createPracticeRequest } from './practice';
 import type { SessionRequest } from './requests';
 import { listSkills, listTypeSkills, type Skill, type SkillStatus } from './skills';
 import { findDueSince, type GameLevel, type SkillStates } from './skillStates';
@@ -48,37 +45,36 @@ export function listScheduledPractices(
   ).sort(compareDueSince);
 }
 
-/** One question per element of `skills`, with the game's last-played options or its defaults. */
-export function createSkillPracticeRequest(
-  { gameId, level, skills }: GameLevel & { skills: readonly Skill[] },
-  summaries: ConditionSummaries,
-): SessionRequest & PracticeOptions {
-  const conditionKey = selectLastPlayedConditionKey(summaries, gameId);
-  const { options } = conditionKey ? parseConditionKey(conditionKey) : getDefaultCondition(gameId);
-  const missedSignatures = skills.flatMap(({ state }) =>
+/** Cycles through `skills`, and excludes the question that each one last missed. */
+function createSkillsRequest(
+  condition: Condition,
+  skills: readonly Skill[],
+  questionCount: number,
+): SessionRequest {
+  const templateIds = skills.map(({ templateId }) => templateId);
+  const excludedSignatures = skills.flatMap(({ state }) =>
     state?.kind === 'scheduled' ? (state.missedSignature ?? []) : [],
   );
-  return {
-    condition: { gameId, level, options },
-    mode: 'practice',
-    practiceTargets: skills.map(({ templateId }) => ({ templateId })),
-    excludedSignatures: [...new Set(missedSignatures)],
-  };
+  return { ...createPracticeRequest(condition, templateIds, questionCount), excludedSignatures };
 }
 
-/** Cycles through the type's skills for 10 questions. Null if the level does not offer the type. */
+/** One question per due skill. */
+export function createScheduledPracticeRequest(
+  { gameId, level, skills }: ScheduledPractice,
+  options: GameOptions,
+): SessionRequest {
+  return createSkillsRequest({ gameId, level, options }, skills, skills.length);
+}
+
+/** Ten questions of one type. Null if `condition.level` does not offer the type. */
 export function createTypePracticeRequest(
   skillStates: SkillStates,
-  { gameId, level, typeId }: GameLevel & { typeId: string },
-  summaries: ConditionSummaries,
+  condition: Condition,
+  typeId: string,
 ): SessionRequest | null {
-  const typeSkills = listTypeSkills(skillStates, { gameId, level }, typeId);
-  if (typeSkills.length === 0) return null;
-  const orderedSkills = TYPE_PRACTICE_ORDER.flatMap((status) =>
+  const typeSkills = listTypeSkills(skillStates, condition, typeId);
+  const skills = TYPE_PRACTICE_ORDER.flatMap((status) =>
     typeSkills.filter((skill) => skill.status === status),
   );
-  const skills = createRange(0, QUESTION_COUNT - 1).map((index) =>
-    getElement(orderedSkills, index % orderedSkills.length),
-  );
-  return createSkillPracticeRequest({ gameId, level, skills }, summaries);
+  return skills.length > 0 ? createSkillsRequest(condition, skills, QUESTION_COUNT) : null;
 }

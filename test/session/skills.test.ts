@@ -1,8 +1,6 @@
 import { LEVELS } from '../../src/constants/games';
-import { getDefaultCondition } from '../../src/session/condition';
-import { addToSummaries } from '../../src/session/conditionSummaries';
 import {
-  createSkillPracticeRequest,
+  createScheduledPracticeRequest,
   createTypePracticeRequest,
   findScheduledPractice,
   listScheduledPractices,
@@ -132,25 +130,14 @@ describe('scheduled practice', () => {
 
   test('asks each due template once, without the missed questions', () => {
     const states = computeStates([createMiss(2), createMiss(1, SECOND_ID)]);
+    const practice = findScheduledPractice(states, GAME_LEVEL, getDate(9));
+    const options = { calculator: true, questionCount: 20 };
 
-    expect(
-      createSkillPracticeRequest(findScheduledPractice(states, GAME_LEVEL, getDate(9)), {}),
-    ).toEqual({
-      condition: { ...getDefaultCondition('percentage'), level: 3 },
+    expect(createScheduledPracticeRequest(practice, options)).toEqual({
+      condition: { ...GAME_LEVEL, options },
       mode: 'practice',
       practiceTargets: [{ templateId: SECOND_ID }, { templateId: FIRST_ID }],
       excludedSignatures: [`${SECOND_ID}:1`, `${FIRST_ID}:2`],
-    });
-  });
-
-  test("uses the game's last-played options", () => {
-    const options = { calculator: true, questionCount: 20 };
-    const summaries = addToSummaries({}, [createSessionFixture({ level: 1, options })]);
-    const practice = findScheduledPractice(computeStates([createMiss(1)]), GAME_LEVEL, getDate(2));
-
-    expect(createSkillPracticeRequest(practice, summaries).condition).toEqual({
-      ...GAME_LEVEL,
-      options,
     });
   });
 });
@@ -169,7 +156,7 @@ describe('a question type', () => {
   test('is practised in 10 questions: learning skills, then new ones, then mastered ones', () => {
     const cycle = [learningId, ...newIds, masteredId];
 
-    const { practiceTargets } = createTypePracticeRequest(states, { ...GAME_LEVEL, typeId }, {});
+    const { practiceTargets } = createTypePracticeRequest(states, GAME_LEVEL, typeId);
 
     expect(listTemplateIds(practiceTargets)).toEqual(
       [cycle, cycle, cycle, cycle].flat().slice(0, 10),
@@ -177,7 +164,7 @@ describe('a question type', () => {
   });
 
   test('cannot be practised at a level that does not offer it', () => {
-    expect(createTypePracticeRequest(states, { ...GAME_LEVEL, typeId: 'removed' }, {})).toBeNull();
+    expect(createTypePracticeRequest(states, GAME_LEVEL, 'removed')).toBeNull();
   });
 
   test('has its skills counted by status', () => {

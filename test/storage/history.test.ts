@@ -201,7 +201,7 @@ describe('history size', () => {
   test('a small history loads without a timer', async () => {
     jest.useFakeTimers();
 
-    expect((await loadAllRecords(await createStorageOfSize(50))).sessions).toHaveLength(50);
+    expect((await loadAllRecords(await createStorageOfSize(100))).sessions).toHaveLength(100);
   });
 
   test("a delete from loaded sessions reads only its own level's answers", async () => {

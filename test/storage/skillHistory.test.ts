@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { listScheduledPractices } from '../../src/session/skillPractice';
+import { getDefaultCondition } from '../../src/session/condition';
+import {
+  createScheduledPracticeRequest,
+  listScheduledPractices,
+} from '../../src/session/skillPractice';
 import { listSkills } from '../../src/session/skills';
 import { isUnfinished } from '../../src/session/state';
 import {
@@ -62,8 +66,8 @@ function expectStoredStates(storage, answers) {
 function playSession({ mode, gameLevel, results }, today) {
   const [practice] = listScheduledPractices(getStores().skillStore.getState().skillStates, today);
   if (mode === 'practice' && practice) {
-    const practiceTargets = practice.skills.map(({ templateId }) => ({ templateId }));
-    startSession(practice.gameId, { level: practice.level, mode, practiceTargets });
+    const { options } = getDefaultCondition(practice.gameId);
+    getSessionStore().startSession(createScheduledPracticeRequest(practice, options));
   } else {
     startSession(gameLevel.gameId, {
       level: gameLevel.level,

@@ -1,7 +1,7 @@
 import { getElement } from '../../utils/arrays';
 
 /** The elements of each kind that fit in a frame without a JIT compiler. */
-export const BATCH_SIZES = { keys: 4000, loadedSessions: 500, storedRecords: 50, itemBlocks: 8 };
+export const BATCH_SIZES = { keys: 4000, loadedSessions: 500, storedRecords: 100, itemBlocks: 8 };
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
