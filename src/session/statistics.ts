@@ -1,4 +1,5 @@
 import type { Level } from '../constants/games';
+import { computeAccuracy } from '../utils/accuracy';
 import { computeSum, createRange } from '../utils/arrays';
 import type { FinishedSession, Session, TypeTotals } from './records';
 import { addTypeTotals } from './typeTotals';
@@ -12,10 +13,6 @@ type AnswerCounts = Pick<TypeTotals, 'answered' | 'correct'>;
 export interface ConditionGroup {
   conditionKey: string;
   sessions: FinishedSession[];
-}
-
-function computeAccuracy({ correct, answered }: AnswerCounts): number {
-  return correct / answered;
 }
 
 export function sumAnswerCounts(sessions: readonly AnswerCounts[]): AnswerCounts {

@@ -11,8 +11,6 @@ import { isPaused, isUnfinished, type SessionState } from '../session/state';
 import type { SessionResult } from './historyStore';
 import type { RecordStores } from './recordStores';
 
-export type { SessionResult };
-
 export interface SessionStoreState {
   /** A finished state stays until the next start, so that Play can read it while it unmounts. */
   sessionState: SessionState | null;

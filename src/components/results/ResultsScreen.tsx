@@ -2,7 +2,7 @@ import { GAME_METADATA } from '../../constants/games';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
 import { formatBestScore } from '../../session/sessionText';
-import type { SessionResult } from '../../store/sessionStore';
+import type { SessionResult } from '../../store/historyStore';
 import { toSpokenScore } from '../../utils/speech';
 import { Badge } from '../ui/Badge';
 import { TrophyIcon } from '../ui/icons';

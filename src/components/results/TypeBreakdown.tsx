@@ -4,6 +4,7 @@ import type { GameId } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { Session, TypeTotals } from '../../session/records';
+import { computeAccuracy } from '../../utils/accuracy';
 import { formatSeconds } from '../../utils/dateFormat';
 import { formatAccuracy, NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -33,7 +34,7 @@ function TypeRow({ label, totals }: { label: string; totals: TypeTotals }) {
         </ThemedText>
       </View>
       <View aria-hidden>
-        <ProgressBar label={label} valueText={accuracyText} progress={correct / answered} />
+        <ProgressBar label={label} valueText={accuracyText} progress={computeAccuracy(totals)} />
       </View>
     </View>
   );
