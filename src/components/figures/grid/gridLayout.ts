@@ -9,7 +9,7 @@ import { OUTCOME_VARIANTS, type OutcomeCell } from '../itemArray/outcomeCell';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
 
 const MAX_LABELLED_SIDE = 6;
-const MAX_CELLS_HEIGHT = 186;
+const MAX_CELLS_HEIGHT = 168;
 const CELL_GAP = SPACE.xs / 2;
 const LINE_HEIGHT = getLabelHeight();
 

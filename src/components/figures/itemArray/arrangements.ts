@@ -1,71 +1,20 @@
+import { FIGURE_SIZE } from '../../../constants/figureTheme';
 import { SPACE } from '../../../constants/theme';
-import type { ItemArrayFigure, ItemGroup } from '../../../games/figures/itemArray';
-import { estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
-import { OUTCOME_VARIANTS, type OutcomeCell } from './outcomeCell';
+import type { ItemArrayFigure } from '../../../games/figures/itemArray';
+import {
+  computeSpan,
+  countFitting,
+  layOutItems,
+  measureGroups,
+  type GroupLayout,
+  type ItemArrayLayout,
+  type ItemSize,
+} from './groupGeometry';
 
 const MAX_DEFAULT_COLUMN_COUNT = 10;
 const MIN_COLUMN_COUNT = 3;
 const PANEL_PADDING = SPACE.sm;
 const GROUP_GAP = SPACE.sm;
-
-interface Point {
-  x: number;
-  y: number;
-}
-
-interface ItemSize {
-  width: number;
-  height: number;
-  gap: number;
-}
-
-interface GroupLayout {
-  group: ItemGroup;
-  cells: OutcomeCell[];
-  panel?: Point & { width: number; height: number };
-  titlePosition: Point & { anchor?: 'start' };
-  notePosition: Point & { anchor?: 'end' };
-}
-
-export interface ItemArrayLayout {
-  width: number;
-  height: number;
-  /** True if the available width forced more rows than the figure asks for. */
-  isReflowed: boolean;
-  groups: GroupLayout[];
-}
-
-function computeSpan(count: number, length: number, gap: number): number {
-  return count * (length + gap) - gap;
-}
-
-function countFitting(span: number, length: number, gap: number): number {
-  return Math.max(1, Math.floor((span + gap) / (length + gap)));
-}
-
-function measureGroups(groups: readonly ItemGroup[]) {
-  const titles = groups.flatMap(({ title }) => title ?? []);
-  const notes = groups.flatMap(({ note }) => note ?? []);
-  const lineHeight = getLabelHeight() + SPACE.sm;
-  return {
-    itemCount: Math.max(1, ...groups.map(({ items }) => items.length)),
-    titleWidth: estimateMaxLabelWidth(titles),
-    noteWidth: estimateMaxLabelWidth(notes),
-    titleHeight: titles.length > 0 ? lineHeight : 0,
-    noteHeight: notes.length > 0 ? lineHeight : 0,
-  };
-}
-
-function layOutItems({ items }: ItemGroup, origin: Point, columnCount: number, size: ItemSize) {
-  return items.map(({ state, label }, index) => ({
-    x: origin.x + (index % columnCount) * (size.width + size.gap),
-    y: origin.y + Math.floor(index / columnCount) * (size.height + size.gap),
-    width: size.width,
-    height: size.height,
-    variant: OUTCOME_VARIANTS[state],
-    label,
-  }));
-}
 
 export function arrangePanels(
   figure: ItemArrayFigure,
@@ -125,11 +74,15 @@ export function arrangePanels(
 
 export function arrangeColumns(
   { groups }: ItemArrayFigure,
-  _width: number,
+  width: number,
   size: ItemSize,
 ): ItemArrayLayout {
   const { itemCount, titleWidth, noteWidth, titleHeight, noteHeight } = measureGroups(groups);
-  const slotWidth = Math.max(size.width, titleWidth, noteWidth);
+  const fittingWidth = Math.min(
+    FIGURE_SIZE.cellMedium,
+    Math.floor(width / groups.length) - SPACE.xs,
+  );
+  const slotWidth = Math.max(fittingWidth, size.width, titleWidth, noteWidth);
   const baselineY = noteHeight + computeSpan(itemCount, size.height, size.gap);
   return {
     width: computeSpan(groups.length, slotWidth, SPACE.xs),
@@ -140,7 +93,10 @@ export function arrangeColumns(
       const y = baselineY - computeSpan(group.items.length, size.height, size.gap);
       return {
         group,
-        cells: layOutItems(group, { x: centerX - size.width / 2, y }, 1, size),
+        cells: layOutItems(group, { x: centerX - slotWidth / 2, y }, 1, {
+          ...size,
+          width: slotWidth,
+        }),
         titlePosition: { x: centerX, y: baselineY + titleHeight / 2 },
         notePosition: { x: centerX, y: y - noteHeight / 2 },
       };

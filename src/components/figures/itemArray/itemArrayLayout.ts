@@ -3,7 +3,8 @@ import { SPACE } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
 import { getElement } from '../../../utils/arrays';
 import { estimateMaxLabelWidth } from '../labelMetrics';
-import { arrangeColumns, arrangePanels, arrangeRows, type ItemArrayLayout } from './arrangements';
+import { arrangeColumns, arrangePanels, arrangeRows } from './arrangements';
+import type { ItemArrayLayout } from './groupGeometry';
 
 const MAX_HEIGHT = 200;
 // Largest first.

@@ -2,12 +2,10 @@ import { FIGURE_SIZE } from '../../../constants/figureTheme';
 import { SPACE } from '../../../constants/theme';
 import type { PositionCount, PositionCountsFigure } from '../../../games/figures/positionCounts';
 import { computeSum, createRange } from '../../../utils/arrays';
-import { formatNumber } from '../../../utils/numberFormat';
-import type { CellVariant } from '../FigureCell';
 import type { OutcomeCell } from '../itemArray/outcomeCell';
 import { estimateLabelWidth, getLabelHeight, type LabelVariant } from '../labelMetrics';
+import { listEquations, type Term } from './equationTerms';
 
-const OPERATOR_WIDTH = SPACE.lg;
 export const HEADING_HEIGHT = getLabelHeight() + SPACE.xs;
 // Largest first.
 const BOX_SIZES = [FIGURE_SIZE.cellLarge, FIGURE_SIZE.cellMedium, FIGURE_SIZE.cell];
@@ -17,64 +15,31 @@ const MAX_DOT_COLUMN_COUNT = 7;
 const MAX_DOT_ROW_COUNT = 4;
 const DOT_SIZE_RATIO = 0.75;
 
-/** One number of an equation. */
-interface Term {
-  /** Drawn before the term. */
-  operator?: string;
-  text: string;
-  heading?: string;
-  /** A term without a box is plain text. */
-  boxVariant?: CellVariant;
-  position?: PositionCount;
-  isAnswer?: boolean;
-}
-
 interface TermLayout extends Term {
   /** The centre of `operator`. */
   operatorX: number;
   box: { x: number; y: number; width: number; height: number };
 }
 
-/** The multiplication, then the division if the figure has divisors. */
-function listEquations({ positions, divisors }: PositionCountsFigure): Term[][] {
-  const product = positions.reduce((value, { choiceCount }) => value * choiceCount, 1);
-  const quotient = divisors.reduce((value, divisor) => value / divisor.value, product);
-  const multiplication = [
-    ...positions.map((position, index): Term => ({
-      operator: index > 0 ? '×' : undefined,
-      text: formatNumber(position.choiceCount),
-      heading: position.label,
-      boxVariant: 'tinted',
-      position,
-    })),
-    { operator: '=', text: formatNumber(product), isAnswer: divisors.length === 0 },
-  ];
-  const division = [
-    { text: formatNumber(product) },
-    ...divisors.map(({ value, label }): Term => ({
-      operator: '÷',
-      text: formatNumber(value),
-      heading: label,
-      boxVariant: 'outlined',
-    })),
-    { operator: '=', text: formatNumber(quotient), isAnswer: true },
-  ];
-  return divisors.length > 0 ? [multiplication, division] : [multiplication];
-}
-
 function getTextVariant(boxSize: number): LabelVariant {
   return boxSize === FIGURE_SIZE.cellLarge ? 'total' : 'digit';
 }
 
-function measureBox({ text }: Term, boxSize: number): number {
-  return Math.max(boxSize, estimateLabelWidth(text, getTextVariant(boxSize)) + SPACE.xs);
+function getOperatorWidth({ operator }: Term, boxSize: number): number {
+  if (!operator) return 0;
+  return boxSize === FIGURE_SIZE.cell ? SPACE.lg : SPACE.lg + SPACE.xs;
+}
+
+function measureBox({ text, boxVariant }: Term, boxSize: number): number {
+  const textWidth = estimateLabelWidth(text, getTextVariant(boxSize));
+  return boxVariant ? Math.max(boxSize, textWidth + SPACE.sm) : textWidth;
 }
 
 /** The width of `term` with its operator. A heading may overhang its box by half an operator. */
 function measureTerm(term: Term, boxSize: number): number {
-  const overhang = term.operator ? OPERATOR_WIDTH / 2 : 0;
-  const headingWidth = estimateLabelWidth(term.heading ?? '') - overhang;
-  return (term.operator ? OPERATOR_WIDTH : 0) + Math.max(measureBox(term, boxSize), headingWidth);
+  const operatorWidth = getOperatorWidth(term, boxSize);
+  const headingWidth = estimateLabelWidth(term.heading ?? '') - operatorWidth / 2;
+  return operatorWidth + Math.max(measureBox(term, boxSize), headingWidth);
 }
 
 function measureLine(terms: readonly Term[], boxSize: number): number {
@@ -111,8 +76,9 @@ function layOutDots({ position, box }: TermLayout, columnCount: number): Outcome
 
 export function computePositionCountsLayout(figure: PositionCountsFigure, availableWidth: number) {
   const equations = listEquations(figure);
+  // A second equation leaves no height for the largest size.
   const boxSize =
-    BOX_SIZES.find((size) =>
+    BOX_SIZES.slice(equations.length - 1).find((size) =>
       equations.every((terms) => measureLine(terms, size) <= availableWidth),
     ) ?? FIGURE_SIZE.cell;
   const lines = equations.flatMap((terms) => wrapTerms(terms, boxSize, availableWidth));
@@ -131,7 +97,7 @@ export function computePositionCountsLayout(figure: PositionCountsFigure, availa
     for (const term of line) {
       const right = left + measureTerm(term, boxSize);
       const boxWidth = measureBox(term, boxSize);
-      const x = (left + (term.operator ? OPERATOR_WIDTH : 0) + right - boxWidth) / 2;
+      const x = (left + getOperatorWidth(term, boxSize) + right - boxWidth) / 2;
       const previousBox = terms.at(-1)?.box;
       const gapLeft = previousBox?.y === y ? previousBox.x + previousBox.width : left;
       const layout = {

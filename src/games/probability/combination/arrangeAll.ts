@@ -74,13 +74,18 @@ export const arrangeAllTemplate: QuestionTemplate<{
       });
     }
     const ruleText = formatList([`${first} first`, `${last} last`].slice(0, fixedCount), 'and');
-    const ruleStep = `With ${ruleText}, only ${freeCount} can move.`;
+
     return buildCountContent({
       prompt: `${question}, with ${ruleText}?`,
       count,
       explanation: `Only ${freeCount} can move: ${productText} = ${count}.`,
-      steps: [ruleStep, ...buildProductSteps(positions.slice(0, -1))],
-      figure: buildPositionFigure(positions, { caption: ruleStep }),
+      steps: [
+        `With ${ruleText}, only ${freeCount} can move.`,
+        ...buildProductSteps(positions.slice(0, -1)),
+      ],
+      figure: buildPositionFigure(positions, {
+        caption: `Only ${freeCount} of the ${itemCount} places are open.`,
+      }),
       supportFormula,
       mistake: {
         count: computeFactorial(itemCount),

@@ -62,7 +62,10 @@ export const countPairsTemplate: QuestionTemplate<{
         cells: labels.map((rowLabel) =>
           labels.map((columnLabel) => {
             if (rowLabel === columnLabel) return { state: 'excluded' };
-            return { state: rowLabel < columnLabel ? 'marked' : 'unmarked' };
+            return {
+              state: rowLabel < columnLabel ? 'marked' : 'unmarked',
+              label: rowLabel + columnLabel,
+            };
           }),
         ),
         caption: `A with B is the same ${noun} as B with A.`,

@@ -48,7 +48,7 @@ export const distributeIdenticalTemplate: QuestionTemplate<{
       figure: buildCombinationFigure(
         gapCount,
         splitCount,
-        `Split the row of ${itemCount} at ${splitCount} of its ${gapCount} gaps.`,
+        `Each dot is a gap in the row of ${itemCount} ${items}.`,
       ),
       supportFormula: formatCombinationFormula(gapCount, splitCount),
       mistake: {

@@ -51,6 +51,7 @@ export const teamAtLeastOneTemplate: QuestionTemplate<{
         kind: 'itemArray',
         description: `Of ${teamCount} possible ${noun}s, ${excludedCount} have only ${others} and ${count} count.`,
         shape: 'square',
+        columnCount: teamCount > 60 ? 15 : 10,
         groups: [
           {
             title: `All ${teamCount} ${noun}s`,

@@ -13,7 +13,7 @@ const SETTINGS = [
   { subject: 'a shelter show', nouns: ['cats', 'dogs'] },
   { subject: 'a coach pick', nouns: ['defenders', 'forwards'] },
   { subject: 'a student take', nouns: ['sciences', 'languages'] },
-  { subject: 'you order', nouns: ['curries', 'sides'] },
+  { subject: 'a diner choose', nouns: ['curries', 'sides'] },
 ];
 
 export const twoGroupSelectionTemplate: QuestionTemplate<{

@@ -84,7 +84,7 @@ Judging by one pick. A single sock is black only 2 times in 6, yet two socks are
 
 > match = 1 − all different
 
-With more dice than sides, the options run out and a match is **certain**.`,
+With more spinners than numbers, the options run out and a match is **certain**.`,
     buildExample: () =>
       matchBandTemplate.buildContent({
         pickCount: 4,
@@ -92,11 +92,11 @@ With more dice than sides, the options run out and a match is **certain**.`,
         isMatchGoal: true,
         presentation,
       }),
-    reasonMarkdown: `Any two can match, and pairs add up quickly: 4 dice make 4 × 3 ÷ 2 = 6 of them. That is also why just 23 people are likely to include two who share a birthday.
+    reasonMarkdown: `Any two can match, and pairs add up quickly: 4 spinners make 4 × 3 ÷ 2 = 6 of them. That is also why just 23 people are likely to include two who share a birthday.
 
 ## The usual trap
 
-Thinking of one pair. Two dice match only 1 time in 6, but four dice have many more chances.`,
+Thinking of one pair. Two of these spinners match only 1 time in 6, but four have many more chances.`,
   },
   {
     id: 'likelihoodGivenFact',

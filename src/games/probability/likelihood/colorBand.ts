@@ -45,7 +45,7 @@ export const colorBandTemplate: QuestionTemplate<{
     };
     const shareText = describeShare(chance, `${setting.noun}s`);
     return buildBandContent({
-      prompt: `${describeCollection(setting, counts)} ${describePicks(setting, 1)} How likely is ${isNegated ? `one that is ${goal}` : `a ${goal} one`}?`,
+      prompt: `${describeCollection(setting, counts)} ${describePicks(setting, 1)} How likely is it that the ${setting.noun} is ${goal}?`,
       chance,
       explanation: `“${capitalizeText(goal)}” fits ${shareText}.`,
       steps: [

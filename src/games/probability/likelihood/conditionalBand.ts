@@ -82,7 +82,7 @@ export const conditionalBandTemplate: QuestionTemplate<
     return buildBandContent({
       prompt: `${setting.describePick(maxNumber)} Given that the number is a multiple of ${givenDivisor}, how likely is it to be a multiple of ${askedDivisor} too?`,
       chance,
-      explanation: `${askedDivisor} divides ${shareText}.`,
+      explanation: `“Multiple of ${askedDivisor}” fits ${shareText}.`,
       steps: [
         `The number is ${formatList(possibleNumbers, 'or')}.`,
         `Multiples of ${askedDivisor} among them: ${formatList(markedNumbers, 'and') || 'none'}.`,

@@ -1,7 +1,6 @@
 import { computeSum, createRange, getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
 import { formatCount, formatPower } from '../../../utils/numberFormat';
-import { createItems } from '../../figures/itemArray';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
@@ -18,17 +17,25 @@ import {
 import { meetsThreshold, sampleThreshold, type Threshold } from './thresholds';
 
 const SETTINGS = [
-  { noun: 'head', describeTask: (count: number) => `You flip ${count} fair coins.` },
+  {
+    noun: 'head',
+    initials: ['H', 'T'],
+    describeTask: (count: number) => `You flip ${count} fair coins.`,
+  },
   {
     noun: 'right answer',
+    initials: ['R', 'W'],
     describeTask: (count: number) => `You guess ${count} true-or-false questions at random.`,
   },
   {
     noun: 'win',
+    initials: ['W', 'L'],
     describeTask: (count: number) =>
       `You play ${count} independent games, each with an even chance of a win.`,
   },
-];
+] as const;
+// With more trials, a stack of labelled results is too tall for a phone.
+const MAX_LABELLED_TRIAL_COUNT = 4;
 
 interface Trials {
   trialCount: number;
@@ -49,6 +56,21 @@ function computeChance(trials: Trials): Share {
 /** Reads "2 heads in 4 flips" as a chance of 2/4. */
 function computeMistakenChance({ trialCount, threshold }: Trials): Share {
   return { count: threshold.limit, totalCount: trialCount };
+}
+
+/** `listOrders(['H', 'T'], 1, 2)` gives `HTT`, `THT` and `TTH`. */
+function listOrders(
+  initials: readonly [string, string],
+  successCount: number,
+  failureCount: number,
+): string[] {
+  const [success, failure] = initials;
+  if (successCount === 0 || failureCount === 0)
+    return [success.repeat(successCount) + failure.repeat(failureCount)];
+  return [
+    ...listOrders(initials, successCount - 1, failureCount).map((order) => success + order),
+    ...listOrders(initials, successCount, failureCount - 1).map((order) => failure + order),
+  ];
 }
 
 function formatGoal({ limit, isLowerBound, isInclusive }: Threshold, noun: string): string {
@@ -78,7 +100,7 @@ export const headCountBandTemplate: QuestionTemplate<
   },
   buildContent({ presentation, ...trials }) {
     const { trialCount, threshold } = trials;
-    const { noun, describeTask } = getElement(SETTINGS, presentation.settingIndex);
+    const { noun, initials, describeTask } = getElement(SETTINGS, presentation.settingIndex);
     const chance = computeChance(trials);
     const goal = formatGoal(threshold, noun);
     const orderCounts = createRange(0, trialCount).map((successCount) =>
@@ -99,11 +121,14 @@ export const headCountBandTemplate: QuestionTemplate<
         description: `Stacks for 0 to ${trialCount} ${noun}s mark ${shareText}.`,
         shape: 'square',
         arrangement: 'columns',
-        groups: orderCounts.map((orderCount, successCount) => {
+        groups: createRange(0, trialCount).map((successCount) => {
           const isEmphasized = meetsThreshold(successCount, threshold);
           return {
             title: String(successCount),
-            items: createItems(orderCount, isEmphasized ? 'marked' : 'unmarked'),
+            items: listOrders(initials, successCount, trialCount - successCount).map((order) => ({
+              state: isEmphasized ? 'marked' : 'unmarked',
+              label: trialCount <= MAX_LABELLED_TRIAL_COUNT ? order : undefined,
+            })),
             isEmphasized,
           };
         }),

@@ -4,14 +4,13 @@ import { formatOrdinal } from '../../../utils/ordinals';
 import { createItems } from '../../figures/itemArray';
 import { sampleElement, sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatShare } from '../notation';
 import { buildBandContent } from './bands';
 import { solveProduct } from './products';
 
 const SETTINGS = [
   {
     describeTask: (pickCount: number, optionCount: number) =>
-      `You roll ${pickCount} fair dice numbered 1 to ${optionCount}.`,
+      `You spin ${pickCount} fair spinners numbered 1 to ${optionCount}.`,
     match: 'at least two show the same number',
     noMatch: 'all show different numbers',
   },
@@ -29,20 +28,12 @@ const SETTINGS = [
   },
 ];
 
-// Each is [pickCount, optionCount]. A match is certain in four, likely in six and unlikely in two.
+// Each is [pickCount, optionCount]. By row, a match is certain, likely and unlikely.
+// prettier-ignore
 const SIZES = [
-  [5, 4],
-  [6, 4],
-  [7, 6],
-  [8, 6],
-  [3, 4],
-  [4, 4],
-  [4, 6],
-  [4, 8],
-  [5, 6],
-  [6, 6],
-  [3, 6],
-  [3, 8],
+  [4, 3], [5, 3], [5, 4], [6, 4], [6, 5], [7, 5],
+  [3, 3], [3, 4], [3, 5], [4, 4], [4, 5], [4, 6], [4, 8], [5, 6],
+  [3, 6], [3, 7], [3, 8],
 ] as const;
 
 export const matchBandTemplate: QuestionTemplate<{
@@ -87,12 +78,12 @@ export const matchBandTemplate: QuestionTemplate<{
         arrangement: 'columns',
         groups: factors.map((factor, usedCount) => ({
           title: formatOrdinal(usedCount),
-          items: [...createItems(usedCount, 'unmarked'), ...createItems(factor.count, 'marked')],
-          note: formatShare(factor),
+          items: [...createItems(factor.count, 'unmarked'), ...createItems(usedCount, 'marked')],
+          note: `${factor.count} free`,
         })),
         caption: isMatchGoal
-          ? 'A match needs just one to land on an empty square.'
-          : 'All differ only if each lands on a filled square.',
+          ? 'A match needs just one to pick a taken option.'
+          : 'All differ only if each picks a free option.',
       },
       mistake: {
         band: isMatchGoal ? 'unlikely' : 'likely',

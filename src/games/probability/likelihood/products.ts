@@ -26,12 +26,15 @@ export function solveProduct(
   const chance = scaleShare(complementText ? computeComplement(product) : product, 1);
   if (product.equals(0)) return { chance, explanation: zeroReason, steps: [zeroReason] };
 
-  const steps = [
-    `${productText}: ${factors.map(formatShare).join(' × ')} = ${product.toFraction()}.`,
-  ];
-  if (complementText)
-    steps.push(
+  const productStep = `${productText}: ${factors.map(formatShare).join(' × ')} = ${product.toFraction()}`;
+  if (!complementText)
+    return { chance, explanation: `${productStep}.`, steps: [`${productStep}.`] };
+  return {
+    chance,
+    explanation: `${productStep}, which leaves ${formatShare(chance)}.`,
+    steps: [
+      `${productStep}.`,
       `${complementText} is the rest: 1 − ${product.toFraction()} = ${formatShare(chance)}.`,
-    );
-  return { chance, explanation: steps.join(' '), steps };
+    ],
+  };
 }

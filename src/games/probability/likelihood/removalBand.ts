@@ -68,7 +68,7 @@ export const removalBandTemplate: QuestionTemplate<
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} You remove ${removedText}, then ${setting.verb} one of the rest at random. How likely is it to be ${kind}?`,
       chance,
-      explanation: `With ${removedText} gone, ${kind} is ${shareText}.`,
+      explanation: `With ${removedText} gone, “${kind}” fits ${shareText}.`,
       steps: [
         `${capitalizeText(removedKind)} left: ${countBefore} − ${removedCount} = ${countBefore - removedCount}.`,
         `${capitalizeText(kind)} is now ${chance.count} of the ${chance.totalCount} ${setting.noun}s.`,

@@ -101,7 +101,7 @@ function buildSteps(pair: NumberPair): string[] {
     ];
   }
   return [
-    `The first number is from ${minFirst} to ${maxFirst}, so there are ${maxFirst - minFirst + 1} × ${sideCount} = ${totalCount} pairs.`,
+    `The first number has ${maxFirst - minFirst + 1} options, so there are ${maxFirst - minFirst + 1} × ${sideCount} = ${totalCount} pairs.`,
     `For each first number, count the totals that are ${formatThreshold(threshold)}: ${formatSum(listRowCounts(pair))}.`,
   ];
 }

@@ -72,7 +72,7 @@ export const thresholdBandTemplate: QuestionTemplate<
       explanation: `“${capitalizeText(goal)}” fits ${shareText}.`,
       steps: [
         describeBoundary(threshold),
-        `Count the numbers that are ${goal}: ${chance.count} of the ${maxNumber}.`,
+        `Count the numbers that fit: ${chance.count} of the ${maxNumber}.`,
       ],
       figure: {
         kind: 'itemArray',

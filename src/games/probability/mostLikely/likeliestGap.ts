@@ -1,5 +1,6 @@
 import { computeSum, createRange, getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
+import type { OutcomeState } from '../../figures/itemArray';
 import { sampleElement, sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { formatSum } from '../notation';
@@ -76,34 +77,41 @@ export const likeliestGapTemplate: QuestionTemplate<
     const choices = ranges.map(formatRange);
     const weights = listWeights(sideCount, ranges);
     const answer = buildRankingAnswer(choices, weights);
-    const [min, max] = getElement(ranges, findUniqueMaxIndex(weights));
+    const bestIndex = findUniqueMaxIndex(weights);
+    const secondIndex = weights.lastIndexOf(
+      Math.max(...weights.filter((_weight, index) => index !== bestIndex)),
+    );
     const maxText = `${Math.max(...weights)} of the ${sideCount ** 2}`;
     const widestChoice = choices[findUniqueMaxIndex(listWidths(ranges))];
+
+    function getState(difference: number): OutcomeState {
+      const index = ranges.findIndex(([min, max]) => difference >= min && difference <= max);
+      if (index === bestIndex) return 'marked';
+      return index === secondIndex ? 'secondary' : 'unmarked';
+    }
+
     return {
-      prompt: `${setting.describePicks(sideCount)} Which of these is the difference between the two numbers most likely to be?`,
+      prompt: `${setting.describePicks(sideCount)} Is the difference between the two numbers most likely to be ${formatList(
+        choices.map((choice) => `“${choice}”`),
+        'or',
+      )}?`,
       answer,
       explanation: `A difference of ${answer.value} comes from ${maxText} pairs, more than either other choice.`,
       steps: [
-        `A difference of 0 has ${sideCount} ways. 1 has 2 × ${sideCount - 1} = ${2 * (sideCount - 1)}, and each larger one has 2 fewer.`,
+        `Differences from 0 up have ${formatList(listPairCounts(sideCount, [0, sideCount - 1]), 'and')} ways.`,
         ...ranges.map(
           (range) =>
             `A difference of ${formatRange(range)}: ${formatSum(listPairCounts(sideCount, range))} ways.`,
         ),
-        `${answer.value} has the most ways.`,
+        `A difference of ${answer.value} has the most ways.`,
       ],
       figure: {
         ...buildNumberPairGrid(setting, sideCount, (first, second) => {
           const difference = Math.abs(first - second);
-          return {
-            state: difference >= min && difference <= max ? 'marked' : 'unmarked',
-            label: String(difference),
-          };
+          return { state: getState(difference), label: String(difference) };
         }),
         description: `In a grid of every pair, ${maxText} have a difference of ${answer.value}.`,
-        caption: `${answer.value} has ${Math.max(...weights)} ways. The others have ${formatList(
-          weights.filter((weight) => weight < Math.max(...weights)),
-          'and',
-        )}.`,
+        caption: `“${answer.value}” has ${weights[bestIndex]} ways. Next is “${choices[secondIndex]}”, with ${weights[secondIndex]}.`,
       },
       mistake:
         widestChoice === undefined

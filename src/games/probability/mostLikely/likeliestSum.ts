@@ -42,11 +42,11 @@ export const likeliestSumTemplate: QuestionTemplate<{
     return {
       prompt: `${setting.describePicks(sideCount)} Which of these totals is most likely: ${formatList(totals, 'or')}?`,
       answer,
-      explanation: `The nearer a total is to ${middleTotal}, the more ways make it. ${answer.value} has ${Math.max(...counts)} of the ${sideCount ** 2}.`,
+      explanation: `The nearer a total is to ${middleTotal}, the more ways make it: ${answer.value} has ${Math.max(...counts)} of the ${sideCount ** 2}.`,
       steps: [
         `The middle total is 1 + ${sideCount} = ${middleTotal}, with ${sideCount} ways.`,
         `Each step from ${middleTotal} loses one, so ${countsText}.`,
-        `${answer.value} has the most ways.`,
+        `A total of ${answer.value} has the most ways.`,
       ],
       figure: {
         kind: 'itemArray',
@@ -59,7 +59,7 @@ export const likeliestSumTemplate: QuestionTemplate<{
           note: totals.includes(total) ? String(countRollsWithTotal(sideCount, total)) : undefined,
           isEmphasized: getState(total) === 'marked',
         })),
-        caption: 'Each square is one way to make that total.',
+        caption: 'Each block is one way to make that total.',
       },
       mistake: {
         value: String(Math.max(...totals)),

@@ -100,7 +100,7 @@ export const likeliestWinCountTemplate: QuestionTemplate<
           const exactChance = computeExactChance(trials, successCount);
           return {
             label: `Exactly ${successCount} of ${trialCount}`,
-            valueLabel: formatPercent(exactChance),
+            valueLabel: `about ${formatPercent(exactChance)}`,
             isEmphasized: successCount === mode,
             segments: [
               { value: exactChance.valueOf(), variant: successCount === mode ? 'solid' : 'tinted' },

@@ -16,7 +16,7 @@ export const figureSolvers = {
   conditionalBand: classifyFigure,
   matchBand({ groups, caption }) {
     const noMatchChance = groups
-      .map(({ items }) => computeItemChance(items))
+      .map(({ items }) => computeItemChance(items).neg().add(1))
       .reduce((product, chance) => product.mul(chance));
     return formatBand(caption.startsWith('A match') ? noMatchChance.neg().add(1) : noMatchChance);
   },
