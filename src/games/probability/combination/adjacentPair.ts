@@ -90,7 +90,7 @@ function solveSeparated(itemCount: number, [first, second]: Pair) {
     supportFormula: formula,
     mistake: {
       count: computeFactorial(itemCount) - computeFactorial(itemCount - 1),
-      message: 'That removes the orders with the two together only one way round.',
+      message: `That still counts the orders with the ${second} just before the ${first}.`,
     },
   };
 }

@@ -42,7 +42,7 @@ Reading the limit as the count. “Under 5” is only 4 numbers, and “over 4�
     buildExample: () =>
       bestShareTemplate.buildContent({
         shares: [
-          { count: 8, totalCount: 20 },
+          { count: 10, totalCount: 25 },
           { count: 4, totalCount: 6 },
           { count: 6, totalCount: 12 },
         ],

@@ -1,10 +1,11 @@
-import { countMatches, getElement } from '../../../utils/arrays';
+import { getElement } from '../../../utils/arrays';
 import type { BarFigure } from '../../figures/bar';
 import {
   sampleElement,
   sampleElements,
   sampleInteger,
   sampleUntil,
+  shuffleElements,
   type RandomSource,
 } from '../../random';
 import { buildShareSegments } from '../chanceBars';
@@ -15,7 +16,6 @@ import { buildRankingAnswer, findUniqueMaxIndex } from './ranking';
 
 // Ascending. Each has a percentage that is easy to recall.
 const SIMPLE_SHARES = [
-  [1, 10],
   [1, 5],
   [1, 4],
   [3, 10],
@@ -28,32 +28,46 @@ const SIMPLE_SHARES = [
   [4, 5],
 ] as const;
 const NEIGHBOR_COUNT = 4;
-const MAX_TOTAL_COUNT = 30;
+// Each range holds a multiple of every denominator.
+const TOTAL_RANGES = [
+  { min: 4, max: 10 },
+  { min: 12, max: 20 },
+  { min: 24, max: 30 },
+];
 
 function listRatios(shares: readonly Share[]): number[] {
   return shares.map(({ count, totalCount }) => count / totalCount);
 }
 
-/** Three close shares. The largest is no more likely to have the largest `count` than another. */
+function isAscending(values: readonly number[]): boolean {
+  return values.slice(1).every((value, index) => value > getElement(values, index));
+}
+
+/**
+ * Three close shares. A larger total always has more successes and more failures, so neither count
+ * alone reveals the largest share.
+ */
 export function sampleCloseShares(randomSource: RandomSource): Share[] {
-  const countRank = sampleElement(randomSource, [0, 0, 1, 1, 1, 2, 2, 2]);
+  const bestIndex = sampleElement(randomSource, [0, 0, 0, 1, 1, 1, 1, 2, 2, 2]);
   const startIndex = sampleInteger(randomSource, 0, SIMPLE_SHARES.length - NEIGHBOR_COUNT);
   const neighbors = SIMPLE_SHARES.slice(startIndex, startIndex + NEIGHBOR_COUNT);
-  return sampleUntil(
+  const ascendingShares = sampleUntil(
     () =>
-      sampleElements(randomSource, neighbors, 3).map(([numerator, denominator]) => {
-        const factor = sampleInteger(randomSource, 2, Math.floor(MAX_TOTAL_COUNT / denominator));
+      sampleElements(randomSource, neighbors, 3).map(([numerator, denominator], index) => {
+        const { min, max } = getElement(TOTAL_RANGES, index);
+        const factor = sampleInteger(
+          randomSource,
+          Math.ceil(min / denominator),
+          Math.floor(max / denominator),
+        );
         return { count: numerator * factor, totalCount: denominator * factor };
       }),
-    (shares) => {
-      const counts = shares.map(({ count }) => count);
-      const bestCount = getElement(counts, findUniqueMaxIndex(listRatios(shares)));
-      return (
-        new Set(counts).size === 3 &&
-        countMatches(counts, (count) => count > bestCount) === countRank
-      );
-    },
+    (shares) =>
+      findUniqueMaxIndex(listRatios(shares)) === bestIndex &&
+      isAscending(shares.map(({ count }) => count)) &&
+      isAscending(shares.map(({ count, totalCount }) => totalCount - count)),
   );
+  return shuffleElements(randomSource, ascendingShares);
 }
 
 /** Gives `6/15 = 2/5 = 40%`. */

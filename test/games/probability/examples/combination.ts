@@ -107,7 +107,7 @@ export const examples = {
     ],
     mistake: {
       value: '96',
-      message: 'That removes the orders with the two together only one way round.',
+      message: 'That still counts the orders with the groom just before the bride.',
     },
     supportFormula: '3! × 4 × 3',
     figureDescription: 'One box for each choice: 6 × 4 × 3 = 72.',
