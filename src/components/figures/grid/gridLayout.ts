@@ -10,6 +10,7 @@ import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../la
 
 const MAX_LABELLED_SIDE = 6;
 const MAX_CELLS_HEIGHT = 168;
+const MAX_ROW_TITLE_RATIO = 0.18;
 const CELL_GAP = SPACE.xs / 2;
 const LINE_HEIGHT = getLabelHeight();
 
@@ -23,7 +24,10 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
   const { labels: rowLabels = [] } = rowAxis;
   const { labels: columnLabels = [], title: columnTitle } = columnAxis;
   // One word per line keeps the row title narrow without rotating it.
-  const rowTitleWords = rowAxis.title?.split(' ') ?? [];
+  const words = rowAxis.title?.split(' ') ?? [];
+  const isRowTitleBelow = estimateMaxLabelWidth(words) > width * MAX_ROW_TITLE_RATIO;
+  const rowTitleWords = isRowTitleBelow ? [] : words;
+  const footerTitle = isRowTitleBelow ? rowAxis.title : undefined;
 
   const measureMargin = (texts: readonly string[]) =>
     texts.length > 0 ? estimateMaxLabelWidth(texts) + SPACE.sm : 0;
@@ -58,6 +62,11 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
   if (columnTitle)
     titles.push({ x: left + bodyWidth / 2, y: LINE_HEIGHT / 2, children: columnTitle });
 
+  if (footerTitle) {
+    const y = top + cellsHeight + LINE_HEIGHT / 2;
+    titles.push({ x: 0, y, anchor: 'start', children: footerTitle });
+  }
+
   const axisLabels = [
     ...rowLabels.map((label, index): Label => ({
       x: left - SPACE.sm,
@@ -74,8 +83,12 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
 
   return {
     // A right margin of up to `left` centres the cells.
-    width: Math.max(left + bodyWidth, Math.min(width, 2 * left + bodyWidth)),
-    height: top + cellsHeight,
+    width: Math.max(
+      left + bodyWidth,
+      estimateLabelWidth(footerTitle ?? ''),
+      Math.min(width, 2 * left + bodyWidth),
+    ),
+    height: top + cellsHeight + (footerTitle ? LINE_HEIGHT : 0),
     titles,
     axisLabels,
     cells: cells.flatMap((row, rowIndex) =>

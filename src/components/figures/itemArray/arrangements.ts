@@ -1,6 +1,7 @@
 import { FIGURE_SIZE } from '../../../constants/figureTheme';
 import { SPACE } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
+import { getLabelHeight } from '../labelMetrics';
 import {
   computeSpan,
   countFitting,
@@ -13,6 +14,8 @@ import {
 
 const MAX_DEFAULT_COLUMN_COUNT = 10;
 const MIN_COLUMN_COUNT = 3;
+// This many groups take two rows of panels, or rows with their labels at the sides.
+const MIN_COMPACT_GROUP_COUNT = 4;
 const PANEL_PADDING = SPACE.sm;
 const GROUP_GAP = SPACE.sm;
 
@@ -29,8 +32,10 @@ export function arrangePanels(
     Math.max(titleWidth, noteWidth, measurePanel(count, size.width));
 
   const minColumnCount = Math.min(itemCount, figure.columnCount ?? MIN_COLUMN_COUNT);
+  const maxSlotCount =
+    groups.length >= MIN_COMPACT_GROUP_COUNT ? Math.ceil(groups.length / 2) : groups.length;
   const slotCount = Math.min(
-    groups.length,
+    maxSlotCount,
     countFitting(width, measureSlot(minColumnCount), GROUP_GAP),
   );
   const innerWidth = (width + GROUP_GAP) / slotCount - GROUP_GAP - 2 * PANEL_PADDING;
@@ -51,7 +56,7 @@ export function arrangePanels(
   return {
     width: computeSpan(slotCount, slotWidth, GROUP_GAP),
     height: computeSpan(Math.ceil(groups.length / slotCount), slotHeight, GROUP_GAP),
-    isReflowed: slotCount < groups.length || maxColumnCount < minColumnCount,
+    isReflowed: slotCount < maxSlotCount || maxColumnCount < minColumnCount,
     groups: groups.map((group, index) => {
       const centerX = (index % slotCount) * (slotWidth + GROUP_GAP) + slotWidth / 2;
       const x = centerX - panelSize.width / 2;
@@ -104,29 +109,38 @@ export function arrangeColumns(
   };
 }
 
-/** A row's `title` and `note` share the line above its items. */
+/** A row's `title` and `note` are above its items, or at their sides if that saves needed height. */
 export function arrangeRows(
   { groups }: ItemArrayFigure,
   width: number,
   size: ItemSize,
 ): ItemArrayLayout {
   const { itemCount, titleWidth, noteWidth, titleHeight, noteHeight } = measureGroups(groups);
-  const headerHeight = Math.max(titleHeight, noteHeight);
-  const columnCount = Math.min(itemCount, countFitting(width, size.width, size.gap));
+  const isInline = groups.length >= MIN_COMPACT_GROUP_COUNT && titleWidth + noteWidth <= width / 2;
+  const headerHeight = isInline ? 0 : Math.max(titleHeight, noteHeight);
+  const leftMargin = isInline ? titleWidth + SPACE.sm : 0;
+  const margins = leftMargin + (isInline ? noteWidth + SPACE.sm : 0);
+  const columnCount = Math.min(itemCount, countFitting(width - margins, size.width, size.gap));
   const rowWidth = Math.max(
-    computeSpan(columnCount, size.width, size.gap),
+    margins + computeSpan(columnCount, size.width, size.gap),
     titleWidth + SPACE.lg + noteWidth,
   );
+  // Keeps an inline label that is taller than the items inside its row.
+  const padding = isInline ? Math.max(SPACE.xs, getLabelHeight() - size.height) / 2 : 0;
 
   let bottomY = -SPACE.xs;
   const groupLayouts = groups.map((group): GroupLayout => {
-    const y = bottomY + SPACE.xs + headerHeight;
-    bottomY = y + computeSpan(Math.ceil(group.items.length / columnCount), size.height, size.gap);
+    const y = bottomY + SPACE.xs + headerHeight + padding;
+    const labelY = isInline ? y + size.height / 2 : y - headerHeight / 2;
+    bottomY =
+      y +
+      computeSpan(Math.ceil(group.items.length / columnCount) || 1, size.height, size.gap) +
+      padding;
     return {
       group,
-      cells: layOutItems(group, { x: 0, y }, columnCount, size),
-      titlePosition: { x: 0, y: y - headerHeight / 2, anchor: 'start' },
-      notePosition: { x: rowWidth, y: y - headerHeight / 2, anchor: 'end' },
+      cells: layOutItems(group, { x: leftMargin, y }, columnCount, size),
+      titlePosition: { x: 0, y: labelY, anchor: 'start' },
+      notePosition: { x: rowWidth, y: labelY, anchor: 'end' },
     };
   });
   return {
