@@ -16,6 +16,7 @@ export function explainIneligibility(session: Session): string | undefined {
  * best. Undefined if it is a best, or does not appear to be one.
  */
 export function explainMissedBest(session: Session, best: Best | undefined): string | undefined {
+  if (!best && session.mode !== 'standard') return undefined;
   if (session.score > (best?.bestScore ?? 0)) return explainIneligibility(session);
 
   const isUnlimited = session.mode === 'standard' && session.options.questionCount === null;

@@ -124,7 +124,7 @@ describe('a practice session of two questions', () => {
     await relaunchApp({ initialUrl: '/history' });
     await pressControl('radio', 'Game: Percentage');
 
-    expect(screen.getByLabelText(/^Accuracy trend over 1 session: 33%/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No trend yet/)).toBeOnTheScreen();
   });
 
   test('can be practised in turn after its source session is deleted', async () => {

@@ -39,6 +39,7 @@ test.each([
   ['a tie', { score: 7 }, { score: 7 }],
   ['the Unlimited best itself', UNLIMITED, UNLIMITED],
   ['a lower replay', { mode: 'replay', score: 6 }, { score: 7 }],
+  ['practice before any best', { mode: 'practice' }, undefined],
   ['a score of 0', { isFullSet: false, score: 0 }, undefined],
   ['a shorter span with fewer misses', { ...DIGIT_SPAN, score: 6, answered: 5 }, DIGIT_SPAN],
 ])('%s needs no explanation', (_description, overrides, bestOverrides) => {
