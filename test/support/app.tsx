@@ -58,6 +58,7 @@ export async function relaunchApp(options = {}) {
   return launchApp({ ...appContext.services, storage, ...options });
 }
 
+/** Takes no time, and the tap guard never ignores it. `touchControl` is a timed touch. */
 export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceClock();
