@@ -1,12 +1,13 @@
 import { explainIneligibility, explainMissedBest } from '../../src/session/bestExplanation';
-import { isNewBest, updateBest } from '../../src/session/bests';
+import { addToBests, isNewBest } from '../../src/session/bests';
 import { createSessionFixture } from '../support/recordFixtures';
 
 const UNLIMITED = { isFullSet: false, options: { questionCount: null } };
 const DIGIT_SPAN = { gameId: 'digitSpan', isFullSet: false, correct: 4 };
 
 function explainAgainst(overrides, bestOverrides) {
-  const best = bestOverrides && updateBest(undefined, createSessionFixture(bestOverrides));
+  const earlierSessions = bestOverrides ? [createSessionFixture(bestOverrides)] : [];
+  const [best] = Object.values(addToBests({}, earlierSessions));
   return explainMissedBest(createSessionFixture(overrides), best);
 }
 
