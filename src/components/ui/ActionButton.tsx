@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -33,49 +32,19 @@ interface ButtonAppearance {
 export type ActionButtonProps = ButtonAppearance & Omit<TouchableProps, 'children'>;
 export type ActionKeyProps = ButtonAppearance & Omit<KeyButtonProps, 'children'>;
 
-// Submit turns on and off during typing, and its content must not render again for that.
-const ButtonContent = memo(function ButtonContent({
-  label,
-  icon,
-  color,
-  isSmall,
-  isLabelHidden,
-  maxFontSizeMultiplier = FONT_SCALE_LIMIT.default,
-}: Omit<ButtonAppearance, 'variant' | 'style'> & { color: ColorName }) {
-  return (
-    <>
-      {icon && <ThemedIcon icon={icon} color={color} />}
-      {!isLabelHidden && (
-        <ThemedText
-          variant={isSmall ? 'label' : 'button'}
-          color={color}
-          isCentered
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-        >
-          {label}
-        </ThemedText>
-      )}
-    </>
-  );
-});
-
-/**
- * Replaces the appearance props with the `style` and `children` that draw them, for a `Touchable`
- * or a `KeyButton`.
- */
-export function useButtonAppearance<Props extends ButtonAppearance>({
+/** Replaces the appearance props with the `style` and `children` that draw them. */
+function useButtonProps<Props extends ButtonAppearance>({
   label,
   icon,
   variant = 'primary',
   isSmall,
   isLabelHidden,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = FONT_SCALE_LIMIT.default,
   style,
   ...controlProps
 }: Props) {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANT_COLORS[variant];
-  const contentProps = { label, icon, isSmall, isLabelHidden, maxFontSizeMultiplier };
   return {
     ...controlProps,
     style: [
@@ -85,19 +54,33 @@ export function useButtonAppearance<Props extends ButtonAppearance>({
       { backgroundColor: colors[fill], borderColor: colors[border] },
       style,
     ],
-    children: <ButtonContent color={content} {...contentProps} />,
+    children: (
+      <>
+        {icon && <ThemedIcon icon={icon} color={content} />}
+        {!isLabelHidden && (
+          <ThemedText
+            variant={isSmall ? 'label' : 'button'}
+            color={content}
+            isCentered
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
+            {label}
+          </ThemedText>
+        )}
+      </>
+    ),
   };
 }
 
 export function ActionButton(props: ActionButtonProps) {
-  const touchableProps = useButtonAppearance(props);
-  return <Touchable aria-label={props.label} {...touchableProps} />;
+  const buttonProps = useButtonProps(props);
+  return <Touchable aria-label={props.label} {...buttonProps} />;
 }
 
 /** An `ActionButton` that also accepts a touch while another finger is down. Not for a dialog. */
 export function ActionKey(props: ActionKeyProps) {
-  const keyProps = useButtonAppearance(props);
-  return <KeyButton label={props.label} {...keyProps} />;
+  const buttonProps = useButtonProps(props);
+  return <KeyButton label={props.label} {...buttonProps} />;
 }
 
 export function IconButton(props: Pick<ActionButtonProps, 'label' | 'onPress'> & { icon: Icon }) {

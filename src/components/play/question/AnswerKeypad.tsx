@@ -7,8 +7,7 @@ import { getSymbolKeys } from '../../../games/keypadLayout';
 import type { TypedAnswerSpec } from '../../../games/types';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
-import { useButtonAppearance } from '../../ui/ActionButton';
-import { KeyButton } from '../../ui/KeyButton';
+import { ActionKey } from '../../ui/ActionButton';
 import { KeyGrid } from '../../ui/KeyGrid';
 
 const DIGIT_ROWS = [
@@ -17,21 +16,18 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
-/** Renders during typing, so it uses `KeyButton` without the `ActionKey` layer. */
 function SubmitButton() {
   const dispatchEvent = useDispatchEvent();
   const isInvalid = useSessionState(
     ({ question, input }) => gradeAnswer(question.answer, input) === 'invalid',
   );
-  const label = 'Submit';
-  const appearance = useButtonAppearance({ label, style: styles.submit });
   return (
-    <KeyButton
-      label={label}
+    <ActionKey
+      label="Submit"
       isDisabled={isInvalid}
       startsTapGuard
+      style={styles.submit}
       onPress={() => dispatchEvent({ type: 'submit' })}
-      {...appearance}
     />
   );
 }
