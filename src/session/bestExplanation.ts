@@ -1,3 +1,4 @@
+import { computeAccuracy } from '../utils/accuracy';
 import { isFullSession, MIN_OPEN_ENDED_ANSWERS } from './completion';
 import type { Best, Session } from './records';
 
@@ -20,6 +21,6 @@ export function explainMissedBest(session: Session, best: Best | undefined): str
   if (session.score > (best?.bestScore ?? 0)) return explainIneligibility(session);
 
   const isUnlimited = session.mode === 'standard' && session.options.questionCount === null;
-  const isMoreAccurate = best && session.correct / session.answered > best.bestAccuracy;
+  const isMoreAccurate = best && computeAccuracy(session) > best.bestAccuracy;
   return isUnlimited && isMoreAccurate ? 'An Unlimited best is the most right answers.' : undefined;
 }
