@@ -10,6 +10,7 @@ function runScript(argumentText) {
   const scriptArguments = argumentText.split(' ');
   return spawnSync('npm', ['run', '--silent', 'questions', '--', ...scriptArguments], {
     encoding: 'utf8',
+    maxBuffer: Infinity,
   });
 }
 
