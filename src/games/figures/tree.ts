@@ -14,7 +14,7 @@ export interface TreeBranch {
   isExcluded?: boolean;
 }
 
-/** At most 3 stages and 6 leaves fit a phone. Each leaf shows the product along its path. */
+/** At most 3 stages and 5 leaves fit a phone. Each leaf shows the product along its path. */
 export interface TreeFigure extends BaseFigure {
   kind: 'tree';
   branches: readonly TreeBranch[];

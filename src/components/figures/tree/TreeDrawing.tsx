@@ -1,10 +1,10 @@
 import { SPACE } from '../../../constants/theme';
 import type { TreeFigure } from '../../../games/figures/tree';
-import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
-import { FigureCaption } from '../FigureCaption';
-import { FigureCell, type CellVariant } from '../FigureCell';
+import type { DrawingProps } from '../FigureCanvas';
+import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
 import { FigurePath } from '../FigurePath';
+import { CaptionedCanvas } from '../itemArray/CaptionedCanvas';
 import { computeTreeLayout, NODE_HEIGHT, type PositionedNode } from './treeLayout';
 
 function buildEdgePath(nodes: readonly PositionedNode[]): string {
@@ -22,11 +22,6 @@ function buildLeaderPath(nodes: readonly PositionedNode[], resultX: number): str
     .join('');
 }
 
-function getNodeVariant({ isMarked, isExcluded }: PositionedNode): CellVariant {
-  if (isMarked) return 'solid';
-  return isExcluded ? 'dashed' : 'outlined';
-}
-
 function BranchNode({ node, resultX }: { node: PositionedNode; resultX: number }) {
   const { edgeEnd, isMarked } = node;
   const color = isMarked ? 'accent' : 'textSecondary';
@@ -40,7 +35,7 @@ function BranchNode({ node, resultX }: { node: PositionedNode; resultX: number }
         y={edgeEnd.y - NODE_HEIGHT / 2}
         width={node.width}
         height={NODE_HEIGHT}
-        variant={getNodeVariant(node)}
+        variant={node.variant}
         isRound
         label={node.label}
       />
@@ -49,7 +44,7 @@ function BranchNode({ node, resultX }: { node: PositionedNode; resultX: number }
           x={resultX}
           y={edgeEnd.y}
           anchor="start"
-          variant={isMarked ? 'value' : 'note'}
+          variant={isMarked || node.variant === 'tinted' ? 'value' : 'note'}
           color={color}
         >
           {node.resultLabel}
@@ -62,29 +57,24 @@ function BranchNode({ node, resultX }: { node: PositionedNode; resultX: number }
 export function TreeDrawing({ figure, width }: DrawingProps<TreeFigure>) {
   const { root, nodes, resultX, ...size } = computeTreeLayout(figure, width);
   return (
-    <>
-      <FigureCanvas {...size}>
-        <FigurePath data={buildLeaderPath(nodes, resultX)} isDashed />
-        <FigurePath data={buildEdgePath(nodes.filter(({ isMarked }) => !isMarked))} />
-        <FigurePath data={buildEdgePath(nodes.filter(({ isMarked }) => isMarked))} isEmphasized />
-        {root.label !== undefined && (
-          <FigureCell
-            x={0}
-            y={root.y - NODE_HEIGHT / 2}
-            width={root.width}
-            height={NODE_HEIGHT}
-            variant="muted"
-            isRound
-            label={root.label}
-          />
-        )}
-        {nodes.map((node, index) => (
-          <BranchNode key={index} node={node} resultX={resultX} />
-        ))}
-      </FigureCanvas>
-      {figure.caption !== undefined && (
-        <FigureCaption color="accent">{figure.caption}</FigureCaption>
+    <CaptionedCanvas {...size} caption={figure.caption}>
+      <FigurePath data={buildLeaderPath(nodes, resultX)} isDashed />
+      <FigurePath data={buildEdgePath(nodes.filter(({ isMarked }) => !isMarked))} />
+      <FigurePath data={buildEdgePath(nodes.filter(({ isMarked }) => isMarked))} isEmphasized />
+      {root.label !== undefined && (
+        <FigureCell
+          x={0}
+          y={root.y - NODE_HEIGHT / 2}
+          width={root.width}
+          height={NODE_HEIGHT}
+          variant="outlined"
+          isRound
+          label={root.label}
+        />
       )}
-    </>
+      {nodes.map((node, index) => (
+        <BranchNode key={index} node={node} resultX={resultX} />
+      ))}
+    </CaptionedCanvas>
   );
 }

@@ -102,7 +102,7 @@ export function computeTreeLayout(figure: TreeFigure, availableWidth: number): T
   const width = minWidth + stages.length * (nodeGrowth + edgeGrowth);
   return {
     width,
-    height: computeRowY(resultLabels.length - 1) + getLabelHeight(),
+    height: computeRowY(resultLabels.length - 1) + ROW_HEIGHT / 2,
     root,
     nodes: positionNodes(firstNodes, { x: root.width, y: root.y }),
     resultX: width - resultWidth,

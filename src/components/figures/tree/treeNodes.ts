@@ -1,6 +1,7 @@
 import type { TreeBranch, TreeFigure } from '../../../games/figures/tree';
 import { computeSum } from '../../../utils/arrays';
 import { formatNumber } from '../../../utils/numberFormat';
+import type { CellVariant } from '../FigureCell';
 
 export interface TreeNode {
   label: string;
@@ -12,7 +13,7 @@ export interface TreeNode {
   rowPosition: number;
   /** True on the path to a marked leaf. */
   isMarked: boolean;
-  isExcluded: boolean;
+  variant: CellVariant;
   children: readonly TreeNode[];
 }
 
@@ -24,8 +25,19 @@ export function flattenNodes(nodes: readonly TreeNode[]): TreeNode[] {
   return nodes.flatMap((node) => [node, ...flattenNodes(node.children)]);
 }
 
+function hasExcludedLeaf(branches: readonly TreeBranch[]): boolean {
+  return branches.some((branch) => branch.isExcluded ?? hasExcludedLeaf(branch.branches ?? []));
+}
+
+/** In a conditional tree, the leaves that remain possible are highlighted: they are the new whole. */
+function getUnmarkedVariant(branch: TreeBranch, isConditional: boolean): CellVariant {
+  if (branch.isExcluded) return 'dashed';
+  return isConditional && !branch.branches ? 'tinted' : 'outlined';
+}
+
 /** The nodes of the first stage, each with its descendants. */
 export function buildTreeNodes({ branches, populationSize }: TreeFigure): TreeNode[] {
+  const isConditional = hasExcludedLeaf(branches);
   let leafCount = 0;
 
   function formatChance(count: number, totalCount: number): string {
@@ -52,14 +64,15 @@ export function buildTreeNodes({ branches, populationSize }: TreeFigure): TreeNo
       buildNode(child, stageIndex + 1, count, totalCount),
     );
     const isLeaf = children.length === 0;
+    const isMarked = branch.isMarked ?? children.some((child) => child.isMarked);
     return {
       label: branch.label,
       chanceLabel: formatChance(branch.count, branch.totalCount),
       resultLabel: isLeaf ? formatResult(count, totalCount) : undefined,
       stageIndex,
       rowPosition: isLeaf ? leafCount++ : computeMeanRowPosition(children),
-      isMarked: branch.isMarked ?? children.some(({ isMarked }) => isMarked),
-      isExcluded: branch.isExcluded ?? false,
+      isMarked,
+      variant: isMarked ? 'solid' : getUnmarkedVariant(branch, isConditional),
       children,
     };
   }

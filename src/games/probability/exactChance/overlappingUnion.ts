@@ -1,5 +1,5 @@
 import { createRange, getElement } from '../../../utils/arrays';
-import { formatCount } from '../../../utils/numberFormat';
+import { formatList } from '../../../utils/listFormat';
 import type { ItemGroup } from '../../figures/itemArray';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
@@ -68,10 +68,10 @@ function buildGroups({ maxNumber, divisors: [first, second] }: Numbers): ItemGro
       })),
   });
   return [
-    buildGroup(`Of ${first} only`, true, false),
-    buildGroup('Of both', true, true),
-    buildGroup(`Of ${second} only`, false, true),
-    buildGroup('Of neither', false, false),
+    buildGroup(`Multiples of ${first} only`, true, false),
+    buildGroup('Multiples of both, counted once', true, true),
+    buildGroup(`Multiples of ${second} only`, false, true),
+    buildGroup('The rest', false, false),
   ];
 }
 
@@ -96,7 +96,7 @@ export const overlappingUnionTemplate: QuestionTemplate<ChanceParameters<Numbers
       explanation: `Add the two sets of multiples, then take off the overlap: ${union}. ${conclusion}`,
       steps: [
         `Up to ${maxNumber} there are ${firstCount} multiples of ${first}, and ${secondCount} multiples of ${second}.`,
-        `Both lists hold the ${formatCount(overlapCount, 'multiple')} of ${commonMultiple}.`,
+        `Both lists include ${formatList(createRange(commonMultiple, maxNumber, commonMultiple), 'and')}.`,
         `Add, then take off that overlap: ${union}.`,
         conclusion,
       ],

@@ -1,6 +1,5 @@
 import Fraction from 'fraction.js';
 
-import { formatNumber } from '../../../utils/numberFormat';
 import { roundToPercent } from '../../grading';
 import { formatPercent, formatPercentRelation } from '../notation';
 import type { Share } from '../parameters';
@@ -38,10 +37,12 @@ export function buildPercentStep(chance: Fraction): string {
     return `Multiply top and bottom by ${factor}: ${fraction} = ${numerator * factor}/100 = ${formatPercent(chance)}.`;
   }
   if (!hasFriendlyPercent({ count: numerator, totalCount: denominator })) {
-    return `As a percentage, ${fraction} is ${formatNumber(100 * numerator)}% ÷ ${denominator}${relation}.`;
+    return `${fraction} is easiest to leave as a fraction. It is about ${formatPercent(chance)}.`;
   }
-  const unitPercent = computeUnitPercent(numerator, denominator);
+  const isOnePartShort = numerator === denominator - 1;
+  const unitPercent = computeUnitPercent(isOnePartShort ? 1 : numerator, denominator);
   const unitText = `${unitPercent.toString()}%`;
   const unitRelation = unitPercent.mul(denominator).equals(100) ? 'is' : 'is about';
-  return `1/${denominator} ${unitRelation} ${unitText}, so ${fraction} is ${numerator} × ${unitText}${relation}.`;
+  const operation = isOnePartShort ? `100% − ${unitText}` : `${numerator} × ${unitText}`;
+  return `1/${denominator} ${unitRelation} ${unitText}, so ${fraction} is ${operation}${relation}.`;
 }

@@ -72,7 +72,7 @@ export const tableConditionalTemplate: QuestionTemplate<ChanceParameters<Numbers
         `They include ${cellItems}: ${reduction}.`,
       ],
       figure: {
-        ...buildTableArray(setting, numbers, getState),
+        ...buildTableArray(setting, numbers, getState, { isGroupedByRow: isRowGiven }),
         caption: `Only the ${givenItems} count`,
         description: `The table’s four groups, with all but the ${givenItems} ruled out and the ${cellItems} marked.`,
       },

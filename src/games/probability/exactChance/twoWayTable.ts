@@ -6,6 +6,9 @@ import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import { samplePartition } from '../parameters';
 import { capitalizeText } from '../wording';
 
+// Wide rows keep the figure short, because it shares the screen with the table.
+const ITEMS_PER_ROW = 7;
+
 export interface TableSetting {
   /** Follows `The table counts`. */
   subject: string;
@@ -89,20 +92,33 @@ export function buildPromptTable(
   };
 }
 
-/** One group of items per cell of the table. */
+/** One group of items per column of the table, or per row if `isGroupedByRow`. */
 export function buildTableArray(
-  { rowAdjectives, columnNouns }: TableSetting,
+  { rowAdjectives, columnNouns, noun }: TableSetting,
   { counts }: TableNumbers,
   getState: (rowIndex: number, columnIndex: number) => OutcomeState,
+  { isGroupedByRow = false } = {},
 ): Omit<ItemArrayFigure, 'description'> {
-  const groups = counts.flatMap((row, rowIndex) =>
-    row.map((count, columnIndex) => ({
-      title: formatCount(
-        count,
-        `${getElement(rowAdjectives, rowIndex)} ${getElement(columnNouns, columnIndex)}`,
-      ),
-      items: createItems(count, getState(rowIndex, columnIndex)),
-    })),
+  const cells = rowAdjectives.flatMap((adjective, rowIndex) =>
+    columnNouns.map((columnNoun, columnIndex) => {
+      const count = getElement(getElement(counts, rowIndex), columnIndex);
+      return {
+        groupIndex: isGroupedByRow ? rowIndex : columnIndex,
+        note: isGroupedByRow ? formatCount(count, columnNoun) : `${count} ${adjective}`,
+        items: createItems(count, getState(rowIndex, columnIndex)),
+      };
+    }),
   );
-  return { kind: 'itemArray', shape: 'circle', groups };
+  const groupNouns = isGroupedByRow
+    ? rowAdjectives.map((adjective) => `${adjective} ${noun}`)
+    : columnNouns;
+  const groups = groupNouns.map((groupNoun, index) => {
+    const groupCells = cells.filter(({ groupIndex }) => groupIndex === index);
+    return {
+      title: `${capitalizeText(groupNoun)}s`,
+      items: groupCells.flatMap(({ items }) => items),
+      note: groupCells.map(({ note }) => note).join(', '),
+    };
+  });
+  return { kind: 'itemArray', shape: 'circle', groups, columnCount: ITEMS_PER_ROW };
 }

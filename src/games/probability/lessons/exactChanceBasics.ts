@@ -45,7 +45,7 @@ Otherwise find one part, and multiply by the top number.
 - 1/3 ≈ 33.33% and 1/6 ≈ 16.67%
 - 1/8 = 12.5% and 1/16 = 6.25%
 - 1/9 ≈ 11.11% and 1/11 ≈ 9.09%
-- 1/7 ≈ 14.286% and 1/12 ≈ 8.333%
+- 1/7 ≈ 14.286% and 1/12 ≈ 8.33%
 
 **The usual trap** is rounding too soon. Round only at the end: 2/3 is 66.7%, not 66.6%.`,
   },

@@ -23,7 +23,7 @@ export const STRATEGY_COMPARISON_LESSONS: readonly Lesson[] = [
       }),
     reasonMarkdown: `Counts can be compared only when they are out of the same total. A percentage makes that total 100.
 
-**The usual trap** is choosing the option with more winners. It may have many more losers too.`,
+**The usual trap** is choosing the option with more winners. It may have many more losers too. Check the limits as well: “over 7” and “under 7” both leave 7 out.`,
   },
   {
     id: 'replaceOrKeep',

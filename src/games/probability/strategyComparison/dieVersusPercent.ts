@@ -17,7 +17,7 @@ const SUBJECTS = [
   'a random card from a pack',
   'a random seat in a row',
 ];
-const SECOND_SETTING = { noun: 'scratch card', successVerb: 'wins' };
+const SECOND_SETTING = { noun: 'shot', successVerb: 'scores' };
 
 interface Numbers {
   maxNumber: number;

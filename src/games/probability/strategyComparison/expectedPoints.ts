@@ -13,7 +13,7 @@ import {
   type StrategyParameters,
 } from './strategyParameters';
 
-const OPTION_NOUNS = ['quiz question', 'darts throw', 'prize wheel', 'move'];
+const OPTION_NOUNS = ['quiz question', 'arcade shot', 'prize wheel', 'board game move'];
 
 interface Gamble {
   success: Share;

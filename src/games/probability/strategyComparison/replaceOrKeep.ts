@@ -1,5 +1,6 @@
 import { getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
+import type { BarSegment } from '../../figures/bar';
 import { sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
 import type { Share } from '../parameters';
@@ -13,9 +14,9 @@ import {
 
 const SETTINGS = [
   { container: 'pot', noun: 'pen', kind: 'blue', otherKind: 'red' },
-  { container: 'hat', noun: 'ticket', kind: 'red', otherKind: 'blue' },
+  { container: 'hat', noun: 'card', kind: 'red', otherKind: 'blue' },
   { container: 'jar', noun: 'bead', kind: 'gold', otherKind: 'red' },
-  { container: 'tin', noun: 'sweet', kind: 'mint', otherKind: 'lime' },
+  { container: 'tub', noun: 'peg', kind: 'pink', otherKind: 'blue' },
 ];
 
 /** `first` is after the drawn items go back, and `second` is after they stay out. */
@@ -56,6 +57,23 @@ function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Com
   );
 }
 
+/** The second container before the draw, with the drawn items hollow. */
+function buildRemovalSegments(numbers: Numbers): BarSegment[] {
+  const { second, drawnTargetCount, drawnOtherCount } = numbers;
+  const { totalCount } = computeShareBeforeDraw(numbers);
+  const buildSegment = (blockCount: number, variant: BarSegment['variant']) => ({
+    value: blockCount / totalCount,
+    variant,
+    blockCount,
+  });
+  return [
+    buildSegment(second.count, 'tinted'),
+    buildSegment(drawnTargetCount, 'dashed'),
+    buildSegment(second.totalCount - second.count, 'muted'),
+    buildSegment(drawnOtherCount, 'dashed'),
+  ];
+}
+
 export const replaceOrKeepTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
   id: 'replaceOrKeep',
   levels: [3, 4],
@@ -70,19 +88,26 @@ export const replaceOrKeepTemplate: QuestionTemplate<StrategyParameters<Numbers>
     const before = computeShareBeforeDraw(numbers);
     const describeShare = ({ count, totalCount }: Share) => `${count} ${kind} of ${totalCount}`;
     const replacing = buildShareStrategy(first, {
-      description: `had ${describeShare(first)}, yours put back`,
+      description: `had ${describeShare(first)}; you put yours back`,
       label: `still ${describeShare(first)}`,
     });
     const keeping = buildShareStrategy(second, {
-      description: `had ${describeShare(before)}, yours kept out`,
+      description: `had ${describeShare(before)}; you kept yours`,
       label: `now ${describeShare(second)}`,
     });
     const removalStep = `${before.count} − ${drawnTargetCount} = ${second.count} ${kind} left, among ${before.totalCount} − ${drawnTargetCount + drawnOtherCount} = ${second.totalCount}.`;
+    const removalBar = {
+      label: `had ${describeShare(before)}, less yours`,
+      segments: buildRemovalSegments(numbers),
+    };
     const drawn =
       formatCount(drawnTargetCount, `${kind} ${noun}`) +
       (drawnOtherCount > 0 ? ` and ${drawnOtherCount} ${otherKind}` : '');
     return buildStrategyContent(
-      [replacing, { ...keeping, steps: [removalStep, ...keeping.steps] }],
+      [
+        replacing,
+        { ...keeping, steps: [removalStep, ...keeping.steps], bars: [removalBar, ...keeping.bars] },
+      ],
       presentation.isSwapped,
       {
         question: `You drew ${drawn} from each ${container}. Which is likelier to give ${kind} next?`,

@@ -94,7 +94,7 @@ export const retryVersusOneTemplate: QuestionTemplate<StrategyParameters<Numbers
         principle: `Take away the chance that both ${setting.pluralFailureVerb}.`,
         mistake: {
           difference: computeSum(tryPercents) - secondPercent,
-          message: `Adding the two chances counts the times when both ${setting.pluralSuccessVerb} twice.`,
+          message: `Adding the two chances double-counts the times when both ${setting.pluralSuccessVerb}.`,
         },
       },
     );
