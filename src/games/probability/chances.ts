@@ -2,8 +2,6 @@ import Fraction from 'fraction.js';
 
 import type { Share } from './parameters';
 
-export const EVEN_CHANCE = new Fraction(1, 2);
-
 export function computeComplement(chance: Fraction): Fraction {
   return chance.neg().add(1);
 }

@@ -19,14 +19,6 @@ export function formatReduction(numerator: number, denominator: number): string 
   );
 }
 
-/** Gives `2/8 = 3/12` for 2 of 8 and a `denominator` of 12. */
-export function formatRescaledShare({ count, totalCount }: Share, denominator: number): string {
-  return formatEquation(
-    `${count}/${totalCount}`,
-    `${(count * denominator) / totalCount}/${denominator}`,
-  );
-}
-
 /** Gives `3 + 2 + 1 = 6`, or `3` for a single term. */
 export function formatSum(terms: readonly number[]): string {
   return formatEquation(terms.join(' + '), String(computeSum(terms)));
@@ -51,7 +43,7 @@ export function formatPercent(chance: Fraction): string {
   return `${roundToPercent(chance).toString()}%`;
 }
 
-export function isExactPercent(chance: Fraction): boolean {
+function isExactPercent(chance: Fraction): boolean {
   return 1000 % Number(chance.d) === 0;
 }
 

@@ -3,29 +3,6 @@ import Fraction from 'fraction.js';
 import { createRange, getElement } from '../../utils/arrays';
 import { sampleElement, sampleInteger, sampleUntil, type RandomSource } from '../random';
 
-/** Lists each value once: 2/4 is skipped, because it reduces to 1/2. */
-export function listProperFractions(maxDenominator: number): Fraction[] {
-  return createRange(2, maxDenominator).flatMap((denominator) =>
-    createRange(1, denominator - 1)
-      .map((numerator) => new Fraction(numerator, denominator))
-      .filter((fraction) => Number(fraction.d) === denominator),
-  );
-}
-
-export const SIMPLE_CHANCES = listProperFractions(6);
-
-export function sampleSimpleChance(randomSource: RandomSource): Fraction {
-  return sampleElement(randomSource, SIMPLE_CHANCES);
-}
-
-export function sampleBallCount(randomSource: RandomSource, minCount = 1): number {
-  return sampleInteger(randomSource, minCount, 9);
-}
-
-export function sampleSideCount(randomSource: RandomSource, { min = 4, max = 12 } = {}): number {
-  return sampleInteger(randomSource, min, max, 2);
-}
-
 /** Draws two values that differ by `!==`. */
 export function sampleDistinctPair<T>(sampleValue: () => T): [T, T] {
   const firstValue = sampleValue();

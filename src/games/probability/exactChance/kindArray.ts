@@ -2,7 +2,7 @@ import { getElement } from '../../../utils/arrays';
 import { createItems, type ItemArrayFigure, type ItemGroup } from '../../figures/itemArray';
 import type { DrawSetting } from '../settings';
 
-export function buildKindGroup(kind: string, count: number, isMarked: boolean): ItemGroup {
+function buildKindGroup(kind: string, count: number, isMarked: boolean): ItemGroup {
   const initial = kind.charAt(0).toUpperCase();
   return {
     title: `${count} ${kind}`,

@@ -29,8 +29,6 @@ export function buildPercentStep(chance: Fraction): string {
   const relation = formatPercentRelation(chance);
 
   if (denominator === 100) return `A percentage is out of 100, so ${fraction}${relation}.`;
-  if (denominator === 1000)
-    return `Divide top and bottom by 10 for a percentage: ${fraction}${relation}.`;
   if (numerator === 1) return `As a percentage, ${fraction} is 100% ÷ ${denominator}${relation}.`;
   if (100 % denominator === 0) {
     const factor = 100 / denominator;

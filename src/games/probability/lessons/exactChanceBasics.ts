@@ -22,7 +22,9 @@ In a table of counts, “all” is the sum of every cell.`,
       }),
     reasonMarkdown: `Over many tries, each sock comes up equally often. So 3 socks of the 8 come up 3/8 of the time.
 
-**The usual trap** is dividing by the others instead of by all. With 3 black and 5 white, the chance of black is 3/8, not 3/5.`,
+## The usual trap
+
+Dividing by the others instead of by all. With 3 black and 5 white, the chance of black is 3/8, not 3/5.`,
   },
   {
     id: 'fractionToPercent',
@@ -47,7 +49,9 @@ Otherwise find one part, and multiply by the top number.
 - 1/9 ≈ 11.11% and 1/11 ≈ 9.09%
 - 1/7 ≈ 14.286% and 1/12 ≈ 8.33%
 
-**The usual trap** is rounding too soon. Round only at the end: 2/3 is 66.7%, not 66.6%.`,
+## The usual trap
+
+Rounding too soon. Round only at the end: 2/3 is 66.7%, not 66.6%.`,
   },
   {
     id: 'complement',
@@ -66,7 +70,9 @@ This is called the **complement**.`,
       }),
     reasonMarkdown: `A thing either happens or it does not, so the two chances add up to 1, which is 100%.
 
-**The usual trap** is stopping a step early, at the chance of the thing that you do not want.`,
+## The usual trap
+
+Stopping a step early, at the chance of the thing that you do not want.`,
   },
   {
     id: 'odds',
@@ -80,12 +86,15 @@ Odds **in favour** are the same two numbers, the other way round.`,
     buildExample: () =>
       countOddsTemplate.buildContent({
         ratio: [1, 3],
-        factor: 2,
+        counts: [2, 4, 2],
+        kindIndex: 0,
         isAgainst: true,
         presentation: { settingIndex: 2, hasTotalDistractor: true, choiceOrder: [0, 1, 2, 3] },
       }),
     reasonMarkdown: `The two sides make up the whole, so add them to get back to a chance. Odds of 3 to 1 against have 3 + 1 = 4 parts, and one wins: 1/4 = 25%.
 
-**The usual trap** is reading 3 to 1 against as 1 chance in 3.`,
+## The usual trap
+
+Reading 3 to 1 against as 1 chance in 3.`,
   },
 ];

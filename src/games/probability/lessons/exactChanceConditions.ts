@@ -23,7 +23,9 @@ In a table, that means keeping one row or one column.`,
 
 This works backwards too. Two boxes hold 10 chocolates each: A has 3 dark and B has 2. If a random box gives you a dark one, it is one of those 5, so the chance it came from A is 3/5.
 
-**The usual trap** is swapping the fact and the question. The chance that A gives a dark one is only 3/10.`,
+## The usual trap
+
+Swapping the fact and the question. The chance that A gives a dark one is only 3/10.`,
   },
   {
     id: 'baseRates',
@@ -42,6 +44,8 @@ This works backwards too. Two boxes hold 10 chocolates each: A has 3 dark and B 
       }),
     reasonMarkdown: `When a thing is rare, a small share of the large group can outnumber a large share of the small one. How common it is to start with is called the **base rate**.
 
-**The usual trap** is answering 90%. That is how often spam is flagged, not how often a flag means spam.`,
+## The usual trap
+
+Answering 90%. That is how often spam is flagged, not how often a flag means spam.`,
   },
 ];

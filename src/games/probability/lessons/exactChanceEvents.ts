@@ -23,7 +23,9 @@ A tree shows every path. Multiply the chances along the one that you want.`,
       }),
     reasonMarkdown: `A happens some of the time, and B follows in a share of those times. A share of a share is a multiplication: 1/2 × 2/5 = 20%.
 
-**The usual trap** is adding. Needing both is harder than needing either one, so the answer must be smaller than each chance.`,
+## The usual trap
+
+Adding. Needing both is harder than needing either one, so the answer must be smaller than each chance.`,
   },
   {
     id: 'withoutReplacement',
@@ -43,7 +45,9 @@ A tree shows every path. Multiply the chances along the one that you want.`,
 - **One of each** has two paths, as either kind can come first. Only one path can happen, so add them: 6/20 + 6/20 = 3/5.
 - **A lottery** is a longer path. Your 3 numbers match 3 drawn from 6 with chance 3/6 × 2/5 × 1/4 = 1/20.
 
-**The usual trap** is using the first chance twice.`,
+## The usual trap
+
+Using the first chance twice.`,
   },
   {
     id: 'twoDice',
@@ -61,7 +65,9 @@ A tree shows every path. Multiply the chances along the one that you want.`,
       }),
     reasonMarkdown: `Every cell is equally likely, and each total lies on one diagonal. The highest total has 1 cell, the next has 2, and so on up to the middle. So a total of at least 10 has 3 + 2 + 1 = 6 cells.
 
-**The usual trap** is treating the 11 totals as equally likely.`,
+## The usual trap
+
+Treating the 11 totals as equally likely.`,
   },
   {
     id: 'overlap',
@@ -78,7 +84,9 @@ A tree shows every path. Multiply the chances along the one that you want.`,
       }),
     reasonMarkdown: `Adding counts anything in both groups twice, so take it off once. To count multiples, divide and round down: 20 ÷ 5 = 4.
 
-**The usual trap** is forgetting the overlap. Here 10 and 20 are in both lists.`,
+## The usual trap
+
+Forgetting the overlap. Here 10 and 20 are in both lists.`,
   },
   {
     id: 'atLeastOne',
@@ -95,6 +103,8 @@ A tree shows every path. Multiply the chances along the one that you want.`,
       }),
     reasonMarkdown: `“None” is a single path, so it takes one multiplication. Every other path has a win, and all the paths add up to 1.
 
-**The usual trap** is thinking that two tries double the chance. If they did, two coin flips would always give a head. That happens only 75% of the time.`,
+## The usual trap
+
+Thinking that two tries double the chance. If they did, two coin flips would always give a head. That happens only 75% of the time.`,
   },
 ];

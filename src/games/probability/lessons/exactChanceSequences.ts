@@ -16,5 +16,7 @@ export const SEQUENCE_CHANCE_LESSON: Lesson = {
     }),
   reasonMarkdown: `A sequence is fixed once you choose which coins show heads, so the orders that fit are a combination. Choosing the tails instead gives the same count, so choose whichever is fewer.
 
-**The usual trap** is counting only one order, such as the heads coming first.`,
+## The usual trap
+
+Counting only one order, such as the heads coming first.`,
 };

@@ -23,7 +23,9 @@ export const STRATEGY_COMPARISON_LESSONS: readonly Lesson[] = [
       }),
     reasonMarkdown: `Counts can be compared only when they are out of the same total. A percentage makes that total 100.
 
-**The usual trap** is choosing the option with more winners. It may have many more losers too. Check the limits as well: “over 7” and “under 7” both leave 7 out.`,
+## The usual trap
+
+Choosing the option with more winners. It may have many more losers too. Check the limits as well: “over 7” and “under 7” both leave 7 out.`,
   },
   {
     id: 'replaceOrKeep',
@@ -46,7 +48,9 @@ export const STRATEGY_COMPARISON_LESSONS: readonly Lesson[] = [
 - For **one of each**, keep it out.
 - For **blue on the second pick**, it makes no difference. Before you start, every pen is equally likely to come second.
 
-**The usual trap** is comparing the counts from before the draw.`,
+## The usual trap
+
+Comparing the counts from before the draw.`,
   },
   {
     id: 'twoOfThree',
@@ -63,7 +67,9 @@ export const STRATEGY_COMPARISON_LESSONS: readonly Lesson[] = [
       }),
     reasonMarkdown: `The one loss can come first, second or third, so the first case counts 3 times. The cases cannot happen together, so their chances add.
 
-**The usual trap** is using the chance of one try. More tries favour the likelier side: a 1/3 chance falls to 7/27, and a 2/3 chance rises to 20/27.`,
+## The usual trap
+
+Using the chance of one try. More tries favour the likelier side: a 1/3 chance falls to 7/27, and a 2/3 chance rises to 20/27.`,
   },
   {
     id: 'expectedValue',
@@ -82,7 +88,9 @@ If a miss scores too, do the same for that score, and add.`,
       }),
     reasonMarkdown: `Over many plays you collect the prize only a share of the time, and that share is the chance.
 
-**The usual trap** is looking at only the chance, or only the prize.`,
+## The usual trap
+
+Looking at only the chance, or only the prize.`,
   },
   {
     id: 'expectedLoss',
@@ -101,6 +109,8 @@ If a miss scores too, do the same for that score, and add.`,
       }),
     reasonMarkdown: `In 4 typical plays of A, you gain $12 once and lose $8 three times. That leaves you $12 down, or $3 a play. Between two losses, the smaller is better.
 
-**The usual trap** is counting the gain and forgetting the loss.`,
+## The usual trap
+
+Counting the gain and forgetting the loss.`,
   },
 ];

@@ -1,50 +1,133 @@
 import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
-  isRed,
-  listBalls,
   listPermutations,
-  listRolls,
   listSequences,
+  listSubsets,
+  listTickets,
   listWinCounts,
+  parseIntegers,
 } from './outcomes';
+import { createOutcomes, parseCondition, parseRange } from './promptParsing';
 
-/** Each solver maps the prompt's integers to the chance. */
-const SOLVERS = {
-  singleDraw: ([redCount, blueCount]) => computeChance(listBalls(redCount, blueCount), isRed),
-  dieThreshold: ([sideCount, limit]) =>
-    computeChance(createRange(1, sideCount), (face) => face >= limit),
-  complementDraw: ([redCount, blueCount, greenCount]) =>
-    computeChance(listBalls(redCount, blueCount, greenCount), (ball) => !isRed(ball)),
-  independentPair: ([redCount, blueCount]) =>
-    computeChance(listSequences(listBalls(redCount, blueCount), 2), (balls) => balls.every(isRed)),
-  diceSum: ([dieCount, sideCount, total]) =>
-    computeChance(listRolls(dieCount, sideCount), (roll) => computeSum(roll) === total),
-  dependentPair: ([redCount, blueCount, drawCount]) =>
-    computeChance(listPermutations(listBalls(redCount, blueCount), drawCount), (balls) =>
-      balls.every(isRed),
+/** The items that the first sentence lists, each with its `kind`. */
+function parseItems(prompt) {
+  const groups = [...prompt.split('.')[0].matchAll(/(\d+) (\w+)/g)];
+  return groups.flatMap(([, count, kind]) => createOutcomes(count, { kind }));
+}
+
+function solveSinglePick({ prompt }) {
+  const [, negation, kind] = prompt.match(
+    /one at random\. What is the chance it is (not )?(\w+)\?/,
+  );
+  return computeChance(parseItems(prompt), (item) => (item.kind === kind) !== Boolean(negation));
+}
+
+function solveTwoPicks({ prompt }) {
+  const listPicks = /putting each back|repeats allowed/.test(prompt)
+    ? listSequences
+    : listPermutations;
+  const [, kind] = prompt.match(/(?:both are (\w+)|one of each)\?/);
+  return computeChance(listPicks(parseItems(prompt), 2), ([first, second]) =>
+    kind ? first.kind === kind && second.kind === kind : first.kind !== second.kind,
+  );
+}
+
+/** Keeps the items that have every heading that the prompt's subject names, and tests the rest. */
+function solveTable({ prompt, table }) {
+  const [headings, ...rows] = table.rows.map((row) =>
+    row.map((cell) => cell.toLowerCase().replace(/s$/, '')),
+  );
+  const items = rows.flatMap(([rowHeading, ...counts]) =>
+    counts.flatMap((count, index) =>
+      createOutcomes(count, { tags: [rowHeading, headings[index + 1]] }),
     ),
-  overlappingUnion: ([min, max, ...divisors]) =>
-    computeChance(createRange(min, max), (value) =>
+  );
+  const allTags = items.flatMap(({ tags }) => tags);
+  const createMatcher =
+    (phrase) =>
+    ({ tags }) =>
+      phrase.split(' ').every((word) => tags.includes(word) || !allTags.includes(word));
+  const [, subject, predicate] = prompt.match(/a random (.+) is (.+)\?/);
+  return computeChance(items.filter(createMatcher(subject)), createMatcher(predicate));
+}
+
+function parseNumberPairs(prompt) {
+  return listSequences(parseRange(prompt), parseIntegers(prompt)[0]);
+}
+
+const CHANCE_SOLVERS = {
+  singleDraw: solveSinglePick,
+  dieThreshold: ({ prompt }) => computeChance(parseRange(prompt), parseCondition(prompt)),
+  complementDraw: solveSinglePick,
+  tableChance: solveTable,
+  independentPair: solveTwoPicks,
+  diceSum: ({ prompt }) =>
+    computeChance(parseNumberPairs(prompt).map(computeSum), parseCondition(prompt)),
+  dependentPair: solveTwoPicks,
+  overlappingUnion({ prompt }) {
+    const [, ...divisors] = prompt.match(/multiple of (\d+), of (\d+) or of both/);
+    return computeChance(parseRange(prompt), (value) =>
       divisors.some((divisor) => value % divisor === 0),
-    ),
-  atLeastOne: ([tryCount, numerator, denominator]) =>
-    computeChance(listWinCounts(tryCount, numerator, denominator), (winCount) => winCount >= 1),
-  exactHeads: ([coinCount, headCount]) =>
-    computeChance(listWinCounts(coinCount, 1, 2), (count) => count === headCount),
-  conditionalDice([dieCount, sideCount, minTotal]) {
-    const rolls = listRolls(dieCount, sideCount).filter((roll) => computeSum(roll) >= minTotal);
-    return computeChance(rolls, ([first, second]) => first === second);
-  },
-  reverseConditional([bagSize, ...redCounts]) {
-    const balls = redCounts.flatMap((redCount, bagIndex) =>
-      listBalls(redCount, bagSize - redCount).map((ball) => ({ ...ball, bagIndex })),
     );
-    return computeChance(balls.filter(isRed), (ball) => ball.bagIndex === 0);
+  },
+  tableConditional: solveTable,
+  atLeastOne({ prompt }) {
+    const [trialCount, numerator, denominator] = parseIntegers(prompt);
+    return computeChance(listWinCounts(trialCount, numerator, denominator), parseCondition(prompt));
+  },
+  mixedPair: solveTwoPicks,
+  smallLottery({ prompt }) {
+    const [drawCount, , maxNumber, chosenCount] = parseIntegers(prompt);
+    const chosenNumbers = createRange(1, chosenCount);
+    return computeChance(listSubsets(maxNumber, drawCount), (draw) =>
+      draw.every((value) => chosenNumbers.includes(value)),
+    );
+  },
+  exactHeads: ({ prompt }) =>
+    computeChance(listWinCounts(parseIntegers(prompt)[0], 1, 2), parseCondition(prompt)),
+  conditionalDice({ prompt }) {
+    const isGiven = parseCondition(prompt);
+    const [, face] = prompt.match(/(?:both show the same number|at least one shows (\d+))\?/);
+    return computeChance(
+      parseNumberPairs(prompt).filter((pair) => isGiven(computeSum(pair))),
+      (pair) => (face ? pair.includes(Number(face)) : pair[0] === pair[1]),
+    );
+  },
+  reverseConditional({ prompt }) {
+    const [containerSize] = parseIntegers(prompt);
+    const items = [...prompt.matchAll(/([AB]) has (\d+)/g)].flatMap(([, source, count]) =>
+      listTickets(Number(count), containerSize).map((isGiven) => ({ source, isGiven })),
+    );
+    return computeChance(
+      items.filter(({ isGiven }) => isGiven),
+      ({ source }) => prompt.endsWith(`came from ${source}?`),
+    );
+  },
+  baseRate({ prompt }) {
+    const [populationSize, affectedCount, affectedPercent, otherPercent] = parseIntegers(prompt);
+    const flaggedCases = listTickets(affectedCount, populationSize).flatMap((isAffected) =>
+      createOutcomes((isAffected ? affectedPercent : otherPercent) / 10, { isAffected }),
+    );
+    return computeChance(flaggedCases, ({ isAffected }) => isAffected);
   },
 };
 
-export const exactChanceChecker = {
-  solvers: SOLVERS,
-  formatAnswer: (chance) => chance.toFraction(),
+function solveOdds({ prompt }) {
+  const [, direction, kind] = prompt.match(/odds (against|in favour of) (\w+)\?/);
+  const chance = computeChance(
+    parseItems(prompt),
+    (item) => (item.kind === kind) !== (direction === 'against'),
+  );
+  return `${chance.n} to ${chance.d - chance.n}`;
+}
+
+export const EXACT_CHANCE_PROMPT_SOLVERS = {
+  ...Object.fromEntries(
+    Object.entries(CHANCE_SOLVERS).map(([id, solveChance]) => [
+      id,
+      (question) => solveChance(question).toFraction(),
+    ]),
+  ),
+  countOdds: solveOdds,
 };

@@ -1,64 +1,92 @@
 import Fraction from 'fraction.js';
 
-import { computeSum, createRange } from '../../../../src/utils/arrays';
-import {
-  computeChance,
-  isRed,
-  listBalls,
-  listPairs,
-  listPermutations,
-  listSequences,
-  listTickets,
-  listWinCounts,
-} from './outcomes';
+import { computeSum } from '../../../../src/utils/arrays';
+import { computeChance, listSequences, listTickets, parseIntegers } from './outcomes';
+import { parseCondition, parseRange } from './promptParsing';
 
-const DRAW_GOALS = {
-  'two of the same colour': ([first, second]) => first.color === second.color,
-  'one of each colour': ([first, second]) => first.color !== second.color,
-  'red on the second draw': ([, second]) => isRed(second),
-};
-
-function computeMeanScore([numerator, denominator, prize]) {
-  const scores = listTickets(numerator, denominator).map((ticket) => ticket * prize);
-  return new Fraction(computeSum(scores), scores.length);
+export function parseChances(text) {
+  return [...text.matchAll(/(\d+)(?:%|\/(\d+))/g)].map(
+    ([, numerator, denominator = 100]) => new Fraction(Number(numerator), Number(denominator)),
+  );
 }
 
-function solveRepeatedTries([minWinCount, tryCount, numerator, denominator, percent]) {
-  const winCounts = listWinCounts(tryCount, numerator, denominator);
-  return [computeChance(winCounts, (count) => count >= minWinCount), new Fraction(percent, 100)];
+/** Each dollar amount in `text`; a loss is negative. */
+export function parseAmounts(text) {
+  return [...text.replaceAll(',', '').matchAll(/(gain|los[se])(?: of)? \$(\d+)/g)].map(
+    ([, direction, amount]) => (direction === 'gain' ? 1 : -1) * Number(amount),
+  );
 }
 
-/** Each solver maps the prompt's integers, and the prompt, to the values of A and B. */
-const SOLVERS = {
-  compareShares: ([winCountA, ticketCountA, winCountB, ticketCountB]) => [
-    computeChance(listTickets(winCountA, ticketCountA), Boolean),
-    computeChance(listTickets(winCountB, ticketCountB), Boolean),
-  ],
-  dieVersusPercent: ([limit, sideCount, percent]) => [
-    computeChance(createRange(1, sideCount), (face) => face > limit),
-    new Fraction(percent, 100),
-  ],
-  bothVersusOne([firstNumerator, firstDenominator, secondNumerator, secondDenominator, percent]) {
-    const outcomes = listPairs(
-      listTickets(firstNumerator, firstDenominator),
-      listTickets(secondNumerator, secondDenominator),
-    );
-    return [computeChance(outcomes, (games) => games.every(Boolean)), new Fraction(percent, 100)];
-  },
-  retryVersusOne: solveRepeatedTries,
-  replaceOrKeep([redCount, blueCount, drawCount], prompt) {
-    const isFavorable = DRAW_GOALS[prompt.match(/getting (.+)\?/)[1]];
-    const balls = listBalls(redCount, blueCount);
-    return [
-      computeChance(listSequences(balls, drawCount), isFavorable),
-      computeChance(listPermutations(balls, drawCount), isFavorable),
-    ];
-  },
-  expectedPoints: (integers) => [integers.slice(1, 4), integers.slice(4)].map(computeMeanScore),
-  majorityVersusOne: solveRepeatedTries,
-};
+/** Chooses the option to which `computeValue(option, question)` gives the higher value. */
+export function createOptionSelector(computeValue) {
+  return ({ prompt }) => {
+    const [, question, ...options] = prompt.match(/^(.+)\nA: (.+)\nB: (.+)$/);
+    const [valueA, valueB] = options.map((option) => new Fraction(computeValue(option, question)));
+    return ['B', 'Equal', 'A'][valueA.compare(valueB) + 1];
+  };
+}
 
-export const strategyComparisonChecker = {
-  solvers: SOLVERS,
-  formatAnswer: ([valueA, valueB]) => ['B', 'Equal', 'A'][valueA.compare(valueB) + 1],
+export function computeStatedShare(option) {
+  const [count, totalCount] = parseIntegers(option);
+  return computeChance(listTickets(count, totalCount), Boolean);
+}
+
+/** Adds the chance of every sequence of results that has enough successes. */
+function computeTrialsChance(option) {
+  const chances = parseChances(option);
+  const trialCount = Number(option.match(/(\d+) independent/)?.[1] ?? 1);
+  const isEnough = option.startsWith('at least')
+    ? parseCondition(option)
+    : (count) => count === trialCount;
+  const computeSequenceChance = (results) =>
+    results.reduce((product, isSuccess, index) => {
+      const chance = chances[option.includes('each with') ? 0 : index];
+      return product.mul(isSuccess ? chance : chance.neg().add(1));
+    }, new Fraction(1));
+  return listSequences([0, 1], trialCount)
+    .filter((results) => isEnough(computeSum(results)))
+    .reduce((sum, results) => sum.add(computeSequenceChance(results)), new Fraction(0));
+}
+
+function computeMeanResult(option, [successResult, failureResult]) {
+  const [numerator, denominator] = parseIntegers(option);
+  const results = listTickets(numerator, denominator).map((isSuccess) =>
+    isSuccess ? successResult : failureResult,
+  );
+  return new Fraction(computeSum(results), results.length);
+}
+
+export const STRATEGY_PROMPT_SOLVERS = {
+  compareShares: createOptionSelector(computeStatedShare),
+  dieVersusPercent: createOptionSelector((option) =>
+    option.includes('numbered')
+      ? computeChance(parseRange(option), parseCondition(option))
+      : computeTrialsChance(option),
+  ),
+  oddsVersusChance: createOptionSelector((option) => {
+    if (!option.endsWith('against')) return computeStatedShare(option);
+    const [lossCount, winCount] = parseIntegers(option);
+    return new Fraction(winCount, winCount + lossCount);
+  }),
+  bothVersusOne: createOptionSelector(computeTrialsChance),
+  retryVersusOne: createOptionSelector(computeTrialsChance),
+  replaceOrKeep: createOptionSelector((option, question) => {
+    const [count, totalCount] = parseIntegers(option);
+    const [drawnTargetCount, drawnOtherCount = 0] = parseIntegers(question);
+    const items = listTickets(count, totalCount);
+    const remainingItems = option.endsWith('put yours back')
+      ? items
+      : items.slice(drawnTargetCount, totalCount - drawnOtherCount);
+    return computeChance(remainingItems, Boolean);
+  }),
+  expectedPoints: createOptionSelector((option) =>
+    computeMeanResult(option, parseIntegers(option).slice(2)),
+  ),
+  expectedLoss: createOptionSelector((option) => {
+    const [firstAmount, secondAmount] = parseAmounts(option);
+    return option.startsWith('a sure')
+      ? firstAmount
+      : computeMeanResult(option, [firstAmount, secondAmount]);
+  }),
+  majorityVersusOne: createOptionSelector(computeTrialsChance),
 };
