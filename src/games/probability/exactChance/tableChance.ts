@@ -80,7 +80,7 @@ export const tableChanceTemplate: QuestionTemplate<ChanceParameters<Numbers>> = 
           column === columnIndex && (isWholeColumn || row === rowIndex) ? 'marked' : 'unmarked',
         ),
         caption: `${count} out of all ${totalCount}`,
-        description: `${allItems} in the table’s four groups, with the ${formatCount(count, target)} marked.`,
+        description: `${allItems}, with the ${formatCount(count, target)} marked.`,
       },
       mistakeMessage: `That divides by the ${divisorNoun}s, not by all ${allItems}.`,
     });

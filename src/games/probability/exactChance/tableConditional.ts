@@ -74,7 +74,7 @@ export const tableConditionalTemplate: QuestionTemplate<ChanceParameters<Numbers
       figure: {
         ...buildTableArray(setting, numbers, getState, { isGroupedByRow: isRowGiven }),
         caption: `Only the ${givenItems} count`,
-        description: `The table’s four groups, with all but the ${givenItems} ruled out and the ${cellItems} marked.`,
+        description: `The table’s ${setting.noun}s, with all but the ${givenItems} ruled out and the ${cellItems} marked.`,
       },
       mistakeMessage: `That is the reverse: the chance that a ${asked.noun} is ${given.predicate}.`,
     });

@@ -12,6 +12,7 @@ export const SEQUENCE_CHANCE_LESSON: Lesson = {
     exactHeadsTemplate.buildContent({
       trialCount: 5,
       successCount: 2,
+      isLowerLimit: false,
       presentation: { settingIndex: 0, format: 'fraction' },
     }),
   reasonMarkdown: `A sequence is fixed once you choose which coins show heads, so the orders that fit are a combination. Choosing the tails instead gives the same count, so choose whichever is fewer.

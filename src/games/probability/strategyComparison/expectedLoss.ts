@@ -58,12 +58,12 @@ function formatDollars(amount: number): string {
   return `$${formatNumber(Math.abs(amount))}`;
 }
 
-function formatSignedDollars(amount: number): string {
-  return `${amount < 0 ? '−' : ''}${formatDollars(amount)}`;
+function describeResult(amount: number): string {
+  return `${amount < 0 ? 'losing' : 'gaining'} ${formatDollars(amount)}`;
 }
 
-function describeDirection(amount: number): string {
-  return amount < 0 ? 'loss' : 'gain';
+function formatSignedNumber(amount: number): string {
+  return formatNumber(amount).replace('-', '−');
 }
 
 /** A gain is filled and a loss is hollow. */
@@ -75,7 +75,7 @@ function buildAmountBar(
   const segments: BarSegment[] = [
     { value: Math.abs(amount), variant: amount < 0 ? 'dashed' : gainVariant },
   ];
-  return { label, valueLabel: formatSignedDollars(amount), segments };
+  return { label, valueLabel: describeResult(amount), segments };
 }
 
 function buildRiskyStrategy(success: Share, gain: number, loss: number): Strategy {
@@ -83,35 +83,34 @@ function buildRiskyStrategy(success: Share, gain: number, loss: number): Strateg
   const gainPart = (gain * success.count) / success.totalCount;
   const lossPart = (loss * failure.count) / failure.totalCount;
   const average = gainPart - lossPart;
-  const gainProduct = `${formatShare(success)} × ${formatDollars(gain)}`;
-  const lossProduct = `${formatShare(failure)} × ${formatDollars(loss)}`;
+  const gainProduct = `${formatShare(success)} × ${formatNumber(gain)}`;
+  const lossProduct = `${formatShare(failure)} × ${formatNumber(loss)}`;
   return {
     description: `a ${formatShare(success)} chance to gain ${formatDollars(gain)}, or else lose ${formatDollars(loss)}`,
     value: new Fraction(average),
-    valueText: formatSignedDollars(average),
-    calculation: `${gainProduct} − ${lossProduct} = ${formatSignedDollars(average)}`,
+    valueText: describeResult(average),
+    calculation: `${gainProduct} − ${lossProduct} = ${formatSignedNumber(average)}`,
     steps: [
-      `the gain averages ${gainProduct} = ${formatDollars(gainPart)}.`,
-      `the loss averages ${lossProduct} = ${formatDollars(lossPart)}.`,
-      `overall that is a ${describeDirection(average)}, as ${formatDollars(gainPart)} − ${formatDollars(lossPart)} = ${formatSignedDollars(average)}.`,
+      `the gain averages ${gainProduct} = ${formatNumber(gainPart)}.`,
+      `the loss averages ${lossProduct} = ${formatNumber(lossPart)}.`,
+      `${formatNumber(gainPart)} − ${formatNumber(lossPart)} = ${formatSignedNumber(average)}, which means ${describeResult(average)}.`,
     ],
     bars: [
-      buildAmountBar(`gain of ${gainProduct}`, gainPart, 'tinted'),
-      buildAmountBar(`loss of ${lossProduct}`, -lossPart),
-      buildAmountBar(`overall ${describeDirection(average)}`, average),
+      buildAmountBar(`${formatShare(success)} of ${formatDollars(gain)}`, gainPart, 'tinted'),
+      buildAmountBar(`${formatShare(failure)} of ${formatDollars(loss)}`, -lossPart),
+      buildAmountBar('on average', average),
     ],
   };
 }
 
 function buildSureStrategy(amount: number): Strategy {
-  const label = `a sure ${describeDirection(amount)}`;
   return {
-    description: `${label} of ${formatDollars(amount)}`,
+    description: `a sure ${amount < 0 ? 'loss' : 'gain'} of ${formatDollars(amount)}`,
     value: new Fraction(amount),
-    valueText: formatSignedDollars(amount),
-    calculation: formatSignedDollars(amount),
+    valueText: describeResult(amount),
+    calculation: formatSignedNumber(amount),
     steps: [],
-    bars: [buildAmountBar(label, amount)],
+    bars: [buildAmountBar('for sure', amount)],
   };
 }
 

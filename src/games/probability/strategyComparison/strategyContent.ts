@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Bar } from '../../figures/bar';
 import type { TemplateContent } from '../../templates';
+import { capitalizeText } from '../wording';
 
 const CHOICES = ['A', 'B', 'Equal'] as const;
 
@@ -10,7 +11,7 @@ export interface Strategy {
   description: string;
   value: Fraction;
   valueText: string;
-  /** Ends with `valueText`. */
+  /** An expression that ends with `value`, for the one-line reason. */
   calculation: string;
   steps: readonly string[];
   /** The last shows `value`. */
@@ -62,7 +63,7 @@ export function buildStrategyContent(
       ...strategyB.steps.map((step) => `B: ${step}`),
       choice === 'Equal'
         ? `Both come to ${better.valueText}, so they are equal.`
-        : `${better.valueText} beats ${worse.valueText}, so choose ${choice}.`,
+        : `${capitalizeText(better.valueText)} beats ${worse.valueText}, so choose ${choice}.`,
     ],
     figure: {
       kind: 'bar',

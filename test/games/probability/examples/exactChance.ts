@@ -112,7 +112,7 @@ export const EXACT_CHANCE_EXAMPLES = {
       'As a percentage, 1/5 is 100% ÷ 5 = 20%.',
     ],
     mistake: { value: '4/7', message: 'That divides by the teas, not by all 20 drinks.' },
-    figureDescription: '20 drinks in the table’s four groups, with the 4 large teas marked.',
+    figureDescription: '20 drinks, with the 4 large teas marked.',
   },
   independentPair: {
     parameters: {
@@ -222,7 +222,7 @@ export const EXACT_CHANCE_EXAMPLES = {
     steps: ['Keep only the new vehicles: 6 + 9 = 15.', 'They include 9 new vans: 9/15 = 3/5.'],
     mistake: { value: '9/14', message: 'That is the reverse: the chance that a van is new.' },
     figureDescription:
-      'The table’s four groups, with all but the 15 new vehicles ruled out and the 9 new vans marked.',
+      'The table’s vehicles, with all but the 15 new vehicles ruled out and the 9 new vans marked.',
   },
   atLeastOne: {
     parameters: {

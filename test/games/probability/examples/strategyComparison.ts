@@ -169,18 +169,18 @@ export const STRATEGY_EXAMPLES = {
     choices: ['A', 'B', 'Equal'],
     answer: 'B',
     explanation:
-      'Take the average loss from the average gain. A is 1/4 × $120 − 3/4 × $80 = −$30, and B is −$20.',
+      'Take the average loss from the average gain. A is 1/4 × 120 − 3/4 × 80 = −30, and B is −20.',
     steps: [
-      'A: the gain averages 1/4 × $120 = $30.',
-      'A: the loss averages 3/4 × $80 = $60.',
-      'A: overall that is a loss, as $30 − $60 = −$30.',
-      '−$20 beats −$30, so choose B.',
+      'A: the gain averages 1/4 × 120 = 30.',
+      'A: the loss averages 3/4 × 80 = 60.',
+      'A: 30 − 60 = −30, which means losing $30.',
+      'Losing $20 beats losing $30, so choose B.',
     ],
     mistake: {
       value: 'A',
       message: 'That counts the possible gain, but leaves out the possible loss.',
     },
-    figureDescription: 'Bars to one scale compare A at −$30 with B at −$20.',
+    figureDescription: 'Bars to one scale compare A at losing $30 with B at losing $20.',
   },
   majorityVersusOne: {
     parameters: {
