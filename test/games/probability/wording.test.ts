@@ -70,7 +70,7 @@ const COUNTED_NOUNS =
 test.each([
   [
     'a plural after 1',
-    new RegExp(`(?<![\\d/.,]|[+−×÷] )1 ((winning )?(${COUNTED_NOUNS})s|are)\\b`),
+    new RegExp(`(?<![\\d/.,]|[+−×÷] |\\d and )1 ((winning )?(${COUNTED_NOUNS})s|are)\\b`),
   ],
   [
     'a singular after another count',

@@ -54,7 +54,7 @@ export const conditionalDiceTemplate: QuestionTemplate<ChanceParameters<Numbers>
     const chances = computeChances(numbers);
     const { count, totalCount } = chances.correct;
     const event = isDouble ? 'both show the same number' : `at least one shows ${sideCount}`;
-    const result = `${count} of them: ${formatReducedShare(chances.correct)}.`;
+    const reduction = formatReducedShare(chances.correct);
 
     function getState(first: number, second: number): OutcomeState {
       if (first + second < minTotal) return 'excluded';
@@ -64,13 +64,13 @@ export const conditionalDiceTemplate: QuestionTemplate<ChanceParameters<Numbers>
 
     return buildChanceContent(chances, presentation.format, {
       prompt: `${setting.describePicks(sideCount)} Given that they total at least ${minTotal}, what is the chance ${event}?`,
-      explanation: `Only ${totalCount} pairs total at least ${minTotal}, and ${event} in ${result}`,
+      explanation: `Only ${totalCount} pairs total at least ${minTotal}. In ${count} of them ${event}, so the chance is ${reduction}.`,
       steps: [
         `Keep only the totals from ${minTotal} to ${2 * sideCount}: ${formatSum(listRollCounts(sideCount, minTotal, 2 * sideCount))} pairs.`,
         isDouble
           ? `The doubles from ${sideCount - count + 1} to ${sideCount} are high enough.`
           : `${sideCount} can go with ${formatCount((count - 1) / 2, 'lower number')}, either way round, or with itself: 2 × ${(count - 1) / 2} + 1 = ${count}.`,
-        `That is ${result}`,
+        `That is ${count} of them: ${reduction}.`,
       ],
       figure: {
         ...buildNumberPairGrid(setting, sideCount, (first, second) => ({

@@ -106,7 +106,7 @@ function buildColumns(numbers: Numbers, symbols: string): ItemGroup[] {
     return {
       title: String(successCount),
       items,
-      note: String(items.length),
+      note: formatCount(items.length, 'way'),
       isEmphasized: isMarked,
     };
   });

@@ -69,7 +69,7 @@ function buildGroups({ maxNumber, divisors: [first, second] }: Numbers): ItemGro
   });
   return [
     buildGroup(`Multiples of ${first} only`, true, false),
-    buildGroup('Multiples of both, counted once', true, true),
+    buildGroup('Multiples of both', true, true),
     buildGroup(`Multiples of ${second} only`, false, true),
     buildGroup('The rest', false, false),
   ];
@@ -105,6 +105,7 @@ export const overlappingUnionTemplate: QuestionTemplate<ChanceParameters<Numbers
         shape: 'square',
         arrangement: 'rows',
         groups: buildGroups(numbers),
+        caption: 'A multiple of both counts only once',
         description: `The numbers 1 to ${maxNumber}, with ${chances.correct.count} multiples marked: ${firstCount - overlapCount} of ${first} only, ${overlapCount} of both and ${secondCount - overlapCount} of ${second} only.`,
       },
       mistakeMessage: `That counts every multiple of ${commonMultiple} twice.`,

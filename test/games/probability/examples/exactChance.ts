@@ -322,7 +322,7 @@ export const EXACT_CHANCE_EXAMPLES = {
       'You spin 2 fair spinners numbered 1 to 6. Given that they total at least 10, what is the chance both show the same number?',
     answer: '1/3',
     explanation:
-      'Only 6 pairs total at least 10, and both show the same number in 2 of them: 2/6 = 1/3.',
+      'Only 6 pairs total at least 10. In 2 of them both show the same number, so the chance is 2/6 = 1/3.',
     steps: [
       'Keep only the totals from 10 to 12: 3 + 2 + 1 = 6 pairs.',
       'The doubles from 5 to 6 are high enough.',
