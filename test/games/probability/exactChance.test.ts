@@ -23,14 +23,14 @@ function parseRatio(text) {
 
 describeShortcuts('probability', {
   countOdds: {
-    'the counts in the order of the prompt': ({ prompt, answer }) =>
-      answer.choices.find((choice) => parseRatio(choice).equals(parseRatio(prompt))),
-    'one side against the total'({ prompt, answer }) {
+    'the counts in the order of the prompt': ({ prompt, choices }) =>
+      choices.find((choice) => parseRatio(choice).equals(parseRatio(prompt))),
+    'one side against the total'({ prompt, choices }) {
       const [, direction, kind] = prompt.match(/(against|of) (\w+)\?/);
       const kindCount = Number(prompt.match(new RegExp(`(\\d+) ${kind}`))[1]);
       const totalCount = computeSum(parseIntegers(prompt));
       const count = direction === 'against' ? totalCount - kindCount : kindCount;
-      return answer.choices.find((choice) => parseRatio(choice).equals(count, totalCount));
+      return choices.find((choice) => parseRatio(choice).equals(count, totalCount));
     },
   },
 });

@@ -15,7 +15,7 @@ import {
 const SUBJECTS = [
   'one spin of a fair wheel',
   'a random card from a pack',
-  'a random seat in a row',
+  'a random ticket from a book',
 ];
 const SECOND_SETTING = { noun: 'shot', successVerb: 'scores' };
 
