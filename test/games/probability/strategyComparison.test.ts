@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { STRATEGY_COMPARISON_TYPE } from '../../../src/games/probability/strategyComparison';
+import { computeMatchRatio, getTemplateSample } from '../../support/questionSample';
 import { describeShortcuts } from '../../support/shortcuts';
 import { parseIntegers } from './checkers/outcomes';
 import {
@@ -88,8 +89,16 @@ function sumChances(option) {
   return parseChances(option).reduce((sum, chance) => sum.add(chance));
 }
 
+describeShortcuts('probability', MISCONCEPTIONS);
+
 describe.each(STRATEGY_COMPARISON_TYPE.templates)('$id', ({ id }) => {
-  describeShortcuts('probability', { [id]: { ...OPTION_SHORTCUTS, ...MISCONCEPTIONS[id] } });
+  test.each(Object.entries(OPTION_SHORTCUTS))('%s scores at most 45%%', (_name, selectChoice) => {
+    const isCorrect = (question) => selectChoice(question) === question.answer.value;
+
+    expect(computeMatchRatio(getTemplateSample('probability', id), isCorrect)).toBeLessThanOrEqual(
+      0.45,
+    );
+  });
 
   test('at least 8 different sets of numbers are Equal', () => {
     const equalQuestions = listDistinctQuestions(id).filter(

@@ -44,12 +44,13 @@ function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Numb
         average: count * gainBlock - (totalCount - count) * lossBlock,
       };
     },
-    (candidate) => candidate.average !== 0,
+    (candidate) => Math.abs(candidate.average) >= 2,
   );
   const sureAmount = sampleSecondValue(randomSource, comparison, {
     firstValue: average,
     mistakenValue: count * gainBlock,
-    candidates: createRange(average - 3, average + 3).filter((amount) => amount !== 0),
+    // Both amounts have the same sign, so the sign of the sure amount does not decide.
+    candidates: createRange(average - 3, average + 3).filter((amount) => amount * average > 0),
   });
   return { success, gain: totalCount * gainBlock, loss: totalCount * lossBlock, sureAmount };
 }

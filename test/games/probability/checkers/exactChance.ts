@@ -1,3 +1,5 @@
+import Fraction from 'fraction.js';
+
 import { computeSum, createRange } from '../../../../src/utils/arrays';
 import {
   computeChance,
@@ -106,10 +108,10 @@ const CHANCE_SOLVERS = {
   },
   baseRate({ prompt }) {
     const [populationSize, affectedCount, affectedPercent, otherPercent] = parseIntegers(prompt);
-    const flaggedCases = listTickets(affectedCount, populationSize).flatMap((isAffected) =>
-      createOutcomes((isAffected ? affectedPercent : otherPercent) / 10, { isAffected }),
+    const flagWeights = listTickets(affectedCount, populationSize).map((isAffected) =>
+      isAffected ? affectedPercent : otherPercent,
     );
-    return computeChance(flaggedCases, ({ isAffected }) => isAffected);
+    return new Fraction(computeSum(flagWeights.slice(0, affectedCount)), computeSum(flagWeights));
   },
 };
 
