@@ -53,6 +53,17 @@ describe('the condition', () => {
     expect(screen.getByRole('switch', { name: 'Calculator' })).toBeChecked();
   });
 
+  test.each([
+    ['2', 'Level: 2'],
+    ['9', 'Level: 3'],
+  ])('with ?level=%s opens on %s and the last played options', async (level, expectedChoice) => {
+    await launchWithHistory([{ level: 3, options: { questionCount: null, calculator: true } }], {
+      initialUrl: `/setup/percentage?level=${level}`,
+    });
+
+    expect(listCheckedChoices()).toEqual([expectedChoice, 'Questions: Unlimited']);
+  });
+
   test('decides which best is shown', async () => {
     await launchWithHistory([{ score: 8 }], PERCENTAGE_SETUP);
     expect(screen.getByText('8/10')).toBeOnTheScreen();

@@ -22,11 +22,21 @@ import { OptionControl } from './OptionControl';
 
 const LEVEL_SEGMENTS = LEVELS.map((level) => ({ value: level, label: String(level) }));
 
-export function SetupScreen({ gameId }: { gameId: GameId }) {
+interface SetupScreenProps {
+  gameId: GameId;
+  /** Replaces the level of the last played condition. */
+  initialLevel: Level | undefined;
+}
+
+export function SetupScreen({ gameId, initialLevel }: SetupScreenProps) {
   const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
   const { canPinTallFooter } = useTheme();
   const startSession = useStartSession();
-  const [condition, setCondition] = useState(useLastPlayedCondition(gameId));
+  const lastCondition = useLastPlayedCondition(gameId);
+  const [condition, setCondition] = useState({
+    ...lastCondition,
+    level: initialLevel ?? lastCondition.level,
+  });
 
   function setLevel(level: Level) {
     setCondition({ ...condition, level });
