@@ -7,11 +7,20 @@ export interface SessionRequest extends PracticeOptions {
   mode: SessionMode;
   /** A new seed is drawn if this is absent. */
   seed?: number;
+  /** The player's setting applies if this is absent. */
+  digitSpeedSec?: number;
 }
 
 /** Returns null if the current generator would not reproduce the session's questions. */
 export function createReplayRequest(session: Session): SessionRequest | null {
   if (!hasCurrentGenerator(session)) return null;
-  const { seed, practiceTargets, excludedSignatures } = session.options;
-  return { condition: session, mode: 'replay', seed, practiceTargets, excludedSignatures };
+  const { seed, digitSpeedSec, practiceTargets, excludedSignatures } = session.options;
+  return {
+    condition: session,
+    mode: 'replay',
+    seed,
+    digitSpeedSec,
+    practiceTargets,
+    excludedSignatures,
+  };
 }
