@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getElement } from './arrays';
 
 // date-fns's `format` bundles a locale and every token, and Intl's names vary with the platform.
-const WEEKDAY_NAMES = [
+export const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
   'Tuesday',

@@ -1,108 +1,83 @@
-import { formatTime } from '../../utils/dateFormat';
-import { sampleElements, sampleInteger, shuffleElements } from '../random';
+import { sampleElements, sampleInteger } from '../random';
 import type { AnswerSpec } from '../types';
-import { listGaps, listStartTimes } from './plan';
-import { formatGap } from './textFormat';
-import type { PlanContext, ScheduledEvent } from './types';
+import { NO_EVENT_ID } from './eventQueries';
+import { formatLabel } from './textFormat';
+import type { EventPair, PlanContext, PlanParameters, ScheduledEvent } from './types';
+import { listAlternativeTimes } from './uncertainty';
 
 export const MAX_CHOICE_COUNT = 4;
-const NOTHING_CHOICE = 'Nothing';
-const MAX_GAP_ERROR_MINUTES = 4 * 60;
+export const INVALID_CHOICES = { choices: [], isValid: false };
 
-/** The first `count` distinct values, so earlier candidates take precedence. */
-function takeDistinct<T>(candidates: readonly (T | undefined)[], count = MAX_CHOICE_COUNT): T[] {
-  return [...new Set(candidates)].filter((candidate) => candidate !== undefined).slice(0, count);
+/** The first `count` distinct values, in ascending order. */
+function takeChoices(candidates: readonly number[], count = MAX_CHOICE_COUNT): number[] {
+  return [...new Set(candidates)].slice(0, count).sort((left, right) => left - right);
 }
 
-/** Lists the choices in ascending order, so the rank of `value` among them must be random. */
-export function createNumericAnswer(
-  value: number,
-  distractors: readonly number[],
-  formatValue: (value: number) => string,
-): AnswerSpec {
-  const values = takeDistinct([value, ...distractors]).sort((left, right) => left - right);
-  return { kind: 'choice', value: formatValue(value), choices: values.map(formatValue) };
+/** Offers `preferredIds` as far as they fit, then other events of the plan. */
+export function listEventChoices({ fillerIds }: PlanContext, preferredIds: readonly number[]) {
+  return takeChoices(preferredIds.concat(fillerIds));
 }
 
-function sampleLabels(
-  { randomSource }: PlanContext,
-  requiredEvents: readonly (ScheduledEvent | undefined)[],
-  optionalEvents: readonly ScheduledEvent[],
-  count: number,
-): string[] {
-  const events = [...requiredEvents, ...shuffleElements(randomSource, optionalEvents)];
-  const labels = events.map((event) => event?.label);
-  return shuffleElements(randomSource, takeDistinct(labels, count));
+/** Always offers Nothing, and never `promptId`, the event that the prompt names. */
+export function listAdjacentChoices(
+  { fillerIds }: PlanContext,
+  promptId: number,
+  preferredIds: readonly number[],
+): number[] {
+  const ids = preferredIds.concat(fillerIds).filter((id) => id !== NO_EVENT_ID && id !== promptId);
+  return [...takeChoices(ids, MAX_CHOICE_COUNT - 1), NO_EVENT_ID];
 }
 
-/** Offers `distractors` in their order as far as they fit, then other events of the plan. */
-export function createEventAnswer(
+/**
+ * `computeValue` gives the answer from the original start of `event`. The wrong choices come from
+ * its other possible starts, so earlier feedback rules none out. The number of them below the
+ * answer is uniform as far as such values exist.
+ */
+export function sampleNumericChoices(
   context: PlanContext,
   event: ScheduledEvent,
-  distractors: readonly ScheduledEvent[],
-): AnswerSpec {
-  const choices = sampleLabels(
-    context,
-    [event, ...distractors],
-    context.plan.events,
-    MAX_CHOICE_COUNT,
+  computeValue: (startMinutes: number) => number,
+  mistakenValues: readonly number[] = [],
+) {
+  const { randomSource } = context;
+  const answer = computeValue(event.startMinutes);
+  if (mistakenValues.includes(answer)) return INVALID_CHOICES;
+
+  const values = [...new Set(listAlternativeTimes(context, event).map(computeValue))].filter(
+    (value) => !mistakenValues.includes(value),
   );
-  return { kind: 'choice', value: event.label, choices };
+  const lowerValues = values.filter((value) => value < answer);
+  const higherValues = values.filter((value) => value > answer);
+  const addedCount = MAX_CHOICE_COUNT - 1 - mistakenValues.length;
+  if (lowerValues.length + higherValues.length < addedCount) return INVALID_CHOICES;
+
+  const lowerCount = Math.max(
+    addedCount - higherValues.length,
+    Math.min(sampleInteger(randomSource, 0, addedCount), lowerValues.length),
+  );
+  const choices = takeChoices([
+    answer,
+    ...mistakenValues,
+    ...sampleElements(randomSource, lowerValues, lowerCount),
+    ...sampleElements(randomSource, higherValues, addedCount - lowerCount),
+  ]);
+  return { choices, isValid: true };
 }
 
-export function formatAdjacentChoice(adjacentEvent: ScheduledEvent | undefined): string {
-  return adjacentEvent?.label ?? NOTHING_CHOICE;
-}
-
-/** Always offers Nothing, and never `promptLabel`, the event that the prompt names. */
-export function createAdjacentAnswer(
+/** For the gap between the original start of `pair[0]` and the start of `pair[1]`. */
+export function sampleGapChoices(
   context: PlanContext,
-  promptLabel: string,
-  adjacentEvent: ScheduledEvent | undefined,
-  distractor: ScheduledEvent | undefined,
-): AnswerSpec {
-  const otherEvents = context.plan.events.filter((event) => event.label !== promptLabel);
-  const labels = sampleLabels(
-    context,
-    [adjacentEvent, distractor],
-    otherEvents,
-    MAX_CHOICE_COUNT - 1,
-  );
-  return {
-    kind: 'choice',
-    value: formatAdjacentChoice(adjacentEvent),
-    choices: [...labels, NOTHING_CHOICE],
-  };
+  [event, otherEvent]: EventPair,
+  mistakenValues?: readonly number[],
+) {
+  const computeGap = (startMinutes: number) => Math.abs(startMinutes - otherEvent.startMinutes);
+  return sampleNumericChoices(context, event, computeGap, mistakenValues);
 }
 
-/** The added choices have the same uniform distribution as `startMinutes`. */
-export function createTimeAnswer(
-  { randomSource, plan }: PlanContext,
-  startMinutes: number,
-  distractors: readonly number[],
+export function createAnswer(
+  value: number,
+  { choices }: PlanParameters['presentation'],
+  formatValue: (value: number) => string = formatLabel,
 ): AnswerSpec {
-  const otherTimes = sampleElements(
-    randomSource,
-    listStartTimes(plan.stepMinutes),
-    MAX_CHOICE_COUNT,
-  );
-  return createNumericAnswer(startMinutes, [...distractors, ...otherTimes], formatTime);
-}
-
-/** Of the added choices, the number below `gapMinutes` is uniform as far as such gaps exist. */
-export function createGapAnswer(
-  { randomSource, plan }: PlanContext,
-  gapMinutes: number,
-  distractors: readonly number[] = [],
-): AnswerSpec {
-  const nearbyGaps = shuffleElements(
-    randomSource,
-    listGaps(plan.stepMinutes).filter((gap) => Math.abs(gap - gapMinutes) <= MAX_GAP_ERROR_MINUTES),
-  );
-  const shorterGaps = nearbyGaps.filter((gap) => gap < gapMinutes);
-  const longerGaps = nearbyGaps.filter((gap) => gap > gapMinutes);
-  const addedCount = MAX_CHOICE_COUNT - new Set([gapMinutes, ...distractors]).size;
-  const shorterCount = sampleInteger(randomSource, 0, addedCount);
-  const otherGaps = [...shorterGaps.slice(0, shorterCount), ...longerGaps, ...shorterGaps];
-  return createNumericAnswer(gapMinutes, [...distractors, ...otherGaps], formatGap);
+  return { kind: 'choice', value: formatValue(value), choices: choices.map(formatValue) };
 }

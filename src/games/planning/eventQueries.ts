@@ -1,22 +1,26 @@
 import { getElement } from '../../utils/arrays';
 import type { Priority } from '../types';
 import { PRIORITIES } from './priorities';
-import type { ScheduledEvent } from './types';
-
-type EventList = readonly ScheduledEvent[];
-type EventPair = readonly [earlier: ScheduledEvent, later: ScheduledEvent];
+import type { EventList, EventPair, Plan, ScheduledEvent } from './types';
 
 export const BOUNDARIES = ['first', 'last'] as const;
 export type Boundary = (typeof BOUNDARIES)[number];
 
 export const DIRECTIONS = ['before', 'after'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
+export const OPPOSITE_DIRECTIONS = { before: 'after', after: 'before' } as const;
+
+/** The id of the choice Nothing. */
+export const NO_EVENT_ID = -1;
+
+export function listIds(events: EventList): number[] {
+  return events.map((event) => event.id);
+}
 
 export function sortChronologically(events: EventList): ScheduledEvent[] {
-  return [...events].sort((left, right) => {
-    if (left.date === right.date) return left.startMinutes - right.startMinutes;
-    return left.date < right.date ? -1 : 1;
-  });
+  return [...events].sort(
+    (left, right) => left.dayIndex - right.dayIndex || left.startMinutes - right.startMinutes,
+  );
 }
 
 export function sortByTimeOfDay(events: EventList): ScheduledEvent[] {
@@ -32,48 +36,82 @@ export function filterByPriority(events: EventList, priority: Priority): Schedul
   return events.filter((event) => event.priority === priority);
 }
 
-function findEventIndex(events: EventList, label: string): number {
-  return events.findIndex((event) => event.label === label);
+export function filterByDay(events: EventList, dayIndex: number): ScheduledEvent[] {
+  return events.filter((event) => event.dayIndex === dayIndex);
 }
 
-export function getEvent(events: EventList, label: string): ScheduledEvent {
-  return getElement(events, findEventIndex(events, label));
+export function listDayIndexes(events: EventList): number[] {
+  return [...new Set(events.map((event) => event.dayIndex))];
+}
+
+export function groupByDay(events: EventList): ScheduledEvent[][] {
+  return listDayIndexes(events).map((dayIndex) => filterByDay(events, dayIndex));
+}
+
+export function getBusiestDayIndex(events: EventList): number {
+  const days = groupByDay(events).sort((left, right) => right.length - left.length);
+  return getElement(getElement(days, 0), 0).dayIndex;
+}
+
+export function findEventIndex(events: EventList, id: number): number {
+  return events.findIndex((event) => event.id === id);
+}
+
+export function getEvent(events: EventList, id: number): ScheduledEvent {
+  return getElement(events, findEventIndex(events, id));
 }
 
 export function getBoundaryEvent(events: EventList, boundary: Boundary): ScheduledEvent {
   return getElement(events, boundary === 'first' ? 0 : events.length - 1);
 }
 
-export function findAdjacentEvent(
-  events: EventList,
-  label: string,
-  direction: Direction,
-): ScheduledEvent | undefined {
-  return events[findEventIndex(events, label) + (direction === 'before' ? -1 : 1)];
+/** `NO_EVENT_ID` at either end of `events`. */
+export function getAdjacentId(events: EventList, id: number, direction: Direction): number {
+  return events[findEventIndex(events, id) + (direction === 'before' ? -1 : 1)]?.id ?? NO_EVENT_ID;
+}
+
+/** The events from the earliest to the latest of `ids`, inclusive. */
+export function sliceBetween(events: EventList, ids: readonly number[]): ScheduledEvent[] {
+  const indexes = ids.map((id) => findEventIndex(events, id)).filter((index) => index >= 0);
+  return events.slice(Math.min(...indexes), Math.max(...indexes) + 1);
+}
+
+export function getPair(events: EventList, ids: readonly number[]): EventPair {
+  const pair = events.filter((event) => ids.includes(event.id));
+  return [getElement(pair, 0), getElement(pair, 1)];
+}
+
+/** The event before and after its move. */
+export function getMove({ events, updatedEvents }: Plan, id: number): EventPair {
+  return [getEvent(events, id), getEvent(updatedEvents, id)];
 }
 
 export function listSameDayPairs(events: EventList): EventPair[] {
-  return events
-    .flatMap((earlier, index) =>
-      events.slice(index + 1).map((later): EventPair => [earlier, later]),
-    )
-    .filter(([earlier, later]) => earlier.date === later.date);
+  return events.flatMap((earlier, index) =>
+    filterByDay(events.slice(index + 1), earlier.dayIndex).map((later): EventPair => [
+      earlier,
+      later,
+    ]),
+  );
 }
 
-export function computeGapMinutes(event: ScheduledEvent, otherEvent: ScheduledEvent): number {
-  return Math.abs(event.startMinutes - otherEvent.startMinutes);
+export function computeGapMinutes(pair: EventPair): number {
+  return Math.abs(pair[0].startMinutes - pair[1].startMinutes);
 }
 
-export function listOtherEventsOfDay(events: EventList, event: ScheduledEvent): ScheduledEvent[] {
-  return events.filter((other) => other !== event && other.date === event.date);
+export function isReordered(events: EventList, otherEvents: EventList): boolean {
+  return events.some((event, index) => event.id !== otherEvents[index]?.id);
 }
 
-/** The events with strictly the highest or the lowest priority of a day that has several. */
-export function listPriorityExtremes(events: EventList): ScheduledEvent[] {
-  return events.filter((event) => {
-    const otherEvents = listOtherEventsOfDay(events, event);
-    const isHighest = otherEvents.every((other) => event.priority < other.priority);
-    const isLowest = otherEvents.every((other) => event.priority > other.priority);
-    return otherEvents.length > 0 && (isHighest || isLowest);
-  });
+/** At their original starts. */
+export function listMovedEvents({ events, movedIds }: Plan): EventList {
+  return events.filter(({ id }) => movedIds.includes(id));
+}
+
+/** The events that keep their start on a day when another event moves. */
+export function listFixedEvents(plan: Plan): EventList {
+  const dayIndexes = listMovedEvents(plan).map((event) => event.dayIndex);
+  return plan.events.filter(
+    ({ id, dayIndex }) => dayIndexes.includes(dayIndex) && !plan.movedIds.includes(id),
+  );
 }

@@ -7,7 +7,7 @@ import { QUESTION_TYPES } from './questionTypes';
 export const planningGame: GameDefinition = {
   generatorVersion: 2,
   optionFields: [createQuestionCountField([10, 20])],
-  questionTypes: QUESTION_TYPES as unknown as GameDefinition['questionTypes'],
+  questionTypes: QUESTION_TYPES,
   generateQuestion: generatePlanQuestion,
   scoring: countedScoring,
 };

@@ -1,31 +1,38 @@
 import { getElement } from '../../utils/arrays';
 import { hasReachedQuestionCount } from '../options';
+import { buildSignature } from '../templates';
 import type { Question, QuestionContext } from '../types';
-import { generatePlan } from './plan';
-import { isChangeTemplate, selectRound } from './rounds';
+import { expandToWholePlan } from './figures';
+import { selectPracticeRound } from './practiceRounds';
+import { selectStandardRound } from './standardRounds';
 import { createChangesStimulus, createPlanStimulus } from './stimuli';
 
 export function generatePlanQuestion(context: QuestionContext): Question | null {
   if (hasReachedQuestionCount(context)) return null;
 
-  const { randomSource, templates } = selectRound(context);
-  const plan = generatePlan(randomSource, context.level);
-  // The plan's earlier questions are drawn again, so that no two use the same random numbers.
-  const contents = templates.map((template) => template.generateContent({ randomSource, plan }));
-  const index = templates.length - 1;
-  const template = getElement(templates, index);
+  const { round, index } = context.practiceTargets
+    ? selectPracticeRound(context, context.practiceTargets)
+    : selectStandardRound(context);
+  const { type, template, parameters } = getElement(round, index);
+  const hasChanged = type === 'change';
 
-  const planStimulus = createPlanStimulus(plan);
-  const changesStimulus = createChangesStimulus(plan);
+  const content = template.buildContent(parameters);
+  if (index === round.length - 1 && content.figure?.kind === 'timeline') {
+    content.figure = expandToWholePlan(content.figure, parameters.plan, hasChanged);
+  }
+
+  const planStimulus = createPlanStimulus(parameters.plan);
+  const changesStimulus = createChangesStimulus(parameters.plan);
   const stimuli = [];
   if (index === 0) stimuli.push(planStimulus);
-  if (index === templates.findIndex(isChangeTemplate)) stimuli.push(changesStimulus);
+  if (hasChanged && round[index - 1]?.type !== 'change') stimuli.push(changesStimulus);
 
   return {
-    type: template.type,
+    type,
     templateId: template.id,
+    signature: buildSignature(template.id, parameters),
     stimuli,
-    restoreStimuli: isChangeTemplate(template) ? [planStimulus, changesStimulus] : [planStimulus],
-    ...getElement(contents, index),
+    restoreStimuli: hasChanged ? [planStimulus, changesStimulus] : [planStimulus],
+    ...content,
   };
 }

@@ -1,95 +1,81 @@
 import type { Level } from '../../constants/games';
-import { createRandomSource, sampleElement, sampleElements, type RandomSource } from '../random';
-import type { PracticeTarget, QuestionContext } from '../types';
-import { QUESTION_TYPES } from './questionTypes';
-import type { PlanTemplate } from './types';
+import { shuffleElements } from '../random';
+import type { TemplateContext } from '../templates';
+import { EMPTY_DISCLOSURE, mergeDisclosures } from './disclosure';
+import { generatePlan } from './plan';
+import { QUESTION_TYPES, type PlanTypeId } from './questionTypes';
+import type { Disclosure, PlanContext, PlanParameters, PlanTemplate } from './types';
 
-const QUESTIONS_PER_PLAN = 5;
-const CHANGE_QUESTIONS_PER_PLAN = 2;
+export const QUESTIONS_PER_PLAN = 5;
+const MAX_DRAWS_PER_TEMPLATE = 4;
 
-interface RoundTemplate extends PlanTemplate {
-  type: (typeof QUESTION_TYPES)[number]['id'];
+export interface TypedTemplate {
+  type: PlanTypeId;
+  template: PlanTemplate;
 }
 
-/** The questions about one plan. */
-interface Round {
-  randomSource: RandomSource;
-  /** From the plan's first question to the current one, inclusive. */
-  templates: readonly RoundTemplate[];
+export interface RoundQuestion extends TypedTemplate {
+  parameters: PlanParameters;
+  /** Of this question and the earlier ones of its plan. */
+  disclosure: Disclosure;
 }
 
-const TEMPLATES: readonly RoundTemplate[] = QUESTION_TYPES.flatMap(({ id, templates }) =>
-  templates.map((template) => ({ ...template, type: id })),
-);
+/** The questions about one plan, in order. */
+export type Round = readonly RoundQuestion[];
 
-export function isChangeTemplate({ type }: RoundTemplate): boolean {
-  return type === 'change';
+/** The current question is `round[index]`. */
+export interface RoundPosition {
+  round: Round;
+  index: number;
 }
 
-function listLevelTemplates(level: Level): RoundTemplate[] {
-  return TEMPLATES.filter((template) => template.levels.includes(level));
+interface RoundRules {
+  /** The templates to try for the question that follows `round`, in order. */
+  listCandidates(round: Round): readonly TypedTemplate[];
+  isAllowed(question: RoundQuestion, index: number): boolean;
 }
 
-/** One sequence template, one priority template, one more of either, and the change templates. */
-function sampleTemplates(randomSource: RandomSource, level: Level): RoundTemplate[] {
-  const templates = listLevelTemplates(level);
-  const filterByType = (type: RoundTemplate['type']) =>
-    templates.filter((template) => template.type === type);
-  const selectedTemplates = [
-    sampleElement(randomSource, filterByType('sequence')),
-    sampleElement(randomSource, filterByType('priority')),
-    ...sampleElements(randomSource, filterByType('change'), CHANGE_QUESTIONS_PER_PLAN),
-  ];
-  const unusedTemplates = templates.filter(
-    (template) => !isChangeTemplate(template) && !selectedTemplates.includes(template),
+export function listTypedTemplates(level: Level): TypedTemplate[] {
+  return QUESTION_TYPES.flatMap(({ id, templates }) =>
+    templates
+      .filter(({ levels }) => levels.includes(level))
+      .map((template) => ({ type: id, template })),
   );
-  selectedTemplates.push(sampleElement(randomSource, unusedTemplates));
-  return templates.filter((template) => selectedTemplates.includes(template));
 }
 
-function selectStandardRound({ seed, level, items }: QuestionContext): Round {
-  const planIndex = Math.floor(items.length / QUESTIONS_PER_PLAN);
-  const answeredCount = items.length % QUESTIONS_PER_PLAN;
-  const randomSource = createRandomSource(seed, 'plan', planIndex);
-  return {
-    randomSource,
-    templates: sampleTemplates(randomSource, level).slice(0, answeredCount + 1),
-  };
-}
-
-function getTemplate(level: Level, templateId: string): RoundTemplate {
-  const template = listLevelTemplates(level).find(({ id }) => id === templateId);
-  if (!template) {
-    throw new RangeError(`templateId must be a template of level ${level}, received ${templateId}`);
-  }
-  return template;
-}
-
-function canSharePlan(templates: readonly RoundTemplate[], nextTemplate: RoundTemplate): boolean {
-  if (templates.length === QUESTIONS_PER_PLAN || templates.includes(nextTemplate)) return false;
-  // Once the changes are shown, a question about the original plan is ambiguous.
-  return isChangeTemplate(nextTemplate) || !templates.some(isChangeTemplate);
-}
-
-function selectPracticeRound(
-  { seed, level, items }: QuestionContext,
-  practiceTargets: readonly PracticeTarget[],
-): Round {
-  let planIndex = 0;
-  let templates: RoundTemplate[] = [];
-  for (const { templateId } of practiceTargets.slice(0, items.length + 1)) {
-    const template = getTemplate(level, templateId);
-    if (!canSharePlan(templates, template)) {
-      planIndex += 1;
-      templates = [];
+function sampleQuestion(
+  context: PlanContext,
+  candidates: readonly TypedTemplate[],
+  isAllowed: (question: RoundQuestion) => boolean,
+): RoundQuestion | undefined {
+  for (const { type, template } of candidates) {
+    for (let drawCount = 0; drawCount < MAX_DRAWS_PER_TEMPLATE; drawCount++) {
+      const parameters = template.sampleParameters(context);
+      if (!parameters.presentation.isValid) continue;
+      const disclosure = mergeDisclosures(context.disclosure, parameters.presentation.disclosure);
+      const question = { type, template, parameters, disclosure };
+      if (isAllowed(question)) return question;
     }
-    templates.push(template);
   }
-  return { randomSource: createRandomSource(seed, 'practicePlan', planIndex), templates };
+  return undefined;
 }
 
-export function selectRound(context: QuestionContext): Round {
-  return context.practiceTargets
-    ? selectPracticeRound(context, context.practiceTargets)
-    : selectStandardRound(context);
+/** Draws a plan, and adds questions until no candidate gives a valid one. */
+export function sampleRound(context: TemplateContext, rules: RoundRules): Round {
+  const plan = generatePlan(context.randomSource, context.level);
+  const round: RoundQuestion[] = [];
+  let candidates = rules.listCandidates(round);
+  while (candidates.length > 0) {
+    const disclosure = round.at(-1)?.disclosure ?? EMPTY_DISCLOSURE;
+    const fillerIds = shuffleElements(context.randomSource, plan.arrivalIds);
+    const question = sampleQuestion(
+      { ...context, plan, disclosure, fillerIds },
+      candidates,
+      (candidate) => rules.isAllowed(candidate, round.length),
+    );
+    if (!question) break;
+    round.push(question);
+    candidates = rules.listCandidates(round);
+  }
+  return round;
 }

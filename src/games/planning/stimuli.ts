@@ -1,6 +1,9 @@
 import { formatTime } from '../../utils/dateFormat';
 import type { Frame, FrameContent, Stimulus } from '../types';
+import { formatDay, formatIsoDate } from './calendar';
+import { getEvent, isReordered } from './eventQueries';
 import { PRIORITY_LABELS } from './priorities';
+import { formatLabel } from './textFormat';
 import type { Plan } from './types';
 
 const REVEAL_MS = 700;
@@ -18,19 +21,22 @@ function createRevealFrames(
 }
 
 export function createPlanStimulus(plan: Plan): Stimulus {
-  const events = plan.events.map(({ label, date, startMinutes, priority }) => ({
-    label,
-    date,
+  const arrivals = plan.arrivalIds.map((id) => getEvent(plan.events, id));
+  const events = arrivals.map(({ id, dayIndex, startMinutes, priority }) => ({
+    label: formatLabel(id),
+    date: formatIsoDate(dayIndex),
     time: formatTime(startMinutes),
     priority,
   }));
-  const announcements = plan.events.map(
-    ({ label, weekday, startMinutes, priority }) =>
-      `${label}, ${weekday} at ${formatTime(startMinutes)}, ${PRIORITY_LABELS[priority]} priority`,
+  const announcements = arrivals.map(
+    ({ id, dayIndex, startMinutes, priority }) =>
+      `${formatLabel(id)}, ${formatDay(dayIndex)} at ${formatTime(startMinutes)}, ${PRIORITY_LABELS[priority]} priority`,
   );
   return {
     instruction: 'Memorise this plan.',
-    note: "Note each event's day, time and priority.",
+    note: isReordered(plan.events, arrivals)
+      ? 'It is out of order. Note days, times and priorities.'
+      : "Note each event's day, time and priority.",
     frames: createRevealFrames(announcements, (revealedCount) => ({
       kind: 'plan',
       events: events.slice(0, revealedCount),
@@ -38,10 +44,10 @@ export function createPlanStimulus(plan: Plan): Stimulus {
   };
 }
 
-export function createChangesStimulus({ moves }: Plan): Stimulus {
-  const changes = moves.map(({ label, newMinutes }) => ({
-    eventLabel: label,
-    newTime: formatTime(newMinutes),
+export function createChangesStimulus({ movedIds, updatedEvents }: Plan): Stimulus {
+  const changes = movedIds.map((id) => ({
+    eventLabel: formatLabel(id),
+    newTime: formatTime(getEvent(updatedEvents, id).startMinutes),
   }));
   const announcements = changes.map(
     ({ eventLabel, newTime }) => `${eventLabel} moves to ${newTime}`,

@@ -1,66 +1,49 @@
+import { getElement } from '../../utils/arrays';
 import { formatTime } from '../../utils/dateFormat';
 import { formatList } from '../../utils/listFormat';
-import { computeGapMinutes, getBoundaryEvent, type Boundary, type Direction } from './eventQueries';
+import { formatDay } from './calendar';
+import { EVENT_LABELS } from './eventLabels';
+import { filterByDay, listDayIndexes, NO_EVENT_ID } from './eventQueries';
 import { PRIORITY_LABELS } from './priorities';
-import type { ScheduledEvent } from './types';
+import type { EventList, ScheduledEvent } from './types';
 
-const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
-
-/** Gives `45 min`, `2 h` or `2 h 30 min`. */
-export function formatGap(gapMinutes: number): string {
-  const hours = Math.floor(gapMinutes / 60);
-  const minutes = gapMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+export function formatLabel(id: number): string {
+  return id === NO_EVENT_ID ? 'Nothing' : getElement(EVENT_LABELS, id);
 }
 
-/** `position` is from 1 to 20. */
-export function formatOrdinal(position: number): string {
-  return `${position}${ORDINAL_SUFFIXES[position] ?? 'th'}`;
+/** Gives `Bank and Gym`. The order is alphabetical, so it tells nothing about the plan. */
+export function formatLabels(ids: readonly number[]): string {
+  return formatList(ids.map(formatLabel).sort(), 'and');
 }
 
-export function formatLabels(events: readonly ScheduledEvent[]): string {
-  return formatList(
-    events.map((event) => event.label),
-    'and',
-  );
+/** Gives `Gym (09:00)`. */
+export function formatEventWithTime({ id, startMinutes }: ScheduledEvent): string {
+  return `${formatLabel(id)} (${formatTime(startMinutes)})`;
 }
 
 /** Gives `Gym (Monday 09:00)`. */
-export function formatEventWithStart({ label, weekday, startMinutes }: ScheduledEvent): string {
-  return `${label} (${weekday} ${formatTime(startMinutes)})`;
+export function formatEventWithStart({ id, dayIndex, startMinutes }: ScheduledEvent): string {
+  return `${formatLabel(id)} (${formatDay(dayIndex)} ${formatTime(startMinutes)})`;
 }
 
 /** Gives `Gym (High)`. */
-export function formatEventWithPriority({ label, priority }: ScheduledEvent): string {
-  return `${label} (${PRIORITY_LABELS[priority]})`;
+export function formatEventWithPriority({ id, priority }: ScheduledEvent): string {
+  return `${formatLabel(id)} (${PRIORITY_LABELS[priority]})`;
 }
 
-export function describeBoundary(events: readonly ScheduledEvent[], boundary: Boundary): string {
-  const event = getBoundaryEvent(events, boundary);
-  const otherEvents = events.filter((other) => other !== event);
-  const direction = boundary === 'first' ? 'before' : 'after';
-  return `${formatEventWithStart(event)} comes ${direction} ${formatLabels(otherEvents)}`;
+/** Gives `Gym (09:00) and Bank (11:00) on Monday, then Zoo (08:00) on Tuesday`. */
+export function formatSchedule(events: EventList): string {
+  const dayTexts = listDayIndexes(events).map((dayIndex) => {
+    const eventTexts = filterByDay(events, dayIndex).map(formatEventWithTime);
+    return `${formatList(eventTexts, 'and')} on ${formatDay(dayIndex)}`;
+  });
+  return dayTexts.join(', then ');
 }
 
-export function describeAdjacency(
-  event: ScheduledEvent,
-  direction: Direction,
-  adjacentEvent: ScheduledEvent | undefined,
-): string {
-  const eventText = formatEventWithStart(event);
-  if (adjacentEvent)
-    return `${formatEventWithStart(adjacentEvent)} comes right ${direction} ${eventText}`;
-  const boundary = direction === 'before' ? 'first' : 'last';
-  return `${eventText} is ${boundary}, so nothing comes ${direction} it`;
-}
-
-export function describeGap(earlier: ScheduledEvent, later: ScheduledEvent): string {
-  const gapText = formatGap(computeGapMinutes(earlier, later));
-  return `${earlier.label} starts at ${formatTime(earlier.startMinutes)} and ${later.label} at ${formatTime(later.startMinutes)}, which is ${gapText} later`;
-}
-
-/** Names the mistake of sorting by time of day, which puts `event` at `position`. */
-export function describeIgnoredDay({ label, weekday }: ScheduledEvent, position: string): string {
-  return `${label} is ${position} only if you ignore the days. It is on ${weekday}.`;
+/** Gives `Gym is High and Bank is Low`. */
+export function describePriorities(events: EventList): string {
+  const clauses = events.map(
+    ({ id, priority }) => `${formatLabel(id)} is ${PRIORITY_LABELS[priority]}`,
+  );
+  return formatList(clauses, 'and');
 }

@@ -1,6 +1,6 @@
 import { EVENT_LABELS } from '../../../src/games/planning/eventLabels';
 import { createRange } from '../../../src/utils/arrays';
-import { groupByPlan, parseMinutes, replaySession, sortByStart } from './sessionReplay';
+import { groupByPlan, parseMinutes, replaySession } from './sessionReplay';
 
 function countDistinct(elements, key) {
   return new Set(elements.map((element) => element[key])).size;
@@ -40,9 +40,10 @@ describe.each([
     for (const plan of plans) expect(countDistinct(plan.originalEvents, 'date')).toBe(dayCount);
   });
 
-  test('lists its events in chronological order', () => {
-    for (const { originalEvents } of plans)
-      expect(originalEvents).toEqual(sortByStart(originalEvents));
+  test(`shows its events ${level < 3 ? 'in' : 'out of'} order`, () => {
+    for (const { arrivals, originalEvents } of plans) {
+      expect(arrivals.every((event, index) => event === originalEvents[index])).toBe(level < 3);
+    }
   });
 
   test(`changes ${changeCount} of its events, once each`, () => {
@@ -85,7 +86,7 @@ describe.each([
 
     expect(new Set(typeOrders)).toEqual(
       new Set([
-        'sequence sequence priority change change',
+        'sequence priority sequence change change',
         'sequence priority priority change change',
       ]),
     );

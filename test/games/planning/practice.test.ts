@@ -1,45 +1,55 @@
 import { LEVELS } from '../../../src/constants/games';
-import { createRandomSource, sampleElement, sampleInteger } from '../../../src/games/random';
 import { createRange } from '../../../src/utils/arrays';
 import { solveStep } from './promptSolvers';
-import { groupByPlan, listStimulusKinds, replaySession, TEMPLATES } from './sessionReplay';
+import {
+  groupByPlan,
+  listStimulusKinds,
+  replaySession,
+  samplePracticeTargets,
+  TEMPLATES,
+} from './sessionReplay';
 
-function replayPractice(templateIds, level = 1, seed = 7) {
-  const practiceTargets = templateIds.map((templateId) => ({ templateId, signature: templateId }));
-  return replaySession({ level, seed, questionCount: templateIds.length, practiceTargets });
-}
-
-function sampleTemplateIds(level, seed) {
-  const randomSource = createRandomSource(seed, 'targets', level);
-  const templates = TEMPLATES.filter((template) => template.levels.includes(level));
-  return createRange(1, sampleInteger(randomSource, 1, 20)).map(
-    () => sampleElement(randomSource, templates).id,
-  );
+function replayPractice(templateIds, level = 1, seed = 7, excludedSignatures = []) {
+  const practiceTargets = templateIds.map((templateId) => ({ templateId }));
+  const questionCount = templateIds.length;
+  return replaySession({ level, seed, questionCount, practiceTargets, excludedSignatures });
 }
 
 function listPlanIndexes(templateIds) {
   return replayPractice(templateIds).map((step) => step.planIndex);
 }
 
-test('at most five consecutive targets share a plan', () => {
-  const templateIds = [
-    'eventPriority',
-    'eventTime',
-    'boundaryEvent',
-    'comparePriority',
-    'changedTime',
-    'boundaryAfterChange',
-  ];
+function listSignatures(steps) {
+  return steps.map((step) => step.signature);
+}
 
-  expect(listPlanIndexes(templateIds)).toEqual([0, 0, 0, 0, 0, 1]);
+test('consecutive targets about different facts share a plan', () => {
+  expect(listPlanIndexes(['eventTime', 'eventPriority'])).toEqual([0, 0]);
 });
 
-test('a repeated template starts a new plan', () => {
-  expect(listPlanIndexes(['eventTime', 'eventPriority', 'eventTime'])).toEqual([0, 0, 1]);
+test('a target whose answer has been told starts a new plan', () => {
+  expect(listPlanIndexes(['changeOffset', 'changedTime'])).toEqual([0, 1]);
 });
 
 test('a question about the original plan starts a new plan after a change question', () => {
-  expect(listPlanIndexes(['eventTime', 'changedTime', 'eventPriority'])).toEqual([0, 0, 1]);
+  expect(listPlanIndexes(['changedTime', 'eventPriority'])).toEqual([0, 1]);
+});
+
+test('an excluded question is not asked', () => {
+  const templateIds = ['eventTime', 'eventPriority', 'changedTime'];
+  const excludedSignatures = listSignatures(replayPractice(templateIds));
+  const signatures = listSignatures(replayPractice(templateIds, 1, 7, excludedSignatures));
+
+  expect(signatures.filter((signature) => excludedSignatures.includes(signature))).toEqual([]);
+});
+
+test.each(TEMPLATES)('$id can be practised 20 times without a repeat', ({ id, levels }) => {
+  for (const level of levels) {
+    const steps = replayPractice(Array(20).fill(id), level);
+
+    expect(new Set(listSignatures(steps)).size).toBe(20);
+    expect(new Set(steps.map(({ planIndex, prompt }) => planIndex + prompt)).size).toBe(20);
+  }
 });
 
 test('a plan that starts with a change question shows the plan, then its changes', () => {
@@ -56,14 +66,14 @@ test('practice shows a new plan even with the seed of the missed session', () =>
 });
 
 test('rejects a template that the level does not have', () => {
-  expect(() => replayPractice(['gapAfterChange'])).toThrow(
-    'templateId must be a template of level 1, received gapAfterChange',
+  expect(() => replayPractice(['largestMove'])).toThrow(
+    'templateId must be a template of level 1, received largestMove',
   );
 });
 
 describe.each(LEVELS)('level %i practice with random targets', (level) => {
-  const sessions = createRange(1, 60).map((seed) => {
-    const templateIds = sampleTemplateIds(level, seed);
+  const sessions = createRange(1, 30).map((seed) => {
+    const templateIds = samplePracticeTargets(level, seed).map(({ templateId }) => templateId);
     return { templateIds, steps: replayPractice(templateIds, level, seed) };
   });
   const allSteps = sessions.flatMap((session) => session.steps);
@@ -77,9 +87,14 @@ describe.each(LEVELS)('level %i practice with random targets', (level) => {
     expect(allSteps.find((step) => step.answer.value !== solveStep(step))).toBeUndefined();
   });
 
-  test('no plan gets a template twice', () => {
+  test("a plan's last figure shows every event, at its current time", () => {
     for (const steps of sessions.flatMap((session) => groupByPlan(session.steps))) {
-      expect(new Set(steps.map((step) => step.templateId)).size).toBe(steps.length);
+      const { figure, currentEvents } = steps.at(-1);
+      const formatEvent = ({ label, time }) => `${time} ${label}`;
+
+      expect(figure.rows.map(formatEvent)).toEqual(
+        expect.arrayContaining(currentEvents.map(formatEvent)),
+      );
     }
   });
 

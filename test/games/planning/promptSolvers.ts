@@ -1,4 +1,4 @@
-import { parseMinutes, sortByKey } from './sessionReplay';
+import { parseMinutes, sortByKey, sortByStart } from './sessionReplay';
 
 const PRIORITY_NAMES = { 1: 'High', 2: 'Medium', 3: 'Low' };
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -12,9 +12,41 @@ function findIndex(events, label) {
   return events.indexOf(findEvent(events, label));
 }
 
-function formatDifference(event, otherEvent) {
-  const minutes = Math.abs(parseMinutes(event.time) - parseMinutes(otherEvent.time));
+export function formatMinutes(minutes) {
   return `${Math.floor(minutes / 60)} h ${minutes % 60} min`.replace(/^0 h | 0 min$/, '');
+}
+
+export function formatGapChange(minutes) {
+  if (minutes === 0) return 'The same';
+  return `${formatMinutes(Math.abs(minutes))} ${minutes > 0 ? 'longer' : 'shorter'}`;
+}
+
+function computeDifference(event, otherEvent) {
+  return Math.abs(parseMinutes(event.time) - parseMinutes(otherEvent.time));
+}
+
+function formatDifference(event, otherEvent) {
+  return formatMinutes(computeDifference(event, otherEvent));
+}
+
+export function getWeekday({ date }) {
+  return WEEKDAYS[new Date(date).getUTCDay()];
+}
+
+function listDays(events) {
+  return WEEKDAYS.map((weekday) => events.filter((event) => getWeekday(event) === weekday)).filter(
+    (dayEvents) => dayEvents.length > 0,
+  );
+}
+
+export function listMaxima(elements, computeScore) {
+  const maxScore = Math.max(...elements.map(computeScore));
+  return elements.filter((element) => computeScore(element) === maxScore);
+}
+
+/** Tied labels are joined with commas, so a tie equals no choice. */
+export function joinLabels(events) {
+  return events.map((event) => event.label).join();
 }
 
 function solveTime(prompt, events) {
@@ -28,18 +60,18 @@ function solveBoundary(prompt, events) {
 }
 
 function solveAdjacent(prompt, events) {
-  const [, direction, label] = /comes right (before|after) (\w+)/.exec(prompt);
+  const [, direction, label] = /comes? right (before|after) (\w+)/.exec(prompt);
   const orderedEvents = direction === 'after' ? events : [...events].reverse();
   return orderedEvents[findIndex(orderedEvents, label) + 1]?.label ?? 'Nothing';
 }
 
-export function parseGapEvents(prompt, events) {
-  const [, ...labels] = /from the start of (\w+) to the start of (\w+)/.exec(prompt);
-  return labels.map((label) => findEvent(events, label));
+/** In chronological order. */
+export function listNamedEvents(prompt, events) {
+  return events.filter(({ label }) => prompt.includes(label));
 }
 
 function solveGap(prompt, events) {
-  return formatDifference(...parseGapEvents(prompt, events));
+  return formatDifference(...listNamedEvents(prompt, events));
 }
 
 function solveOrdinal(prompt, events) {
@@ -47,8 +79,8 @@ function solveOrdinal(prompt, events) {
 }
 
 function solveCountBetween(prompt, events) {
-  const [, startLabel, endLabel] = /after (\w+) and before (\w+)/.exec(prompt);
-  return String(findIndex(events, endLabel) - findIndex(events, startLabel) - 1);
+  const [start, end] = listNamedEvents(prompt, events);
+  return String(events.indexOf(end) - events.indexOf(start) - 1);
 }
 
 function solvePriority(prompt, events) {
@@ -65,20 +97,14 @@ function solveComparePriority(prompt, events) {
   return higher.priority === lower.priority ? 'Same' : higher.label;
 }
 
-/** Tied labels are joined with commas, so a tie equals no choice. */
 function solvePriorityExtreme(prompt, events) {
-  const [, weekday, extreme] = /^Which (\w+) event has the (highest|lowest) priority/.exec(prompt);
-  const dayEvents = events.filter(({ date }) => WEEKDAYS[new Date(date).getUTCDay()] === weekday);
-  const priorities = dayEvents.map((event) => event.priority);
-  const priority = extreme === 'highest' ? Math.min(...priorities) : Math.max(...priorities);
-  return dayEvents
-    .filter((event) => event.priority === priority)
-    .map((event) => event.label)
-    .join();
+  const dayEvents = events.filter((event) => prompt.includes(getWeekday(event)));
+  const sign = prompt.includes('the highest priority') ? -1 : 1;
+  return joinLabels(listMaxima(dayEvents, ({ priority }) => sign * priority));
 }
 
 function solveFirstWithPriority(prompt, events) {
-  const [, priorityName] = /^Which (\w+) priority event comes first/.exec(prompt);
+  const [, priorityName] = /which (\w+) priority event comes first/.exec(prompt);
   return events.find((event) => PRIORITY_NAMES[event.priority] === priorityName).label;
 }
 
@@ -94,7 +120,60 @@ function solveChangeOffset(prompt, events, originalEvents) {
   return formatDifference(findEvent(events, label), findEvent(originalEvents, label));
 }
 
-/** Each solver answers a prompt from the current events in order, and the events as first shown. */
+function solveOriginalTime(prompt, _events, originalEvents) {
+  const [, label] = /was (\w+) due to start before it moved/.exec(prompt);
+  return findEvent(originalEvents, label).time;
+}
+
+function solveNewAppointment(prompt, events) {
+  const [, weekday, time] = /call on (\w+) at (\d\d:\d\d)/.exec(prompt);
+  const { date } = events.find((event) => getWeekday(event) === weekday);
+  if (events.some((event) => event.time === time)) return undefined;
+  return solveAdjacent(prompt, sortByStart([...events, { label: 'it', date, time }]));
+}
+
+function solveLongestGap(prompt, events) {
+  const dayEvents = events.filter((event) => prompt.includes(getWeekday(event)));
+  const gaps = dayEvents.slice(1).map((event, index) => computeDifference(event, dayEvents[index]));
+  return formatMinutes(Math.max(...gaps));
+}
+
+function solveCompareDays(prompt, events) {
+  const [, boundary, superlative] = /its (first|last) event, which day \w+ (latest|earliest)/.exec(
+    prompt,
+  );
+  const boundaryEvents = listDays(events).map((day) => day.at(boundary === 'first' ? 0 : -1));
+  const sign = superlative === 'latest' ? 1 : -1;
+  return listMaxima(boundaryEvents, ({ time }) => sign * parseMinutes(time))
+    .map(getWeekday)
+    .join();
+}
+
+function solveDrop(_prompt, events) {
+  const busiestDays = listMaxima(listDays(events), (day) => day.length);
+  return joinLabels(busiestDays.flatMap((day) => listMaxima(day, ({ priority }) => priority)));
+}
+
+function solveAdjacentWithoutLow(prompt, events) {
+  const [, priorityName] = /every (\w+) priority event were cancelled/.exec(prompt);
+  return solveAdjacent(
+    prompt,
+    events.filter(({ priority }) => PRIORITY_NAMES[priority] !== priorityName),
+  );
+}
+
+function solveGapChange(prompt, events, originalEvents) {
+  const computeGap = (planEvents) => computeDifference(...listNamedEvents(prompt, planEvents));
+  return formatGapChange(computeGap(events) - computeGap(originalEvents));
+}
+
+function solveLargestMove(_prompt, events, originalEvents) {
+  return joinLabels(
+    listMaxima(events, (event) => computeDifference(event, findEvent(originalEvents, event.label))),
+  );
+}
+
+/** Each solver answers a prompt from the current and the original events, both in order. */
 export const PROMPT_SOLVERS = {
   boundaryEvent: solveBoundary,
   adjacentEvent: solveAdjacent,
@@ -107,11 +186,20 @@ export const PROMPT_SOLVERS = {
   comparePriority: solveComparePriority,
   firstWithPriority: solveFirstWithPriority,
   priorityRank: solvePriorityRank,
-  changedTime: solveTime,
+  changedTime: solveOriginalTime,
   boundaryAfterChange: solveBoundary,
   changeOffset: solveChangeOffset,
   adjacentAfterChange: solveAdjacent,
   gapAfterChange: solveGap,
+  newAppointment: solveNewAppointment,
+  longestGap: solveLongestGap,
+  compareDays: solveCompareDays,
+  dropFromBusiestDay: solveDrop,
+  adjacentWithoutLow: solveAdjacentWithoutLow,
+  indexAfterChange: solveOrdinal,
+  gapAfterTwoChanges: solveGapChange,
+  longestGapAfterChange: solveLongestGap,
+  largestMove: solveLargestMove,
 };
 
 export function solveStep({ templateId, prompt, currentEvents, originalEvents }) {

@@ -1,4 +1,7 @@
+import { LEVELS } from '../../../src/constants/games';
 import { planningGame } from '../../../src/games/planning';
+import { createRandomSource, sampleElement, sampleInteger } from '../../../src/games/random';
+import { createRange } from '../../../src/utils/arrays';
 
 export const TEMPLATES = planningGame.questionTypes.flatMap((type) => type.templates);
 
@@ -27,10 +30,10 @@ export function listStimulusKinds(stimuli) {
 }
 
 /**
- * Returns each question of a session with the state that its stimuli have built up: the plan as
- * first shown (`originalEvents`), the `changes` so far, and the `currentEvents` that result.
+ * Returns each question of a session with the state that its stimuli have built up: the events as
+ * shown (`arrivals`) and in order (`originalEvents`), the `changes` so far, and the `currentEvents`.
  */
-export function replaySession({ level, seed, questionCount, practiceTargets }) {
+export function replaySession({ level, seed, questionCount, ...practiceOptions }) {
   const steps = [];
   let shownStimuli = [];
   let planIndex = -1;
@@ -40,7 +43,7 @@ export function replaySession({ level, seed, questionCount, practiceTargets }) {
       seed,
       options: {},
       questionCount,
-      practiceTargets,
+      ...practiceOptions,
       items: steps,
     });
 
@@ -55,9 +58,11 @@ export function replaySession({ level, seed, questionCount, practiceTargets }) {
     );
     steps.push({
       ...question,
+      level,
       planIndex,
       shownStimuli,
-      originalEvents: events,
+      arrivals: events,
+      originalEvents: sortByStart(events),
       changes,
       currentEvents: applyChanges(events, changes),
     });
@@ -69,4 +74,34 @@ export function groupByPlan(steps) {
   const groups = [];
   for (const step of steps) (groups[step.planIndex] ??= []).push(step);
   return groups;
+}
+
+/** The questions of each plan, from `seedCount` standard sessions at every level. */
+export function replayStandardPlans(seedCount) {
+  return LEVELS.flatMap((level) =>
+    createRange(1, seedCount).flatMap((seed) =>
+      groupByPlan(replaySession({ level, seed, questionCount: 20 })),
+    ),
+  );
+}
+
+/** From 1 to 20 templates of `level`, with repeats. */
+export function samplePracticeTargets(level, seed) {
+  const randomSource = createRandomSource(seed, 'targets', level);
+  const templates = TEMPLATES.filter((template) => template.levels.includes(level));
+  return createRange(1, sampleInteger(randomSource, 1, 20)).map(() => ({
+    templateId: sampleElement(randomSource, templates).id,
+  }));
+}
+
+/** `seedCount` practice sessions of each template at each of its levels. */
+export function replayEachTemplate(seedCount, questionCount) {
+  return TEMPLATES.flatMap(({ id, levels }) => {
+    const practiceTargets = Array(questionCount).fill({ templateId: id });
+    return levels.flatMap((level) =>
+      createRange(1, seedCount).flatMap((seed) =>
+        replaySession({ level, seed, questionCount, practiceTargets }),
+      ),
+    );
+  });
 }

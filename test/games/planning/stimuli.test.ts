@@ -5,7 +5,7 @@ import { groupByPlan, listStimulusKinds, replaySession } from './sessionReplay';
 
 describe.each(LEVELS)('level %i stimuli', (level) => {
   const steps = replaySession({ level, seed: 7, questionCount: 20 });
-  const { shownStimuli, originalEvents, changes } = steps.at(-1);
+  const { shownStimuli, arrivals, changes } = steps.at(-1);
   const [planStimulus, changesStimulus] = shownStimuli;
 
   test('the plan precedes its first question, and the changes its fourth', () => {
@@ -18,7 +18,7 @@ describe.each(LEVELS)('level %i stimuli', (level) => {
 
   test('each plan frame reveals one more event', () => {
     expect(planStimulus.frames.map((frame) => frame.content.events)).toEqual(
-      originalEvents.map((_event, index) => originalEvents.slice(0, index + 1)),
+      arrivals.map((_event, index) => arrivals.slice(0, index + 1)),
     );
   });
 
@@ -39,7 +39,7 @@ describe.each(LEVELS)('level %i stimuli', (level) => {
 
   test('each plan frame announces its new event', () => {
     expect(planStimulus.frames.map((frame) => frame.announcement)).toEqual(
-      originalEvents.map(
+      arrivals.map(
         ({ label, date, time, priority }) =>
           `${label}, ${formatWeekday(date)} at ${time}, ${PRIORITY_LABELS[priority]} priority`,
       ),
