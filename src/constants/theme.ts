@@ -103,6 +103,8 @@ export const SIZE = {
   progressBar: 4,
   timerBar: 8,
   digitCell: 40,
+  /** At 100% text, the least width that fits the captions of an N-back trial. */
+  trialCell: 33,
   switchTrack: 52,
   switchThumb: 26,
   stimulusMaxHeight: 340,

@@ -71,7 +71,7 @@ test.each([
   [6, 1, 0, 'You caught 1 match, with no false alarms.'],
   [6, 6, 13, 'You caught 6 matches, with 13 false alarms. Each false alarm loses a point.'],
   [6, 0, 2, 'You caught no matches, with 2 false alarms.'],
-  [6, 0, 0, 'You caught no matches. Only tapping Match on a match scores.'],
+  [6, 0, 0, 'You caught no matches. Tap Match when you see one.'],
   [0, 0, 0, 'No match came up, and you had no false alarms.'],
 ])(
   '%i targets, %i hits and %i false alarms read %j',

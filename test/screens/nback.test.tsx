@@ -136,6 +136,22 @@ describe('a session with six hits and one false alarm', () => {
   });
 });
 
+test('a false alarm on a lure marks the digit behind it', async () => {
+  await launchGame('nback', { choices: ['Level: 2'] });
+  await answerQuestions(19, { isCorrect: false });
+
+  expect(listTrialLabels(/, lure$/)).toHaveLength(1);
+  expect(screen.getByText(/^A lure .*: the \d was 2 steps back, not 1\.$/)).toBeOnTheScreen();
+});
+
+test('Level 1, 1-back, seed 655 has no three matches in a row', async () => {
+  await launchGame('nback', { seed: 655 });
+  await answerQuestions(19);
+
+  const hitFlags = listTrialLabels().map((label) => Number(label.endsWith('hit')));
+  expect(hitFlags.join('')).toMatch(/^(?!.*111)[01]{20}$/);
+});
+
 test('touching nothing reads "0 of 6", with advice', async () => {
   await launchTrial('Match');
   await advanceClock(19 * TRIAL_MS);

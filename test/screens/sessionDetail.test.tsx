@@ -2,12 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildItemBlockKey } from '../../src/services/storage/keys';
 import { getAppContext, launchApp, pressButton, pressControl } from '../support/app';
-import {
-  advanceQuestion,
-  answerQuestions,
-  endSession,
-  waitUntilAnswerable,
-} from '../support/player';
+import { answerQuestions, endSession } from '../support/player';
 import { createHistoryStorage, launchGame, launchWithHistory } from '../support/scenarios';
 
 const SESSION_ID = 'reviewed';

@@ -6,6 +6,8 @@ import { ALL_SIZES, test } from '../fixtures';
 import { answerQuestions, createCondition, createSession } from '../sessions';
 
 const LEVEL = 3;
+const TRIAL_MS = 2500;
+const RESPONSE_MS = 700;
 
 /** A session before its last trial, with one missed match and one false alarm on a lure. */
 function createPlayedSession(stepsBack: number, trialCount: number) {
@@ -17,7 +19,12 @@ function createPlayedSession(stepsBack: number, trialCount: number) {
     itemIndexes.findIndex((index) => distances.some((distance) => isRepeat(index, distance))),
   );
   const condition = createCondition('nback', LEVEL, { stepsBack, questionCount: trialCount });
-  return answerQuestions(createSession(condition), itemIndexes.length, missIndexes);
+  const state = answerQuestions(createSession(condition), itemIndexes.length, missIndexes);
+  return {
+    ...state,
+    session: { ...state.session, durationMs: itemIndexes.length * TRIAL_MS },
+    items: state.items.map((item) => ({ ...item, responseMs: RESPONSE_MS })),
+  };
 }
 
 test('N-back trials', ALL_SIZES, async ({ page, player }) => {

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, SIZE, SPACE } from '../../constants/theme';
 import { DEFAULT_STEPS_BACK } from '../../games/nback/constants';
 import { describeLures } from '../../games/nback/resultText';
 import { computeMeanHitMs, reviewTrials } from '../../games/nback/review';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useTheme } from '../../hooks/useTheme';
 import type { SessionWithItems } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
 import { IconNote } from '../ui/IconNote';
@@ -13,10 +15,27 @@ import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
 import { TrialCell } from './TrialCell';
 
+const PREFERRED_COLUMN_COUNT = 7;
+const PREFERRED_MAX_ROW_COUNT = 4;
+const PANEL_INSET = SPACE.sm + BORDER_WIDTH.hairline;
+
+/** A long sequence gets more columns, and large text fewer. */
+function useCellWidth(trialCount: number): number {
+  const { fontScale } = useTheme();
+  const gridWidth = useContentWidth() - 2 * PANEL_INSET;
+  const columnCount = Math.max(
+    PREFERRED_COLUMN_COUNT,
+    Math.ceil(trialCount / PREFERRED_MAX_ROW_COUNT),
+  );
+  const maxColumnCount = Math.floor(gridWidth / (SIZE.trialCell * fontScale));
+  return Math.floor(gridWidth / Math.min(columnCount, maxColumnCount));
+}
+
 /** Every digit of a finished N-back session, marked with its outcome. */
 export function SequenceReview({ record: { session, items } }: { record: SessionWithItems }) {
   const stepsBack = session.options.stepsBack ?? DEFAULT_STEPS_BACK;
   const trials = reviewTrials(items, stepsBack);
+  const cellWidth = useCellWidth(trials.length);
   if (trials.length === 0) {
     return <IconNote icon={WarningCircleIcon}>The sequence could not be read.</IconNote>;
   }
@@ -32,7 +51,7 @@ export function SequenceReview({ record: { session, items } }: { record: Session
       <Panel style={styles.panel}>
         <View style={styles.grid}>
           {trials.map((trial, index) => (
-            <TrialCell key={index} trial={trial} trialNumber={index + 1} />
+            <TrialCell key={index} trial={trial} trialNumber={index + 1} width={cellWidth} />
           ))}
         </View>
         {notes.map((note) => (
@@ -46,7 +65,7 @@ export function SequenceReview({ record: { session, items } }: { record: Session
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.sm, padding: SPACE.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
+  panel: { gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
   note: { paddingHorizontal: SPACE.xs },
 });

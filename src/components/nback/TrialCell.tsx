@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FONT, SIZE, SPACE } from '../../constants/theme';
+import { FONT, SPACE } from '../../constants/theme';
 import type { TrialOutcome } from '../../games/nback/outcomes';
 import type { ReviewedTrial } from '../../games/nback/review';
 import { useTheme } from '../../hooks/useTheme';
@@ -19,7 +19,7 @@ const APPEARANCES: Record<TrialOutcome | 'unscored', OutcomeAppearance> = {
   miss: {
     variant: 'danger',
     spokenText: 'missed match',
-    caption: { text: 'missed', color: 'danger' },
+    caption: { text: 'miss', color: 'danger' },
   },
   falseAlarm: {
     variant: 'danger',
@@ -38,8 +38,14 @@ function Caption({ text, color }: { text: string; color: ColorName }) {
   );
 }
 
-export function TrialCell({ trial, trialNumber }: { trial: ReviewedTrial; trialNumber: number }) {
-  const { colors, fontScale } = useTheme();
+interface TrialCellProps {
+  trial: ReviewedTrial;
+  trialNumber: number;
+  width: number;
+}
+
+export function TrialCell({ trial, trialNumber, width }: TrialCellProps) {
+  const { colors } = useTheme();
   const { digit, outcome, hasResponse, isLureSource } = trial;
   const { variant, spokenText, caption } = APPEARANCES[outcome ?? 'unscored'];
   const spokenParts = [
@@ -53,8 +59,7 @@ export function TrialCell({ trial, trialNumber }: { trial: ReviewedTrial; trialN
     <View
       accessible
       aria-label={`Trial ${trialNumber}: ${spokenParts.filter(Boolean).join(', ')}`}
-      // The longest caption sets the least width, so larger text gives fewer columns.
-      style={[styles.cell, { minWidth: SIZE.touchTarget * fontScale }]}
+      style={{ width }}
     >
       <DigitTile
         digit={digit}
@@ -71,9 +76,7 @@ export function TrialCell({ trial, trialNumber }: { trial: ReviewedTrial; trialN
 }
 
 const styles = StyleSheet.create({
-  // Seven columns, with slack for rounding.
-  cell: { width: '14.28%' },
-  tile: { marginHorizontal: SPACE.xs },
+  tile: { marginHorizontal: SPACE.xs / 2 },
   lureTile: { borderStyle: 'dashed' },
   caption: { fontFamily: FONT.medium },
 });

@@ -41,7 +41,11 @@ export function SessionSummary({ title, record, children }: SessionSummaryProps)
       </View>
       <View style={styles.score}>
         <ScoreHeadline session={session} />
-        {resultText !== undefined && <ThemedText isCentered>{resultText}</ThemedText>}
+        {resultText !== undefined && (
+          <ThemedText isCentered style={styles.resultText}>
+            {resultText}
+          </ThemedText>
+        )}
         <View style={styles.labels}>
           {listSessionLabels(session).map((label) => (
             <Badge key={label} label={label} />
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
   summary: { gap: SPACE.lg },
   // Confetti overflows this view and must cover the panels that follow.
   score: { zIndex: 1, gap: SPACE.xs },
+  resultText: { marginBottom: SPACE.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

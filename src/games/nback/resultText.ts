@@ -7,7 +7,7 @@ export function formatMatchCount(count: number): string {
   return formatCount(count, 'match', 'matches');
 }
 
-/** Gives `You caught 5 matches, with 1 false alarm.` A player who never tapped Match gets the rule. */
+/** Gives `You caught 5 matches, with 1 false alarm.` Idling gets advice instead. */
 export function describeOutcomes({
   targetCount,
   hitCount,
@@ -18,7 +18,7 @@ export function describeOutcomes({
   if (targetCount === 0) return `No match came up, and you had ${falseAlarmText}.`;
   if (hitCount === 0) {
     return falseAlarmCount === 0
-      ? 'You caught no matches. Only tapping Match on a match scores.'
+      ? 'You caught no matches. Tap Match when you see one.'
       : `You caught no matches, with ${falseAlarmText}.`;
   }
   const sentence = `You caught ${formatMatchCount(hitCount)}, with ${falseAlarmText}.`;

@@ -62,7 +62,7 @@ export function generateTrialQuestion(context: QuestionContext): Question | null
   const distanceText = `${formatCount(stepsBack, 'step')} earlier`;
   const scoredStimulus = {
     instruction: `Same as ${distanceText}?`,
-    note: 'No response counts as “No match”.',
+    note: 'No tap means “No match”.',
     frames: createTrialFrames(digit),
     acceptsAnswer: true,
     displayNumber: trialIndex + 1,
