@@ -70,9 +70,11 @@ export function createPartSegments(
   scale: BlockScale,
   variant: BarSegment['variant'],
 ): BarSegment[] {
+  // The rest of a subdivided block is one piece: an outlined 1% block would look filled.
+  const narrowBlockRate = scale.blockRate - (scale.rate % scale.blockRate);
   return [
     ...createSegments(scale, [0, scale.rate], variant),
-    ...createSegments(scale, [scale.rate, 100], 'outlined'),
+    ...createSegments({ ...scale, narrowBlockRate }, [scale.rate, 100], 'outlined'),
   ];
 }
 
