@@ -164,7 +164,11 @@ export function findTextDefects(root: Element, displacedElements: Node[]): strin
   function findOverlap(first: Fragment, second: Fragment): string[] {
     const elements = [first.textElement, second.textElement];
     const overlapBox = intersectBoxes(first.box, second.box);
-    if (first.textElement === second.textElement || !hasArea(overlapBox)) return [];
+    // An inline view, such as a raised minus, is part of the text that contains it.
+    const isSameText =
+      first.textElement.contains(second.textElement) ||
+      second.textElement.contains(first.textElement);
+    if (isSameText || !hasArea(overlapBox)) return [];
     if (elements.some((element) => isCovered(element, overlapBox))) return [];
     return [elements.map(quoteText).join(' overlaps ')];
   }

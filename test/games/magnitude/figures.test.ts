@@ -72,7 +72,7 @@ const DERIVATIONS = [
     templateIds: ['normalForm'],
   },
   {
-    derive: (figure) => applyShifts(figure).div(parseQuantity(figure.caption.split('÷')[2])),
+    derive: (figure) => applyShifts(figure).div(parseQuantity(figure.caption.split('÷')[2] ?? '1')),
     templateIds: ['divideByDecimal'],
   },
   {

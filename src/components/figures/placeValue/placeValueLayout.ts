@@ -82,6 +82,7 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
   const getGapX = (exponent: number) =>
     (columns.getCenterX(exponent) + columns.getCenterX(exponent - 1)) / 2;
 
+  const visibleEndX = Math.min(columns.cellsEndX, availableWidth);
   const cells: Cell[] = [];
   const labels = columns.headings.map(({ text, x }): Label => ({
     x,
@@ -112,7 +113,7 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
     y += row.shift ? ARROW_HEIGHT : SPACE.xs;
     if (row.label !== undefined) {
       const color = row.isEmphasized ? 'accent' : 'text';
-      const x = Math.max(columns.cellsEndX, estimateLabelWidth(row.label));
+      const x = Math.max(visibleEndX, estimateLabelWidth(row.label));
       labels.push({ x, y: y + LINE_HEIGHT / 2, anchor: 'end', color, children: row.label });
       width = Math.max(width, x);
       y += LINE_HEIGHT;

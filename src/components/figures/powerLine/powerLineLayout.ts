@@ -11,7 +11,9 @@ import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../la
 type Label = ComponentProps<typeof FigureLabel>;
 
 const LINE_HEIGHT = getLabelHeight();
-const POINT_LABEL_HEIGHT = LINE_HEIGHT + getLabelHeight('value');
+// The padding leaves room for the raised minus of a negative exponent.
+const TITLE_HEIGHT = LINE_HEIGHT + SPACE.xs;
+const POINT_LABEL_HEIGHT = TITLE_HEIGHT + getLabelHeight('value');
 const ARC_HEIGHT = SPACE.xl;
 const AXIS_Y = POINT_LABEL_HEIGHT + SPACE.md + LINE_HEIGHT + ARC_HEIGHT;
 const TICK_LABEL_Y = AXIS_Y + SPACE.md;
@@ -48,10 +50,10 @@ function separateLabels(
 
 function positionPointLabels(point: PowerLinePoint, x: number, color: ColorName): Label[] {
   return [
-    { x, y: LINE_HEIGHT / 2, variant: 'note', color: 'textSecondary', children: point.title },
+    { x, y: TITLE_HEIGHT / 2, variant: 'note', color: 'textSecondary', children: point.title },
     {
       x,
-      y: (LINE_HEIGHT + POINT_LABEL_HEIGHT) / 2,
+      y: (TITLE_HEIGHT + POINT_LABEL_HEIGHT) / 2,
       variant: 'value',
       color,
       children: point.label,

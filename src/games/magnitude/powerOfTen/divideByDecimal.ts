@@ -42,20 +42,26 @@ export const divideByDecimalTemplate: QuestionTemplate<DivisionParameters> = {
     const scaledDividend = shiftDigits(dividend, decimalPlaces);
     const quotient = scaledDividend / divisorDigit;
     const division = `${formatValue(dividend)} ÷ ${formatValue(divisor)}`;
-    const scaledEquation = `${formatValue(scaledDividend)} ÷ ${divisorDigit} = ${formatValue(quotient)}`;
+    const shiftEquation = formatShiftEquation(dividend, decimalPlaces);
+    const finalEquation =
+      divisorDigit === 1
+        ? shiftEquation
+        : `${formatValue(scaledDividend)} ÷ ${divisorDigit} = ${formatValue(quotient)}`;
     return {
       prompt: `What is ${division}?`,
       answer: createDecimalAnswer(quotient),
-      explanation: `Multiply both numbers by ${formatFactor(decimalPlaces)}, and it becomes ${scaledEquation}.`,
+      explanation: `Multiply both numbers by ${formatFactor(decimalPlaces)}, so that you divide by ${divisorDigit}: ${finalEquation}.`,
       steps: [
         `Make the second number whole: ${formatShiftEquation(divisor, decimalPlaces)}.`,
-        `Do the same to the first: ${formatShiftEquation(dividend, decimalPlaces)}.`,
-        `Divide: ${scaledEquation}.`,
+        `Do the same to the first: ${shiftEquation}.`,
+        divisorDigit === 1
+          ? `Dividing by 1 leaves ${formatValue(quotient)}.`
+          : `Divide: ${finalEquation}.`,
       ],
       figure: buildShiftChart(
         dividend,
         [{ exponent: decimalPlaces }],
-        `${division} = ${scaledEquation}`,
+        `${division} = ${finalEquation}`,
       ),
       mistake: createMistake(
         shiftDigits(dividend / divisorDigit, -decimalPlaces),

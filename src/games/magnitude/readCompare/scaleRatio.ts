@@ -14,7 +14,7 @@ const SETTINGS: Settings<(large: string, small: string) => string> = [
   (large, small) =>
     `A railway costs $${large} and a bridge $${small}. The railway costs how many times as much?`,
   (large, small) =>
-    `A reservoir holds ${large} litres and a lake ${small}. The reservoir holds how many times as much?`,
+    `A reservoir holds ${large} litres and a pond ${small}. The reservoir holds how many times as much?`,
 ];
 
 export const scaleRatioTemplate: QuestionTemplate<StoryParameters & Quotient> = {

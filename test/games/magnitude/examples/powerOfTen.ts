@@ -104,7 +104,7 @@ export const POWER_OF_TEN_EXAMPLES = {
     parameters: { dividend: 0.18, divisorDigit: 2, decimalPlaces: 3 },
     prompt: 'What is 0.18 ÷ 0.002?',
     answer: '90',
-    explanation: 'Multiply both numbers by 1,000, and it becomes 180 ÷ 2 = 90.',
+    explanation: 'Multiply both numbers by 1,000, so that you divide by 2: 180 ÷ 2 = 90.',
     steps: [
       'Make the second number whole: 0.002 × 1,000 = 2.',
       'Do the same to the first: 0.18 × 1,000 = 180.',
