@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { GAME_METADATA, type GameId } from '../../src/constants/games';
 import type { Question } from '../../src/games/types';
 import type { SessionState } from '../../src/session/state';
+import { toSpokenMath } from '../../src/utils/speech';
 import { captureScreen, type CaptureOptions } from './capture';
 import { advanceClock, settlePage } from './clock';
 import { locateControl, locateText, type ControlRole } from './locators';
@@ -112,7 +113,7 @@ export class Player {
   }
 
   private async submitInput({ answer }: Question, input: string): Promise<void> {
-    if (answer.kind === 'choice') return this.pressLabels([input]);
+    if (answer.kind === 'choice') return this.pressButton(toSpokenMath(input));
     await this.pressLabels(input);
     await this.pressButton('Submit');
   }
