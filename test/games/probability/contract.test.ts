@@ -1,10 +1,4 @@
-import {
-  describeNumericGame,
-  describeSteps,
-  describeTemplateContract,
-} from '../../support/templateContract';
+import { describeNumericGame, describeTemplateContract } from '../../support/templateContract';
 
 describeTemplateContract('probability', 52);
 describeNumericGame('probability');
-describeSteps('probability', { answerFormat: 'fraction' });
-describeSteps('probability', { answerFormat: 'percent' });

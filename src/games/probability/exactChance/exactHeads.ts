@@ -106,7 +106,7 @@ function buildColumns(numbers: Numbers, symbols: string): ItemGroup[] {
     return {
       title: String(successCount),
       items,
-      note: formatCount(items.length, 'way'),
+      note: String(items.length),
       isEmphasized: isMarked,
     };
   });

@@ -10,13 +10,7 @@ import {
   listWinCounts,
   parseIntegers,
 } from './outcomes';
-import { createOutcomes, parseCondition, parseRange } from './promptParsing';
-
-/** The items that the first sentence lists, each with its `kind`. */
-function parseItems(prompt) {
-  const groups = [...prompt.split('.')[0].matchAll(/(\d+) (\w+)/g)];
-  return groups.flatMap(([, count, kind]) => createOutcomes(count, { kind }));
-}
+import { parseCondition, parseItems, parseRange } from './promptParsing';
 
 function solveSinglePick({ prompt }) {
   const [, negation, kind] = prompt.match(
@@ -42,10 +36,10 @@ function solveTable({ prompt, table }) {
   );
   const items = rows.flatMap(([rowHeading, ...counts]) =>
     counts.flatMap((count, index) =>
-      createOutcomes(count, { tags: [rowHeading, headings[index + 1]] }),
+      new Array(Number(count)).fill({ tags: [rowHeading, headings[index + 1]] }),
     ),
   );
-  const allTags = items.flatMap(({ tags }) => tags);
+  const allTags = [...headings, ...rows.map(([rowHeading]) => rowHeading)];
   const createMatcher =
     (phrase) =>
     ({ tags }) =>

@@ -1,8 +1,8 @@
 import Fraction from 'fraction.js';
 
 import { computeSum, createRange } from '../../../../src/utils/arrays';
-import { parseCondition, parseItems, removeItems } from './likelihood';
 import { computeChance, listPermutations, listRolls, parseIntegers } from './outcomes';
+import { parseCondition, parseItems, removeItems } from './promptParsing';
 
 /** A tie gives `Equally likely`, which is the wrong answer to a question that lacks that choice. */
 export function selectLikeliest(choices, computeWeight) {

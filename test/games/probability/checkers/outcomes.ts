@@ -44,16 +44,6 @@ export function listWinCounts(tryCount, numerator, denominator) {
   return listSequences(listTickets(numerator, denominator), tryCount).map(computeSum);
 }
 
-export function listBalls(redCount, blueCount, greenCount = 0) {
-  return Object.entries({ red: redCount, blue: blueCount, green: greenCount }).flatMap(
-    ([color, count]) => createRange(1, count).map(() => ({ color })),
-  );
-}
-
-export function isRed(ball) {
-  return ball.color === 'red';
-}
-
 export function computeChance(outcomes, isFavorable) {
   return new Fraction(countMatches(outcomes, isFavorable), outcomes.length);
 }
