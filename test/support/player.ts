@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { GAME_METADATA } from '../../src/constants/games';
 import { selectStimulus, selectTimeoutMs } from '../../src/session/state';
+import { toSpokenMath } from '../../src/utils/speech';
 import { getCorrectInput, getIncorrectInput } from './answers';
 import { advanceClock, getAppContext, pressButton, pressControl } from './app';
 
@@ -65,7 +66,7 @@ export async function submitAnswer({ isCorrect = true } = {}) {
   const { answer } = getSessionState().question;
   const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
   if (answer.kind === 'choice') {
-    await pressButton(input);
+    await pressButton(toSpokenMath(input));
   } else {
     await typeCharacters(input);
     await pressButton('Submit');
