@@ -7,6 +7,7 @@ import { recordAnswer } from '../../src/session/answers';
 import { getDefaultCondition } from '../../src/session/condition';
 import { createSessionState } from '../../src/session/initialState';
 import { enterNextQuestion } from '../../src/session/phases';
+import type { SessionRequest } from '../../src/session/requests';
 import type { SessionState } from '../../src/session/state';
 import { createRange } from '../../src/utils/arrays';
 import { START_TIME } from './device';
@@ -18,12 +19,16 @@ export function createCondition(gameId: GameId, level: Level, options?: GameOpti
   return { gameId, level, options: { ...getDefaultCondition(gameId).options, ...options } };
 }
 
-export function createSession(condition: Condition, seed = 1): SessionState {
+export function createRequestedSession(request: SessionRequest, seed = 1): SessionState {
   const { digitSpeedSec } = DEFAULT_SETTINGS;
   return createSessionState(
-    { id: `${condition.gameId}-${seed}`, condition, mode: 'standard', seed, digitSpeedSec },
+    { ...request, id: `${request.condition.gameId}-${seed}`, seed, digitSpeedSec },
     createInstant(START_TIME.getTime()),
   );
+}
+
+export function createSession(condition: Condition, seed = 1): SessionState {
+  return createRequestedSession({ condition, mode: 'standard' }, seed);
 }
 
 /** Searches seeds for the first question for which `selectText` gives the longest text. */
