@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { countedScoring } from '../../src/games/countedScoring';
-import * as grading from '../../src/games/grading';
+import * as mistakes from '../../src/games/mistakes';
 import { isWrite, rejectCalls } from '../storage/harness';
 import { launchApp, pressButton, relaunchApp } from '../support/app';
 import { listAnnouncements, openLink, setAppState } from '../support/device';
@@ -186,7 +186,7 @@ describe('the root error boundary', () => {
     await launchWithHistory([{ score: 9 }]);
     await startGame('percentage');
     await answerQuestions(1);
-    injectRenderError(grading, 'findMistakeMessage');
+    injectRenderError(mistakes, 'describeMistake');
     await submitAnswer();
 
     await returnHome();

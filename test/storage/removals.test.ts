@@ -6,6 +6,7 @@ import {
   createFinishedRecord,
   expectConsistentDerivedRecords,
   isKeyListing,
+  isWrite,
   launchRecordStores,
   loadAllRecords,
   rejectCalls,
@@ -43,6 +44,16 @@ describe('a delete', () => {
 
     expect([...storage.entries.keys()]).toEqual(['formatVersion']);
     expect(stores.getHistory().bests).toEqual({});
+  });
+
+  test('cancels the pending save of derived records that include the session', async () => {
+    const stores = await launchRecordStores(blockCalls(storage, isKeyListing));
+
+    stores.getHistory().saveFinishedSession(createFinishedRecord({ score: 6 }));
+    void stores.getHistory().deleteSession(HIGH_RECORD.session);
+    await stores.flushWrites();
+
+    expectConsistentDerivedRecords(await loadAllRecords(storage));
   });
 
   test('completes although the key listing rejects once', async () => {
@@ -148,6 +159,19 @@ test('Reset empties storage and every store', async () => {
   expect(storage.entries.size).toBe(0);
   expect([sessions, bests, conditionSummaries]).toEqual([[], {}, {}]);
   expect(stores.getSkills().skillStates).toEqual({});
+  expect(stores.getSettings()).toEqual(DEFAULT_SETTINGS);
+});
+
+test('a settings write that is in flight during Reset does not restore its value', async () => {
+  const slowStorage = blockCalls(storage, isWrite);
+  const stores = await launchRecordStores(slowStorage);
+  stores.updateSettings({ haptics: false });
+  await slowStorage.blockedCall;
+
+  stores.resetAllData();
+  slowStorage.releaseCalls();
+  await stores.flushWrites();
+
   expect(stores.getSettings()).toEqual(DEFAULT_SETTINGS);
 });
 
