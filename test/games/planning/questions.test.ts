@@ -2,7 +2,8 @@ import { computeSum, countMatches } from '../../../src/utils/arrays';
 import { getWeekday, listNamedEvents, PROMPT_SOLVERS, solveStep } from './promptSolvers';
 import { replayEachTemplate, replayStandardPlans, sortByKey, TEMPLATES } from './sessionReplay';
 
-const STEPS = [...replayStandardPlans(50).flat(), ...replayEachTemplate(3, 20)];
+const PLANS = replayStandardPlans(50);
+const STEPS = [...PLANS.flat(), ...replayEachTemplate(3, 20)];
 const ANTONYMS = { before: 'after', after: 'before', highest: 'lowest', lowest: 'highest' };
 
 function listSteps(templateId) {
@@ -158,6 +159,19 @@ test.each(['only if you ignore the days', 'the busiest day'])(
     expect(steps.find(isSameDay)).toBeUndefined();
   },
 );
+
+test("repeating the plan's first answer scores at most 5 points above chance at level 1", () => {
+  const steps = PLANS.filter(([{ level }]) => level === 1).flatMap(([firstStep, ...laterSteps]) =>
+    laterSteps.map((step) => ({ ...step, firstAnswer: firstStep.answer.value })),
+  );
+  const offeredSteps = steps.filter(({ answer, firstAnswer }) =>
+    answer.choices.includes(firstAnswer),
+  );
+
+  expect(computeAdvantage(offeredSteps, ({ firstAnswer }) => firstAnswer)).toBeLessThanOrEqual(
+    0.05,
+  );
+});
 
 test('every event offered as a choice is in the plan', () => {
   const listUnknownChoices = ({ answer, currentEvents }) =>

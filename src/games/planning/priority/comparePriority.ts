@@ -12,7 +12,7 @@ import {
 import { createPriorityRow, createTimeline } from '../figures';
 import { MEDIUM_PRIORITY } from '../priorities';
 import { describePriorities, formatLabel, formatLabels } from '../textFormat';
-import type { PlanTemplate } from '../types';
+import type { PlanTemplate, ScheduledEvent } from '../types';
 
 function formatChoice(id: number): string {
   return id === NO_EVENT_ID ? 'Same' : formatLabel(id);
@@ -22,13 +22,15 @@ export const comparePriorityTemplate: PlanTemplate<{ ids: readonly number[] }> =
   id: 'comparePriority',
   levels: [1, 2, 3],
   sampleParameters({ randomSource, plan, disclosure }) {
-    const events = sampleElements(randomSource, plan.events, 2);
-    const ids = listIds(sortChronologically(events));
-    const disclosedEvents = events.filter(({ id }) => disclosure.priorityIds.includes(id));
     // Only a Medium event leaves all three choices possible once its priority is disclosed.
-    const isValid =
-      disclosedEvents.length < 2 &&
-      disclosedEvents.every(({ priority }) => priority === MEDIUM_PRIORITY);
+    const isHidden = ({ id }: ScheduledEvent) => !disclosure.priorityIds.includes(id);
+    const candidates = plan.events.filter(
+      (event) => isHidden(event) || event.priority === MEDIUM_PRIORITY,
+    );
+    const hasPair = candidates.length >= 2;
+    const events = sampleElements(randomSource, hasPair ? candidates : plan.events, 2);
+    const ids = listIds(sortChronologically(events));
+    const isValid = hasPair && events.some(isHidden);
     const choices = [...listIds(events), NO_EVENT_ID];
     return { plan, ids, presentation: { choices, isValid, disclosure: { priorityIds: ids } } };
   },

@@ -52,7 +52,7 @@ export const priorityRankTemplate: PlanTemplate<{ index: number }> = {
   sampleParameters(context) {
     const { randomSource, plan } = context;
     const index = sampleInteger(randomSource, 1, 3);
-    const { event, higherEvents, tiedEvents } = rankEvents(plan.events, index);
+    const { event, tiedEvents } = rankEvents(plan.events, index);
     const mistakenId = getElement(plan.events, index).id;
     const choices = listEventChoices(context, [event.id, mistakenId]);
     const isValid = mistakenId !== event.id && hasOtherPossibleAnswer(context, index, choices);

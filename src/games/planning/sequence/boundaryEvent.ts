@@ -24,7 +24,9 @@ export const boundaryEventTemplate: PlanTemplate<{ boundary: Boundary }> = {
     const choices = listEventChoices(context, [answerId, mistakenId]);
     const canIgnoreDays = listDayIndexes(plan.events).length > 1 && mistakenId === answerId;
     const isValid =
-      !canIgnoreDays && dependsOnHiddenOrder(context, plan.events, choices, solveOrder);
+      !canIgnoreDays &&
+      !context.disclosure.timeIds.includes(answerId) &&
+      dependsOnHiddenOrder(context, plan.events, choices, solveOrder);
     const disclosure = discloseBoundary(plan, plan.events, boundary);
     return { plan, boundary, presentation: { choices, isValid, disclosure } };
   },

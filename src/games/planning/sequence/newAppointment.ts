@@ -19,7 +19,7 @@ import { attachRow } from '../orderContent';
 import { MEDIUM_PRIORITY } from '../priorities';
 import { formatEventWithStart, formatLabel } from '../textFormat';
 import type { EventList, PlanTemplate } from '../types';
-import { dependsOnHiddenOrder } from '../uncertainty';
+import { dependsOnHiddenOrder, hasHiddenTime } from '../uncertainty';
 
 interface AppointmentQuery {
   start: EventStart;
@@ -52,7 +52,8 @@ export const newAppointmentTemplate: PlanTemplate<AppointmentQuery> = {
       context,
       directions.map((side) => getAdjacentId(events, CALL_ID, side)),
     );
-    const isValid = dependsOnHiddenOrder(context, events, choices, solveOrder);
+    const isValid =
+      hasHiddenTime(context, event) && dependsOnHiddenOrder(context, events, choices, solveOrder);
     const disclosure = { timeIds: [event.id], spans: [createSpan([start, event])] };
     return { plan, start, direction, presentation: { choices, isValid, disclosure } };
   },
