@@ -1,14 +1,23 @@
 import { useMemo, useState } from 'react';
 
 import type { GameId } from '../../constants/games';
+import { parseConditionKey } from '../../session/condition';
 import type { FinishedSession } from '../../session/records';
 import { GameTheme } from '../ui/GameTheme';
 import { EmptyGameHistory } from './EmptyHistory';
 import { GameFilter } from './GameFilter';
 import { SessionList } from './SessionList';
 
-export function FilteredHistory({ sessions }: { sessions: readonly FinishedSession[] }) {
-  const [gameId, setGameId] = useState<GameId>();
+interface FilteredHistoryProps {
+  sessions: readonly FinishedSession[];
+  /** Selects the first game and trend. Undefined selects All. */
+  initialConditionKey: string | undefined;
+}
+
+export function FilteredHistory({ sessions, initialConditionKey }: FilteredHistoryProps) {
+  const [gameId, setGameId] = useState(
+    initialConditionKey ? parseConditionKey(initialConditionKey).gameId : undefined,
+  );
   const filteredSessions = useMemo(
     () => (gameId ? sessions.filter((session) => session.gameId === gameId) : sessions),
     [sessions, gameId],
@@ -21,7 +30,12 @@ export function FilteredHistory({ sessions }: { sessions: readonly FinishedSessi
         <EmptyGameHistory gameId={gameId} />
       ) : (
         // The key resets the scroll offset, the rendered rows and the selected condition.
-        <SessionList key={gameId} gameId={gameId} sessions={filteredSessions} />
+        <SessionList
+          key={gameId}
+          gameId={gameId}
+          sessions={filteredSessions}
+          initialConditionKey={initialConditionKey}
+        />
       )}
     </GameTheme>
   );

@@ -13,11 +13,12 @@ const FILTER_VALUES = [undefined, ...GAME_IDS];
 interface FilterChipProps {
   label: string;
   isSelected: boolean;
+  onSelect(): void;
   /** `centerX` is the chip's centre, measured from the start of its row. */
-  onSelect(centerX: number): void;
+  onRequestScroll(centerX: number): void;
 }
 
-function FilterChip({ label, isSelected, onSelect }: FilterChipProps) {
+function FilterChip({ label, isSelected, onSelect, onRequestScroll }: FilterChipProps) {
   const centerXRef = useRef(0);
   return (
     <ActionButton
@@ -30,8 +31,12 @@ function FilterChip({ label, isSelected, onSelect }: FilterChipProps) {
       style={styles.chip}
       onLayout={({ nativeEvent: { layout } }) => {
         centerXRef.current = layout.x + layout.width / 2;
+        if (isSelected) onRequestScroll(centerXRef.current);
       }}
-      onPress={() => onSelect(centerXRef.current)}
+      onPress={() => {
+        onRequestScroll(centerXRef.current);
+        onSelect();
+      }}
     />
   );
 }
@@ -48,9 +53,12 @@ export function GameFilter({ selectedGameId, onChange }: GameFilterProps) {
   const triggerHaptic = useHaptics();
   const scrollRef = useRef<ScrollView>(null);
 
-  function selectGame(gameId: GameId | undefined, chipCenterX: number) {
+  function scrollToChip(centerX: number) {
+    scrollRef.current?.scrollTo({ x: centerX - width / 2, animated: !isReducedMotion });
+  }
+
+  function selectGame(gameId: GameId | undefined) {
     triggerHaptic('selection');
-    scrollRef.current?.scrollTo({ x: chipCenterX - width / 2, animated: !isReducedMotion });
     onChange(gameId);
   }
 
@@ -59,7 +67,8 @@ export function GameFilter({ selectedGameId, onChange }: GameFilterProps) {
       key={gameId ?? 'all'}
       label={gameId ? GAME_METADATA[gameId].name : 'All'}
       isSelected={gameId === selectedGameId}
-      onSelect={(centerX) => selectGame(gameId, centerX)}
+      onSelect={() => selectGame(gameId)}
+      onRequestScroll={scrollToChip}
     />
   ));
 

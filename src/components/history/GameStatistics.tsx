@@ -16,13 +16,15 @@ interface GameStatisticsProps {
   /** Every session of one game, newest first. */
   gameSessions: readonly FinishedSession[];
   today: Date;
+  initialConditionKey: string | undefined;
 }
 
 export const GameStatistics = memo(function GameStatistics({
   gameSessions,
   today,
+  initialConditionKey,
 }: GameStatisticsProps) {
-  const [selectedKey, setSelectedKey] = useState<string>();
+  const [selectedKey, setSelectedKey] = useState(initialConditionKey);
   const groups = groupStandardSessions(gameSessions);
   // Falls back to the condition played last, also when the selected one loses its last session.
   const group = groups.find(({ conditionKey }) => conditionKey === selectedKey) ?? groups[0];

@@ -21,9 +21,10 @@ interface SessionListProps {
   /** The game that `sessions` is filtered to, if any. */
   gameId: GameId | undefined;
   sessions: readonly FinishedSession[];
+  initialConditionKey: string | undefined;
 }
 
-export function SessionList({ gameId, sessions }: SessionListProps) {
+export function SessionList({ gameId, sessions, initialConditionKey }: SessionListProps) {
   const today = useToday();
   const [sessionToDelete, setSessionToDelete] = useState<FinishedSession>();
   const closeDialog = () => setSessionToDelete(undefined);
@@ -36,7 +37,13 @@ export function SessionList({ gameId, sessions }: SessionListProps) {
         contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
         ListHeaderComponent={
           <View style={styles.header}>
-            {gameId && <GameStatistics gameSessions={sessions} today={today} />}
+            {gameId && (
+              <GameStatistics
+                gameSessions={sessions}
+                today={today}
+                initialConditionKey={initialConditionKey}
+              />
+            )}
             <View style={layoutStyles.splitRow}>
               <Overline role="heading">{formatCount(sessions.length, 'session')}</Overline>
               <ThemedText aria-hidden variant="caption" color="textSecondary">
