@@ -11,12 +11,15 @@ import { createMissPracticeRequest, listPracticeMisses } from '../src/session/pr
 import type { FinishedSession, Session, SessionWithItems } from '../src/session/records';
 import { createReplayRequest, type SessionRequest } from '../src/session/requests';
 import { createRecordStores } from '../src/store/recordStores';
+import { createRange, getElement } from '../src/utils/arrays';
 import { createInstant, playSampleSession, sampleChance, type SamplePlayer } from './samplePlayer';
 
-const HOUR_MS = 3_600_000;
-// At this interval, 10,000 sessions span ten years.
-const SESSION_INTERVAL_MS = 8.75 * HOUR_MS;
-const MAX_START_OFFSET_MS = 8 * HOUR_MS;
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+// From today backwards, repeated. At this rate, 10,000 sessions span ten years.
+const DAILY_SESSION_COUNTS = [2, 1, 5, 2, 4, 0, 3, 4, 3, 0, 6];
+const SESSION_INTERVAL_MS = 17 * MINUTE_MS;
+const MAX_DAILY_OFFSET_MS = 90 * MINUTE_MS;
 
 const FAVOURITE_PERCENT = 70;
 const PRACTICE_PERCENT = 10;
@@ -62,6 +65,20 @@ interface SampleHistoryOptions {
   now: Date;
 }
 
+/** Oldest first. Each day's sessions follow one another, shortly before the time of day of `now`. */
+function sampleStartTimesMs(randomSource: RandomSource, sessionCount: number, now: Date): number[] {
+  const startTimesMs: number[] = [];
+  for (let dayIndex = 0; startTimesMs.length < sessionCount; dayIndex++) {
+    const dailyCount = getElement(DAILY_SESSION_COUNTS, dayIndex % DAILY_SESSION_COUNTS.length);
+    const offsetMs = sampleInteger(randomSource, 0, MAX_DAILY_OFFSET_MS);
+    const endMs = now.getTime() - dayIndex * DAY_MS - offsetMs;
+    startTimesMs.push(
+      ...createRange(1, dailyCount).map((count) => endMs - count * SESSION_INTERVAL_MS),
+    );
+  }
+  return startTimesMs.slice(0, sessionCount).reverse();
+}
+
 function sampleFollowUpRequest(
   randomSource: RandomSource,
   record: SessionWithItems,
@@ -94,7 +111,7 @@ function sampleMaxAnswerCount(randomSource: RandomSource, { options }: Session):
   return isUnlimited ? sampleInteger(randomSource, 8, 30) : Infinity;
 }
 
-/** `progress` runs from 0 to 1 over the history, and raises the accuracy. */
+/** `progress` runs from 0 to 1 over the history, and improves accuracy and speed. */
 function createPlayer(
   randomSource: RandomSource,
   session: Session,
@@ -102,7 +119,8 @@ function createPlayer(
 ): SamplePlayer {
   return {
     randomSource,
-    accuracyPercent: sampleInteger(randomSource, 60, 76) + 20 * progress,
+    accuracyPercent: sampleInteger(randomSource, 58, 68) + 28 * progress,
+    responseTimeScale: 1 - 0.45 * progress,
     maxAnswerCount: sampleMaxAnswerCount(randomSource, session),
   };
 }
@@ -117,8 +135,7 @@ export async function writeSampleHistory(
   const randomSource = createRandomSource(seed, 'sampleHistory', 0);
   let record: SessionWithItems<FinishedSession> | undefined;
 
-  for (let index = 0; index < sessionCount; index++) {
-    const intervalStartMs = now.getTime() - (sessionCount - index) * SESSION_INTERVAL_MS;
+  for (const [index, startMs] of sampleStartTimesMs(randomSource, sessionCount, now).entries()) {
     const state = createSessionState(
       {
         seed: sampleInteger(randomSource, 0, 2 ** 31),
@@ -126,7 +143,7 @@ export async function writeSampleHistory(
         id: `sample-${index + 1}`,
         digitSpeedSec: 1,
       },
-      createInstant(intervalStartMs + sampleInteger(randomSource, 0, MAX_START_OFFSET_MS)),
+      createInstant(startMs),
     );
     const player = createPlayer(randomSource, state.session, index / sessionCount);
     record = playSampleSession(state, player);

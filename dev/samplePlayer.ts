@@ -20,6 +20,8 @@ const MAX_SPAN = 9;
 export interface SamplePlayer {
   randomSource: RandomSource;
   accuracyPercent: number;
+  /** Multiplies every response time. */
+  responseTimeScale: number;
   /** The player taps End after this many answers. */
   maxAnswerCount: number;
 }
@@ -73,9 +75,10 @@ function sampleInput({ randomSource, accuracyPercent }: SamplePlayer, answer: An
 function answerQuestion(state: SessionState, player: SamplePlayer): SessionState {
   const { answer, timeoutAnswer } = state.question;
   const input = sampleInput(player, answer);
-  const responseMs = timeoutAnswer
-    ? sampleInteger(player.randomSource, 450, 1500)
-    : sampleInteger(player.randomSource, 3000, 18_000);
+  const baseResponseMs = timeoutAnswer
+    ? sampleInteger(player.randomSource, 700, 1500)
+    : sampleInteger(player.randomSource, 6000, 24_000);
+  const responseMs = Math.round(baseResponseMs * player.responseTimeScale);
   if (answer.kind === 'choice') {
     return applyEvent(state, { type: 'selectChoice', choice: input }, responseMs);
   }

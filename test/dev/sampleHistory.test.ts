@@ -2,6 +2,7 @@ import { writeSampleHistory } from '../../dev/sampleHistory';
 import { createSampleStorage } from '../../dev/sampleStorage';
 import { GAME_IDS } from '../../src/constants/games';
 import { SESSION_MODES } from '../../src/session/records';
+import { listScheduledPractices } from '../../src/session/skillPractice';
 import { createRecordStores } from '../../src/store/recordStores';
 import { createMemoryStorage } from '../support/memoryStorage';
 
@@ -30,6 +31,14 @@ test.each([
   const sessions = await readSessions(await createPopulatedStorage(100));
 
   expect(new Set(sessions.map((session) => session[fieldName]))).toEqual(new Set(expectedValues));
+});
+
+test('sample history has a scheduled practice that is due', async () => {
+  const { skillStore, loadRecords } = createRecordStores(await createPopulatedStorage(10));
+  await loadRecords();
+  await skillStore.getState().loadSkillStates();
+
+  expect(listScheduledPractices(skillStore.getState().skillStates, '2027-01-11')).not.toEqual([]);
 });
 
 test('equal options write equal records', async () => {
