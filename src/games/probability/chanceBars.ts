@@ -15,7 +15,7 @@ export function buildShareSegments(
   });
   return [
     { ...buildSegment(count), variant },
-    { ...buildSegment(totalCount - count), variant: 'muted' },
+    { ...buildSegment(totalCount - count), variant: 'outlined' },
   ];
 }
 
@@ -23,6 +23,6 @@ export function buildShareSegments(
 export function padSegments(segments: readonly BarSegment[]): BarSegment[] {
   return [
     ...segments,
-    { value: 1 - computeSum(segments.map(({ value }) => value)), variant: 'muted' },
+    { value: 1 - computeSum(segments.map(({ value }) => value)), variant: 'outlined' },
   ];
 }

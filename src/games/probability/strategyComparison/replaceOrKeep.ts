@@ -69,7 +69,7 @@ function buildRemovalSegments(numbers: Numbers): BarSegment[] {
   return [
     buildSegment(second.count, 'tinted'),
     buildSegment(drawnTargetCount, 'dashed'),
-    buildSegment(second.totalCount - second.count, 'muted'),
+    buildSegment(second.totalCount - second.count, 'outlined'),
     buildSegment(drawnOtherCount, 'dashed'),
   ];
 }
