@@ -2,9 +2,11 @@ import type { GameId } from '../constants/games';
 import { canSetBest } from './bests';
 import { isFullSession } from './completion';
 import { parseConditionKey } from './condition';
+import { computePace } from './pace';
 import type { ConditionSummaries, ConditionSummary, FinishedSession } from './records';
 
 const RECENT_RESULT_COUNT = 3;
+const RECENT_PACE_COUNT = 5;
 
 const EMPTY_SUMMARY: ConditionSummary = {
   sessionCount: 0,
@@ -13,6 +15,7 @@ const EMPTY_SUMMARY: ConditionSummary = {
   lastPlayedAt: '',
   lastPlayOrder: 0,
   recentResults: [],
+  recentPaces: [],
   hasBest: false,
 };
 
@@ -30,6 +33,9 @@ function addToSummary(summary: ConditionSummary, session: FinishedSession): Cond
     lastPlayedAt: endedAt,
     lastPlayOrder: playOrder,
     recentResults: [result, ...summary.recentResults].slice(0, RECENT_RESULT_COUNT),
+    recentPaces: result.isFullSession
+      ? [computePace(session), ...summary.recentPaces].slice(0, RECENT_PACE_COUNT)
+      : summary.recentPaces,
     hasBest: summary.hasBest || canSetBest(session),
   };
 }
@@ -83,14 +89,22 @@ export function selectLastPlayedConditionKey(
   return selectPlayedConditions(summaries, gameId)[0]?.conditionKey;
 }
 
+/** The summary that holds the game's latest session of any mode. */
+export function selectLatestSummary(
+  summaries: ConditionSummaries,
+  gameId: GameId,
+): ConditionSummary | undefined {
+  return selectGameSummaries(summaries, gameId).sort(
+    (first, second) => second.lastPlayOrder - first.lastPlayOrder,
+  )[0];
+}
+
 /** Considers sessions of every mode. */
 export function selectLastPlayedAt(
   summaries: ConditionSummaries,
   gameId: GameId,
 ): string | undefined {
-  return selectGameSummaries(summaries, gameId).sort(
-    (first, second) => second.lastPlayOrder - first.lastPlayOrder,
-  )[0]?.lastPlayedAt;
+  return selectLatestSummary(summaries, gameId)?.lastPlayedAt;
 }
 
 /** The `playOrder` of the latest session in any game; 0 if there is none. */

@@ -128,7 +128,10 @@ export type Best = v.InferOutput<typeof bestSchema>;
 const recentResultSchema = v.object({ ...scoreTotalsEntries, isFullSession: v.boolean() });
 export type RecentResult = v.InferOutput<typeof recentResultSchema>;
 
-/** What Home and Setup need of a condition's history, so that launch reads no sessions. */
+const paceSchema = v.object({ ...scoreTotalsEntries, timePerQuestionMs: finiteSchema });
+export type Pace = v.InferOutput<typeof paceSchema>;
+
+/** What Home, Setup and Results need of a condition's history, so that launch reads no sessions. */
 const summarySchema = v.pipe(
   v.object({
     /** Standard sessions only. */
@@ -141,6 +144,8 @@ const summarySchema = v.pipe(
     lastPlayOrder: playOrderSchema,
     /** The latest three standard sessions, newest first. */
     recentResults: v.array(recentResultSchema),
+    /** The latest five full standard sessions, newest first. The first release stored none. */
+    recentPaces: v.optional(v.array(paceSchema), []),
     /** Lets launch detect a missing best. The default is false only if none can exist. */
     hasBest: v.optional(v.boolean()),
   }),

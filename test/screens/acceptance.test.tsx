@@ -131,7 +131,9 @@ test('acceptance 6: a Digit Span score of 6 leaves the best at 7', async () => {
   expect(screen.queryByText('New best')).toBeNull();
 
   await pressButton('Home');
-  expect(screen.getByLabelText('Digit Span, L1 · Start length 5, 7 digits')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('High score: Digit Span, L1 · Start length 5, 7 digits'),
+  ).toBeOnTheScreen();
 });
 
 test('acceptance 6: Level 2 has its own best', async () => {

@@ -17,7 +17,9 @@ describe('Home', () => {
   test('shows the best of the most-played condition', async () => {
     await launchWithHistory([{ score: 6 }, { score: 5 }, { level: 2, score: 10 }]);
 
-    expect(screen.getByLabelText('Percentage, L1 · 10 questions, 6 out of 10')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('High score: Percentage, L1 · 10 questions, 6 out of 10'),
+    ).toBeOnTheScreen();
   });
 
   test('updates the last played date when the app returns on the next day', async () => {

@@ -14,10 +14,12 @@ import {
 
 let storage;
 let records;
+let relaunchedRecords;
 
 beforeAll(async () => {
   storage = recordCalls(createMemoryStorage(storedEntries));
   records = await loadAllRecords(storage);
+  relaunchedRecords = await loadAllRecords(storage);
 });
 
 test('opens the settings', () => {
@@ -57,13 +59,28 @@ test('opens the unfinished session across its block boundary', () => {
   expect(items.map(({ index }) => index)).toEqual([...Array(53).keys()]);
 });
 
-test('opens the bests and summaries', () => {
+test('opens the bests', () => {
   expect(Object.keys(records.bests)).toHaveLength(6);
-  expectConsistentDerivedRecords(records);
+  expect(records.bests).toEqual(relaunchedRecords.bests);
 });
 
-test('needs no repair, and gains only the skill states', () => {
-  expect(storage.calls.filter(isWrite)).toMatchObject([{ keys: ['skillStates'] }]);
+test('opens the summaries, which lack only their paces', () => {
+  const expectedEntries = Object.entries(relaunchedRecords.conditionSummaries).map(
+    ([key, summary]) => [key, { ...summary, recentPaces: [] }],
+  );
+
+  expect(records.conditionSummaries).toEqual(Object.fromEntries(expectedEntries));
+});
+
+test('completes the derived records once the sessions have loaded', () => {
+  expectConsistentDerivedRecords(relaunchedRecords);
+});
+
+test('needs no repair, and gains only derived records', () => {
+  expect(storage.calls.filter(isWrite)).toMatchObject([
+    { keys: ['conditionSummaries'] },
+    { keys: ['skillStates'] },
+  ]);
 });
 
 test('launches without reading history', async () => {
@@ -104,5 +121,5 @@ test('saves every answer of the unfinished session when its generator has change
   const [endedRecord, ...earlierRecords] = updatedRecords.finishedRecords;
   expect(endedRecord.items).toEqual(records.activeRecord.items);
   expect(earlierRecords).toEqual(records.finishedRecords);
-  expectConsistentDerivedRecords(updatedRecords);
+  expectConsistentDerivedRecords(await loadAllRecords(updatedStorage));
 });

@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../ui/ActionButton';
 import { ClockCounterClockwiseIcon, GearSixIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ThemedText } from '../ui/ThemedText';
+import { AppMark } from './AppMark';
 
 export function HomeHeader() {
+  const { isLargeText } = useTheme();
   return (
     <View style={layoutStyles.row}>
-      <ThemedText role="heading" aria-label="Sixwit" variant="title" style={layoutStyles.fill}>
+      {!isLargeText && <AppMark />}
+      <ThemedText role="heading" variant="title" style={layoutStyles.fill}>
         Sixwit
-        <ThemedText variant="title" color="accent">
-          .
-        </ThemedText>
       </ThemedText>
       <IconButton
         label="History"
