@@ -6,17 +6,16 @@ import type { HistoryRepository } from '../services/storage/historyRepository';
 import { addToBests, isNewBest } from '../session/bests';
 import { addToSummaries, selectLastPlayOrder } from '../session/conditionSummaries';
 import type {
-  Best,
   ConditionRecords,
   FinishedSession,
   Session,
   SessionWithItems,
 } from '../session/records';
+import type { PreviousRecords } from '../session/resultSentence';
 import { createRebuilder } from './rebuilder';
 
-export interface SessionResult extends SessionWithItems<FinishedSession> {
+export interface SessionResult extends SessionWithItems<FinishedSession>, PreviousRecords {
   isNewBest: boolean;
-  previousBest: Best | undefined;
 }
 
 export type HistoryChange =
@@ -116,7 +115,13 @@ export function createHistoryStore(
           { ...addSessions(get(), [session]), sessions: sessions && [session].concat(sessions) },
         );
         const previousBest = bests[session.conditionKey];
-        return { ...record, previousBest, isNewBest: isNewBest(previousBest, session) };
+        const previousPaces = conditionSummaries[session.conditionKey]?.recentPaces ?? [];
+        return {
+          ...record,
+          previousBest,
+          previousPaces,
+          isNewBest: isNewBest(previousBest, session),
+        };
       },
 
       discardSession(session) {

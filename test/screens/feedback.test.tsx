@@ -31,7 +31,7 @@ function queryFigure({ figure }) {
 
 async function openAnswers() {
   await endSession();
-  await pressButton('Review answers');
+  await pressButton('Answers');
 }
 
 describe.each(['percentage', 'planning', 'probability', 'magnitude'])('in %s', (gameId) => {

@@ -166,7 +166,7 @@ describe('Results', () => {
   });
 
   test('a replay started from its answers ends on the same, updated Results', async () => {
-    await pressButton('Review answers');
+    await pressButton('Answers');
     await pressButton('Replay');
     await answerQuestions(2);
     await endSession();

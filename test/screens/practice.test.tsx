@@ -21,7 +21,7 @@ describe('Practise misses', () => {
     await playSourceSession({ correctCount: 1 });
     expect(queryPracticeButton()).toBeNull();
 
-    await pressButton('Review answers');
+    await pressButton('Answers');
     expect(queryPracticeButton()).toBeNull();
   });
 
@@ -36,7 +36,7 @@ describe('Practise misses', () => {
   test('on Session detail asks one question for one miss', async () => {
     await launchGame('percentage');
     await playSourceSession({ correctCount: 2, missCount: 1 });
-    await pressButton('Review answers');
+    await pressButton('Answers');
 
     await pressButton('Practise misses (1)');
     await answerQuestions(1);

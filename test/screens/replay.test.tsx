@@ -29,7 +29,7 @@ test.each(GAME_IDS)('a replay of %s asks the same questions', async (gameId) => 
   await launchGame(gameId, { choices: ['Level: 2'] });
   const expectedQuestions = await collectQuestions(3);
   await endSession();
-  await pressButton('Review answers');
+  await pressButton('Answers');
 
   await pressButton('Replay');
 

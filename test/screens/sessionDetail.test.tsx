@@ -14,7 +14,7 @@ function openDetail(overrides = {}) {
 
 async function endAndReviewSession() {
   await endSession();
-  await pressButton('Review answers');
+  await pressButton('Answers');
 }
 
 function listQuestionTitles() {

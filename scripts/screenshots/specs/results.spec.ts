@@ -1,3 +1,4 @@
+import { createRange } from '../../../src/utils/arrays';
 import { ALL_SIZES, test } from '../fixtures';
 import type { Player } from '../player';
 import { answerQuestions, createCondition, createSession } from '../sessions';
@@ -36,4 +37,34 @@ test('A higher score that is not a best', async ({ player }) => {
   await player.pressButton('Home');
   await player.pressButton('History');
   await player.captureScreen('history-not-a-best', reason);
+});
+
+test('Results of a first session with a score of 0', async ({ player }) => {
+  const session = createSession(createCondition('probability', 2));
+  const state = answerQuestions(session, 9, createRange(0, 8));
+  await player.resumeSession(state);
+  await player.answerIncorrectly(state.question);
+  await player.pressButton('Next');
+  await player.captureScreen('results-zero', 'Practise misses (10)');
+});
+
+test('Results that suggest the next level', ALL_SIZES, async ({ player }) => {
+  const condition = createCondition('percentage', 1, { questionCount: 20 });
+  const finishedSessions = [1, 2].map((seed) =>
+    answerQuestions(createSession(condition, seed), 20, [2, 4]),
+  );
+  const state = answerQuestions(createSession(condition, 3), 19, [6]);
+  await player.resumeSession(state, { finishedSessions });
+  await player.answerCorrectly(state.question);
+  await player.pressButton('Next');
+  await player.captureScreen('results-next-level', 'Try Level 2');
+});
+
+test('Results of 300 answers, after 300 sessions', async ({ player }) => {
+  const condition = createCondition('percentage', 4, { questionCount: null, calculator: true });
+  const state = answerQuestions(createSession(condition), 300, createRange(0, 299, 7));
+  await player.resumeSession(state, { sampleSessionCount: 300 });
+  await player.pressButton('End');
+  await player.pressButton('End now');
+  await player.captureScreen('results-unlimited', 'The last 20 of 300');
 });

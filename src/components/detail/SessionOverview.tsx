@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { GAME_METADATA } from '../../constants/games';
 import { useIsBest } from '../../hooks/useIsBest';
+import { useHistoryStore } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import type { FinishedSession, SessionWithItems } from '../../session/records';
+import { explainScore } from '../../session/resultSentence';
 import { formatDateTime } from '../../utils/dateFormat';
 import { PracticeButton } from '../results/PracticeButton';
 import { SessionSummary } from '../results/SessionSummary';
@@ -16,11 +18,16 @@ import { ReplayButton } from './ReplayButton';
 export function SessionOverview({ record }: { record: SessionWithItems<FinishedSession> }) {
   const { session } = record;
   const isBest = useIsBest(session);
+  const best = useHistoryStore(({ bests }) => bests[session.conditionKey]);
   const today = useToday();
 
   return (
     <>
-      <SessionSummary title={GAME_METADATA[session.gameId].name} record={record}>
+      <SessionSummary
+        title={GAME_METADATA[session.gameId].name}
+        record={record}
+        sentence={explainScore(record, best)}
+      >
         {isBest && <Badge label="Best" variant="solid" icon={TrophyIcon} />}
         <ThemedText variant="caption" color="textSecondary">
           {formatDateTime(session.endedAt, today)}

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import type { Level } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
+import { useSuggestedLevel } from '../../hooks/useSuggestedLevel';
 import type { SessionWithItems } from '../../session/records';
 import { formatShareLine } from '../../session/sessionText';
 import { navigateHome } from '../shell/navigation';
@@ -12,25 +13,47 @@ import { ArrowClockwiseIcon, CheckCircleIcon, ExportIcon, HouseIcon } from '../u
 import { layoutStyles } from '../ui/layoutStyles';
 import { PracticeButton } from './PracticeButton';
 
-export function ResultsActions({ record }: { record: SessionWithItems }) {
+interface ResultsActionsProps {
+  record: SessionWithItems;
+  onOpenAnswers(): void;
+}
+
+export function ResultsActions({ record, onOpenAnswers }: ResultsActionsProps) {
+  const { session } = record;
   const { shareService } = useServices();
   const startSession = useStartSession();
+  const suggestedLevel = useSuggestedLevel(session);
+  // After practice or a replay, the suggestion would rest on older sessions.
+  const hasSuggestion = suggestedLevel !== undefined && session.mode === 'standard';
   const rowButtonProps = { variant: 'secondary', isSmall: true, style: styles.rowButton } as const;
+
+  function playLevel(level: Level) {
+    startSession({ condition: { ...session, level }, mode: 'standard' });
+  }
 
   return (
     <View style={layoutStyles.stack}>
-      <ActionButton
-        label="Play again"
-        icon={ArrowClockwiseIcon}
-        onPress={() => startSession({ condition: record.session, mode: 'standard' })}
-      />
-      <PracticeButton record={record} />
+      <View style={styles.row}>
+        {hasSuggestion && (
+          <ActionButton
+            label={`Try Level ${suggestedLevel}`}
+            style={styles.mainButton}
+            onPress={() => playLevel(suggestedLevel)}
+          />
+        )}
+        <ActionButton
+          label="Play again"
+          icon={ArrowClockwiseIcon}
+          onPress={() => playLevel(session.level)}
+          {...(hasSuggestion ? rowButtonProps : { style: styles.mainButton })}
+        />
+        <PracticeButton record={record} {...rowButtonProps} />
+      </View>
       <View style={styles.row}>
         <ActionButton
-          label="Review"
-          aria-label="Review answers"
+          label="Answers"
           icon={CheckCircleIcon}
-          onPress={() => router.navigate(`/session/${record.session.id}`)}
+          onPress={onOpenAnswers}
           {...rowButtonProps}
         />
         <ActionButton
@@ -47,5 +70,6 @@ export function ResultsActions({ record }: { record: SessionWithItems }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  mainButton: { width: '100%' },
   rowButton: { flexGrow: 1 },
 });

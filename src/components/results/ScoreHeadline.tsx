@@ -5,7 +5,6 @@ import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { Session } from '../../session/records';
 import { formatScore } from '../../session/sessionText';
 import { toSpokenScore } from '../../utils/speech';
-import { Overline } from '../ui/Overline';
 import { ThemedText } from '../ui/ThemedText';
 
 export function ScoreHeadline({ session }: { session: Session }) {
@@ -15,31 +14,27 @@ export function ScoreHeadline({ session }: { session: Session }) {
       aria-label={`Score: ${toSpokenScore(formatScore(session))}`}
       style={styles.headline}
     >
-      <Overline>Score</Overline>
-      <View style={styles.score}>
-        <ThemedText
-          variant="score"
-          color="accent"
-          isTabular
-          maxFontSizeMultiplier={FONT_SCALE_LIMIT.score}
-        >
-          {session.score}
-        </ThemedText>
-        <ThemedText
-          variant="title"
-          color="textSecondary"
-          maxFontSizeMultiplier={FONT_SCALE_LIMIT.score}
-        >
-          {GAME_DEFINITIONS[session.gameId].scoring.formatScoreSuffix(session, session.options)}
-        </ThemedText>
-      </View>
+      <ThemedText
+        variant="score"
+        color="accent"
+        isTabular
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT.score}
+      >
+        {session.score}
+      </ThemedText>
+      <ThemedText
+        variant="title"
+        color="textSecondary"
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT.score}
+      >
+        {GAME_DEFINITIONS[session.gameId].scoring.formatScoreSuffix(session, session.options)}
+      </ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center' },
-  score: {
+  headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
-import { GAME_DEFINITIONS } from '../../games/definitions';
-import { useMissedBestText } from '../../hooks/useMissedBestText';
 import type { SessionWithItems } from '../../session/records';
 import { describeSessionCondition, listSessionLabels } from '../../session/sessionText';
 import { formatDuration } from '../../utils/dateFormat';
 import { formatAccuracy, formatNumber } from '../../utils/numberFormat';
+import { toSpokenScore } from '../../utils/speech';
 import { Badge } from '../ui/Badge';
 import { MetricPanel } from '../ui/MetricPanel';
 import { ThemedText } from '../ui/ThemedText';
@@ -18,45 +17,47 @@ import { TypeBreakdown } from './TypeBreakdown';
 interface SessionSummaryProps {
   title: string;
   record: SessionWithItems;
+  sentence: string | undefined;
+  answerStrip?: ReactNode;
+  getTypeNote?(typeId: string): string | undefined;
   /** Shown under the score, beside the session's labels. */
   children?: ReactNode;
 }
 
 /** The figures that Results and Session detail share. */
-export function SessionSummary({ title, record, children }: SessionSummaryProps) {
-  const { session, items } = record;
-  const resultText = GAME_DEFINITIONS[session.gameId].scoring.describeResult?.(items);
+export function SessionSummary({
+  title,
+  record,
+  sentence,
+  answerStrip,
+  getTypeNote,
+  children,
+}: SessionSummaryProps) {
+  const { session } = record;
   const AnswerOverview = ANSWER_OVERVIEWS[session.gameId];
-  const missedBestText = useMissedBestText(session);
 
   return (
     <View style={styles.summary}>
-      <View>
+      <View style={styles.headline}>
         <ThemedText role="heading" variant="button" isCentered>
           {title}
         </ThemedText>
         <ThemedText variant="caption" color="textSecondary" isCentered>
           {describeSessionCondition(session)}
         </ThemedText>
-      </View>
-      <View style={styles.score}>
         <ScoreHeadline session={session} />
-        {resultText !== undefined && (
-          <ThemedText isCentered style={styles.resultText}>
-            {resultText}
-          </ThemedText>
-        )}
         <View style={styles.labels}>
           {listSessionLabels(session).map((label) => (
             <Badge key={label} label={label} />
           ))}
           {children}
         </View>
-        {missedBestText !== undefined && (
-          <ThemedText variant="caption" color="textSecondary" isCentered>
-            {missedBestText}
+        {sentence !== undefined && (
+          <ThemedText isCentered aria-label={toSpokenScore(sentence)} style={styles.sentence}>
+            {sentence}
           </ThemedText>
         )}
+        {answerStrip}
       </View>
       <MetricPanel
         metrics={[
@@ -66,15 +67,20 @@ export function SessionSummary({ title, record, children }: SessionSummaryProps)
         ]}
       />
       {AnswerOverview && <AnswerOverview record={record} />}
-      <TypeBreakdown gameId={session.gameId} totalsByType={session.totalsByType} />
+      <TypeBreakdown
+        gameId={session.gameId}
+        totalsByType={session.totalsByType}
+        getNote={getTypeNote}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACE.lg },
+  summary: { gap: SPACE.md },
   // Confetti overflows this view and must cover the panels that follow.
-  score: { zIndex: 1, gap: SPACE.xs },
+  headline: { zIndex: 1 },
+  sentence: { marginTop: SPACE.xs },
   resultText: { marginBottom: SPACE.xs },
   labels: {
     flexDirection: 'row',

@@ -4,38 +4,38 @@ import type { GameId } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { Session, TypeTotals } from '../../session/records';
-import { computeAccuracy } from '../../utils/accuracy';
 import { formatSeconds } from '../../utils/dateFormat';
 import { formatAccuracy, NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Panel } from '../ui/Panel';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
 
-function TypeRow({ label, totals }: { label: string; totals: TypeTotals }) {
+interface TypeRowProps {
+  label: string;
+  totals: TypeTotals;
+  note: string | undefined;
+}
+
+function TypeRow({ label, totals, note }: TypeRowProps) {
   const { correct, answered, totalResponseMs } = totals;
   const accuracyText = formatAccuracy(totals);
   const meanTimeText = `${formatSeconds(totalResponseMs / answered)} avg`.replaceAll(
     ' ',
     NO_BREAK_SPACE,
   );
+  const spokenText = `${label}: ${correct} out of ${answered}, ${accuracyText}, ${meanTimeText}`;
 
   return (
     <View
       accessible
-      aria-label={`${label}: ${correct} out of ${answered}, ${accuracyText}, ${meanTimeText}`}
-      style={styles.row}
+      aria-label={note ? `${spokenText}, ${note}` : spokenText}
+      style={layoutStyles.splitRow}
     >
-      <View style={layoutStyles.splitRow}>
-        <ThemedText variant="label">{label}</ThemedText>
-        <ThemedText variant="caption" color="textSecondary" isTabular>
-          {`${correct}/${answered} · ${accuracyText} · ${meanTimeText}`}
-        </ThemedText>
-      </View>
-      <View aria-hidden>
-        <ProgressBar label={label} valueText={accuracyText} progress={computeAccuracy(totals)} />
-      </View>
+      <ThemedText variant="label">{label}</ThemedText>
+      <ThemedText variant="caption" color={note ? 'text' : 'textSecondary'} isTabular>
+        {`${correct}/${answered} · ${note ?? `${accuracyText} · ${meanTimeText}`}`}
+      </ThemedText>
     </View>
   );
 }
@@ -44,6 +44,8 @@ interface TypeBreakdownProps {
   title?: string;
   gameId: GameId;
   totalsByType: Session['totalsByType'];
+  /** A type's note is shown instead of its accuracy and mean time. */
+  getNote?(typeId: string): string | undefined;
 }
 
 /** Accuracy and mean time by question type. Renders nothing for a game without types. */
@@ -51,10 +53,11 @@ export function TypeBreakdown({
   title = 'By question type',
   gameId,
   totalsByType,
+  getNote,
 }: TypeBreakdownProps) {
   const rows = GAME_DEFINITIONS[gameId].questionTypes.flatMap(({ id, label }) => {
     const totals = totalsByType[id];
-    return totals ? <TypeRow key={id} label={label} totals={totals} /> : [];
+    return totals ? <TypeRow key={id} label={label} totals={totals} note={getNote?.(id)} /> : [];
   });
   if (rows.length === 0) return null;
 
@@ -66,6 +69,5 @@ export function TypeBreakdown({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.md },
-  row: { gap: SPACE.xs },
+  panel: { gap: SPACE.sm, paddingVertical: SPACE.md },
 });

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Level } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import type { Condition } from '../../games/types';
-import { useHistoryStore } from '../../hooks/useStores';
-import { buildConditionKey } from '../../session/condition';
-import { suggestLevel } from '../../session/levelSuggestion';
+import { useSuggestedLevel } from '../../hooks/useSuggestedLevel';
 import { ActionButton } from '../ui/ActionButton';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Panel } from '../ui/Panel';
@@ -17,10 +15,7 @@ interface LevelSuggestionProps {
 }
 
 export function LevelSuggestion({ condition, onAccept }: LevelSuggestionProps) {
-  const summary = useHistoryStore(
-    (state) => state.conditionSummaries[buildConditionKey(condition)],
-  );
-  const level = summary && suggestLevel(condition, summary.recentResults);
+  const level = useSuggestedLevel(condition);
   if (level === undefined) return null;
 
   return (
