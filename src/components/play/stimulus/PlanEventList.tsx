@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../../constants/theme';
 import { PRIORITY_LABELS } from '../../../games/planning/priorities';
 import type { PlanEvent, Priority } from '../../../games/types';
 import { useTheme } from '../../../hooks/useTheme';
@@ -38,19 +39,24 @@ function PlanEventRow({ event: { label, time, priority } }: { event: PlanEvent }
 
 export function PlanEventList({ events }: { events: readonly PlanEvent[] }) {
   const dates = [...new Set(events.map((event) => event.date))];
-  return dates.map((date) => (
-    <Section key={date} title={formatLongDate(date)}>
-      <RowPanel>
-        {events
-          .filter((event) => event.date === date)
-          .map((event) => (
-            <PlanEventRow key={event.label} event={event} />
-          ))}
-      </RowPanel>
-    </Section>
-  ));
+  return (
+    <View style={styles.days}>
+      {dates.map((date) => (
+        <Section key={date} title={formatLongDate(date)}>
+          <RowPanel>
+            {events
+              .filter((event) => event.date === date)
+              .map((event) => (
+                <PlanEventRow key={event.label} event={event} />
+              ))}
+          </RowPanel>
+        </Section>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  days: { gap: SPACE.sm },
   fullWidth: { width: '100%' },
 });

@@ -65,6 +65,6 @@ export function SelfPacedStimulus(props: SelfPacedStimulusProps) {
 }
 
 const styles = StyleSheet.create({
-  instruction: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  instruction: { gap: SPACE.xs, paddingTop: SPACE.sm },
   reminder: { marginTop: 'auto' },
 });
