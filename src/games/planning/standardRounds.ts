@@ -55,13 +55,7 @@ function getPrecedence({ template }: TypedTemplate): number {
   return FALLBACK_TEMPLATE_IDS.includes(template.id) ? 2 : 1;
 }
 
-export function selectStandardRound({
-  seed,
-  level,
-  options,
-  items,
-}: QuestionContext): RoundPosition {
-  const planIndex = Math.floor(items.length / QUESTIONS_PER_PLAN);
+function generateRound({ seed, level, options }: QuestionContext, planIndex: number): Round {
   const randomSource = createRandomSource(seed, 'plan', planIndex);
   const templates = listTypedTemplates(level);
 
@@ -77,9 +71,19 @@ export function selectStandardRound({
   }
 
   const rules = { listCandidates, isAllowed: leavesEnoughHidden };
-  const round = sampleUntil(
+  return sampleUntil(
     () => sampleRound({ randomSource, level, options }, rules),
     ({ length }) => length === QUESTIONS_PER_PLAN,
   );
-  return { round, index: items.length % QUESTIONS_PER_PLAN };
+}
+
+// A round is generated whole, so its later questions reuse it. No Planning option affects it.
+let cachedRound: { key: string; round: Round } | undefined;
+
+export function selectStandardRound(context: QuestionContext): RoundPosition {
+  const { seed, level, items } = context;
+  const planIndex = Math.floor(items.length / QUESTIONS_PER_PLAN);
+  const key = `${seed}:${level}:${planIndex}`;
+  if (cachedRound?.key !== key) cachedRound = { key, round: generateRound(context, planIndex) };
+  return { round: cachedRound.round, index: items.length % QUESTIONS_PER_PLAN };
 }
