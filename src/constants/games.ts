@@ -25,10 +25,15 @@ interface GameMetadata {
   tagline: string;
   /** What this game calls one question. */
   questionNoun: string;
+  /** Follows the game's rule and example on Setup. */
   instructions: string;
   levelDescriptions: Record<Level, string>;
   scoringDescription: string;
+  /** For a game whose replay can differ from the original. */
+  replayHint?: string;
 }
+
+const LURE_DEFINITION = 'A lure is a digit that comes back one step off, so it is not a match.';
 
 export const GAME_METADATA: Record<GameId, GameMetadata> = {
   digitSpan: {
@@ -36,8 +41,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
     category: 'Memory',
     tagline: 'Hold a run of digits in mind.',
     questionNoun: 'Round',
-    instructions:
-      'Watch the digits, then enter them in order. A right answer adds a digit, and two misses in a row take one away.',
+    instructions: 'A right answer adds a digit, and two misses in a row take one away.',
     levelDescriptions: {
       1: 'Digits appear one by one and stay until the last.',
       2: 'You see one digit at a time.',
@@ -46,28 +50,29 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
     },
     scoringDescription:
       'Your score is the longest run you get right. Three misses at one length end the session.',
+    replayHint: 'A replay starts with the same digits and speed. Lengths follow your answers.',
   },
   nback: {
     name: 'N-back',
     category: 'Focus',
     tagline: 'Spot the digit that comes back.',
     questionNoun: 'Trial',
-    instructions:
-      'A digit appears every 2.5 seconds. Tap Match if it is the same as the one N steps earlier.',
+    instructions: 'Digits come one at a time, every 2.5 seconds.',
     levelDescriptions: {
-      1: 'No near misses to catch you out.',
-      2: 'About 1 in 10 non-matches is a near miss, one step off.',
-      3: 'About 2 in 10 non-matches are near misses, one step off.',
-      4: 'About 3 in 10 non-matches are near misses, one step off.',
+      1: 'The gentlest: no digit is placed to trick you.',
+      2: `A few lures. ${LURE_DEFINITION}`,
+      3: `More lures. ${LURE_DEFINITION}`,
+      4: `The most lures. ${LURE_DEFINITION}`,
     },
-    scoringDescription: 'Each match you catch scores a point, and each false alarm loses one.',
+    scoringDescription:
+      'Each match you catch scores a point, and a wrong Match (a false alarm) loses one.',
   },
   percentage: {
     name: 'Percentage',
     category: 'Mental math',
     tagline: 'Work out parts, rates and prices.',
     questionNoun: 'Question',
-    instructions: 'Solve each problem at your own pace. Every answer is a whole number.',
+    instructions: 'There is no time limit, and every answer is a whole number.',
     levelDescriptions: {
       1: 'Direct problems with 10%, 25% and 50%.',
       2: 'More rates, in one or two steps.',
@@ -81,13 +86,12 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
     category: 'Order and priority',
     tagline: 'Keep track of a changing plan.',
     questionNoun: 'Question',
-    instructions:
-      'Memorise a plan, then answer five questions about it. The plan changes along the way.',
+    instructions: 'The plan is hidden during its five questions.',
     levelDescriptions: {
       1: '3 events on one day, and 1 change.',
       2: '4 events over two days, and 1 change.',
-      3: '5 events over two days, and 2 changes.',
-      4: '7 events over three days, and 3 changes.',
+      3: '5 events over two days, out of order, and 2 changes.',
+      4: '7 events over three days, out of order, and 3 changes.',
     },
     scoringDescription: 'Each right answer scores a point.',
   },
@@ -96,7 +100,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
     category: 'Chance and odds',
     tagline: 'Work out chances and compare odds.',
     questionNoun: 'Question',
-    instructions: 'Type or choose each answer at your own pace. Fractions need not be reduced.',
+    instructions: 'There is no time limit, and fractions need not be reduced.',
     levelDescriptions: {
       1: 'Count the outcomes directly.',
       2: 'Problems with a second step.',
@@ -110,8 +114,7 @@ export const GAME_METADATA: Record<GameId, GameMetadata> = {
     category: 'Large numbers',
     tagline: 'Get the zeros in the right place.',
     questionNoun: 'Question',
-    instructions:
-      'Read, scale and check large numbers at your own pace. Type digits, or 3.2e6 for 3,200,000.',
+    instructions: 'There is no time limit. Type digits, or 3.2e6 for 3,200,000.',
     levelDescriptions: {
       1: 'Whole numbers, in thousands and millions.',
       2: 'Decimals, and scales up to billions.',

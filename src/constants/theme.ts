@@ -103,6 +103,10 @@ export const SIZE = {
   progressBar: 4,
   timerBar: 8,
   digitCell: 40,
+  largeDigitCellMinWidth: 48,
+  largeDigitCellMaxWidth: 80,
+  digitTileMinWidth: 32,
+  digitTileMaxWidth: 56,
   /** At 100% text, the least width that fits the captions of an N-back trial. */
   trialCell: 33,
   switchTrack: 52,

@@ -73,7 +73,7 @@ export type FrameContent =
   | { kind: 'character'; character: string }
   /** The digits revealed so far, in `cellCount` cells. */
   | { kind: 'digitCells'; digits: string; cellCount: number }
-  /** The events revealed so far, in chronological order. */
+  /** The events revealed so far, in order of arrival; those of one day are consecutive. */
   | { kind: 'plan'; events: readonly PlanEvent[] }
   | { kind: 'planChanges'; changes: readonly PlanChange[] };
 
@@ -83,6 +83,8 @@ export interface Frame {
   durationMs: number | null;
   /** Spoken by a screen reader when the frame appears. */
   announcement?: string;
+  /** The position in a sequence, such as `Digit 2 of 4`. A blank has that of the digit after it. */
+  positionText?: string;
 }
 
 /** A run of frames under one instruction and, if every frame is timed, one timer bar. */
@@ -128,8 +130,6 @@ export interface Question extends QuestionContent {
   restoreStimuli?: readonly Stimulus[];
   /** If set, the question ends with its stimuli, and no response is graded as this answer. */
   timeoutAnswer?: string;
-  /** Short lines of session status, shown under the answer field. */
-  statusNotes?: readonly string[];
 }
 
 export interface PracticeTarget {

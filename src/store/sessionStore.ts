@@ -52,7 +52,8 @@ export function createSessionStore(
         ...request,
         id: idService.createSessionId(),
         seed: request.seed ?? idService.createSeed(),
-        digitSpeedSec: records.settingsStore.getState().settings.digitSpeedSec,
+        digitSpeedSec:
+          request.digitSpeedSec ?? records.settingsStore.getState().settings.digitSpeedSec,
       };
       const sessionState = createSessionState(parameters, readClock());
       set({ sessionState });

@@ -1,3 +1,5 @@
+import { generateNextQuestion } from '../../../src/session/questions';
+import { getElement } from '../../../src/utils/arrays';
 import { toSpokenDigits } from '../../../src/utils/speech';
 import { ALL_SIZES, test } from '../fixtures';
 import { answerQuestions, createCondition, createSession, getMistakenInput } from '../sessions';
@@ -35,6 +37,34 @@ test('Digit Span Level 3', async ({ player }) => {
   await player.startGame('digitSpan', 3);
   await player.waitForText('Keep the digits in mind.');
   await player.captureScreen('digitSpan-level-3-delay', 'Keep the digits in mind.');
+});
+
+test('Digit Span errors, up to the last feedback', ALL_SIZES, async ({ player }) => {
+  const condition = createCondition('digitSpan', 1, { startLength: 5 });
+  const startState = answerQuestions(createSession(condition), 2);
+  const rounds: [string, (digits: string) => string][] = [
+    ['swapped', (digits) => digits.replace(/(.)(?!\1)(.)/, '$2$1')],
+    ['missing', (digits) => `${digits.slice(0, 2)}0${digits.slice(4)}`],
+    ['recovered', (digits) => digits],
+    ['session-over', (digits) => `${digits.slice(1)}0`],
+  ];
+  await player.resumeSession(startState);
+
+  let { items, question } = startState;
+  for (const [name, buildInput] of rounds) {
+    const input = buildInput(question.answer.value);
+    const isCorrect = input === question.answer.value;
+    await player.waitForText('Submit');
+    await player.pressLabels(input);
+    await player.pressButton('Submit');
+    await player.captureScreen(`digitSpan-${name}`, isCorrect ? 'Correct' : 'Incorrect');
+    await player.pressButton('Next');
+    items = [...items, { ...getElement(items, 0), isCorrect }];
+    question = generateNextQuestion({ session: startState.session, items }) ?? question;
+  }
+  await player.pressButton(/answers$/i);
+  await player.pressControl('switch', 'Misses only');
+  await player.captureScreen('digitSpan-session-detail', 'Misses only');
 });
 
 test('Digit Span with 20 digits', ALL_SIZES, async ({ page, player }) => {

@@ -1,12 +1,19 @@
-import { GAME_IDS, GAME_METADATA } from '../../../src/constants/games';
-import { ALL_SIZES, test } from '../fixtures';
+import { expect } from '@playwright/test';
+
+import { GAME_IDS } from '../../../src/constants/games';
+import { describeRule } from '../../../src/games/rules';
+import { getDefaultCondition } from '../../../src/session/condition';
+import { ALL_TEXT_SIZES, test } from '../fixtures';
+import { locateText } from '../locators';
 import { answerQuestions, createCondition, createSession } from '../sessions';
 
-test('Setup of each game before its first run', ALL_SIZES, async ({ player }) => {
+test('Setup of each game before its first run', ALL_TEXT_SIZES, async ({ page, player }) => {
   await player.launchApp();
   for (const gameId of GAME_IDS) {
     await player.openSetup(gameId);
-    await player.captureScreen(`setup-${gameId}`, GAME_METADATA[gameId].tagline);
+    const rule = describeRule(getDefaultCondition(gameId));
+    await expect(locateText(page, rule)).toBeInViewport({ ratio: 0.99 });
+    await player.captureScreen(`setup-${gameId}`, rule);
     await player.pressButton('Back');
   }
 });
@@ -19,4 +26,6 @@ test('Setup with a best and a level suggestion', async ({ player }) => {
   await player.launchApp({ finishedSessions });
   await player.openSetup('probability');
   await player.captureScreen('setup-level-suggestion', 'Try Level 3');
+  await player.pressButton('How to play');
+  await player.captureScreen('setup-how-to-play', describeRule(condition));
 });

@@ -1,7 +1,7 @@
-import { memo } from 'react';
+import { memo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAME_METADATA } from '../../constants/games';
+import { GAME_METADATA, type GameId } from '../../constants/games';
 import { BORDER_WIDTH, SPACE } from '../../constants/theme';
 import { findTypeLabel } from '../../games/definitions';
 import type { Item } from '../../games/item';
@@ -9,6 +9,7 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { regenerateQuestion } from '../../session/questions';
 import type { Session, SessionWithItems } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
+import { AlignedDigits } from '../digitSpan/AlignedDigits';
 import { FigureView } from '../figures/FigureView';
 import { AnswerLine } from '../ui/AnswerLine';
 import { DataTable } from '../ui/DataTable';
@@ -29,6 +30,25 @@ function formatItemTitle({ gameId }: Session, { index, type }: Item): string {
     .join(' · ');
 }
 
+function AnswerLines({ item }: { item: Item }) {
+  return (
+    <>
+      <AnswerLine label="Your answer" answer={item.givenAnswer ?? 'No response'} variant="label" />
+      <AnswerLine
+        label="Correct answer"
+        answer={item.correctAnswer}
+        variant="label"
+        color="success"
+      />
+    </>
+  );
+}
+
+/** The games that draw the two answers, in place of `AnswerLines`. */
+const ANSWER_COMPARISONS: Partial<Record<GameId, ComponentType<{ item: Item; width: number }>>> = {
+  digitSpan: AlignedDigits,
+};
+
 interface ItemPanelProps {
   record: SessionWithItems;
   item: Item;
@@ -45,10 +65,7 @@ export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: I
     figure,
     steps,
   } = regenerateQuestion(record, item) ?? {};
-  const answerProps = {
-    variant: 'label',
-    isDigitSequence: session.gameId === 'digitSpan',
-  } as const;
+  const AnswerComparison = ANSWER_COMPARISONS[session.gameId] ?? AnswerLines;
   return (
     <>
       <StimulusSections stimuli={isIsolated ? restoreStimuli : stimuli} />
@@ -72,17 +89,7 @@ export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: I
               {formatSeconds(item.responseMs)}
             </ThemedText>
           </View>
-          <AnswerLine
-            label="Your answer"
-            answer={item.givenAnswer ?? 'No response'}
-            {...answerProps}
-          />
-          <AnswerLine
-            label="Correct answer"
-            answer={item.correctAnswer}
-            color="success"
-            {...answerProps}
-          />
+          <AnswerComparison item={item} width={figureWidth} />
         </View>
         <Explanation reason={item.explanation} steps={steps} />
       </RowPanel>

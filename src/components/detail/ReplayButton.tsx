@@ -1,3 +1,4 @@
+import { GAME_METADATA } from '../../constants/games';
 import { useStartSession } from '../../hooks/useStartSession';
 import type { Session } from '../../session/records';
 import { createReplayRequest } from '../../session/requests';
@@ -16,13 +17,17 @@ export function ReplayButton({ session }: { session: Session }) {
     );
   }
 
+  const { replayHint } = GAME_METADATA[session.gameId];
   return (
-    <ActionButton
-      label="Replay"
-      accessibilityHint="Plays the same questions again"
-      icon={RepeatIcon}
-      variant="secondary"
-      onPress={() => startSession(request)}
-    />
+    <>
+      <ActionButton
+        label="Replay"
+        accessibilityHint={replayHint ?? 'Plays the same questions again'}
+        icon={RepeatIcon}
+        variant="secondary"
+        onPress={() => startSession(request)}
+      />
+      {replayHint !== undefined && <IconNote icon={InfoIcon}>{replayHint}</IconNote>}
+    </>
   );
 }

@@ -19,7 +19,7 @@ interface FeedbackPanelProps {
 
 export function FeedbackPanel({ item, mistakeMessage, lessonButton }: FeedbackPanelProps) {
   const { isCorrect, givenAnswer, correctAnswer, explanation } = item;
-  const { answer, steps } = useSessionState(({ question }) => question);
+  const steps = useSessionState(({ question }) => question.steps);
 
   return (
     <RowPanel>
@@ -34,13 +34,7 @@ export function FeedbackPanel({ item, mistakeMessage, lessonButton }: FeedbackPa
         </View>
         {mistakeMessage !== undefined && <MathText>{mistakeMessage}</MathText>}
       </View>
-      <AnswerLine
-        label="Correct answer"
-        answer={correctAnswer}
-        variant="heading"
-        color="success"
-        isDigitSequence={answer.kind === 'digits'}
-      />
+      <AnswerLine label="Correct answer" answer={correctAnswer} variant="heading" color="success" />
       <Explanation reason={explanation} steps={steps} action={lessonButton} />
     </RowPanel>
   );

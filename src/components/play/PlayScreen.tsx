@@ -2,10 +2,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import type { GameId } from '../../constants/games';
 import { usePauseOnInterruption } from '../../hooks/usePauseOnInterruption';
 import { useSessionTimer } from '../../hooks/useSessionTimer';
 import { useDispatchEvent, useSessionState } from '../../hooks/useStores';
 import { isPaused } from '../../session/state';
+import { SpanFeedback } from '../digitSpan/SpanFeedback';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { EndDialog } from './EndDialog';
 import { FeedbackView } from './FeedbackView';
@@ -16,11 +18,17 @@ import { StimulusView } from './stimulus/StimulusView';
 
 const PHASE_VIEWS = { stimulus: StimulusView, answer: QuestionView, feedback: FeedbackView };
 
+/** The games that replace one of `PHASE_VIEWS`. */
+const GAME_PHASE_VIEWS: Partial<Record<GameId, Partial<typeof PHASE_VIEWS>>> = {
+  digitSpan: { feedback: SpanFeedback },
+};
+
 function CurrentPhaseView() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const phaseKind = useSessionState((state) => state.phase.kind);
+  const gameId = useSessionState(({ session }) => session.gameId);
   if (phaseKind === 'finished') return null;
-  const PhaseView = PHASE_VIEWS[phaseKind];
+  const PhaseView = GAME_PHASE_VIEWS[gameId]?.[phaseKind] ?? PHASE_VIEWS[phaseKind];
   return <PhaseView />;
 }
 

@@ -3,23 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GameId, Level } from '../../constants/games';
 import { GUIDE_LESSONS } from '../../games/guides';
-import { useHistoryStore } from '../../hooks/useStores';
-import { selectLastPlayedAt } from '../../session/conditionSummaries';
+import { useHasPlayed } from '../../hooks/useHasPlayed';
 import { ActionButton } from '../ui/ActionButton';
 import { IconNote } from '../ui/IconNote';
 import { BookOpenIcon, InfoIcon } from '../ui/icons';
 
 /** Renders nothing for a game without a guide. */
 export function GuideButton({ gameId, level }: { gameId: GameId; level: Level }) {
-  const isFirstRun = useHistoryStore(
-    (state) => selectLastPlayedAt(state.conditionSummaries, gameId) === undefined,
-  );
+  const hasPlayed = useHasPlayed(gameId);
 
   if (!GUIDE_LESSONS[gameId]) return null;
 
   return (
     <>
-      {isFirstRun && (
+      {!hasPlayed && (
         <View style={styles.reminder}>
           <IconNote icon={InfoIcon}>First run? Review the guide before you start.</IconNote>
         </View>

@@ -1,26 +1,22 @@
 import { useState } from 'react';
 
-import { GAME_METADATA, LEVELS, type GameId, type Level } from '../../constants/games';
-import { GAME_DEFINITIONS } from '../../games/definitions';
-import type { OptionField, OptionValue } from '../../games/types';
+import { GAME_METADATA, type GameId, type Level } from '../../constants/games';
+import { TUTORIAL_BUILDERS } from '../../games/tutorials';
+import { useHasPlayed } from '../../hooks/useHasPlayed';
 import { useLastPlayedCondition } from '../../hooks/useLastPlayedCondition';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useTheme } from '../../hooks/useTheme';
 import { buildConditionKey } from '../../session/condition';
+import { TutorialScreen } from '../tutorial/TutorialScreen';
 import { ActionButton } from '../ui/ActionButton';
 import { BackHeader } from '../ui/BackHeader';
+import { InfoIcon } from '../ui/icons';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScrollBody } from '../ui/ScrollBody';
-import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { ThemedText } from '../ui/ThemedText';
 import { ConditionBest } from './ConditionBest';
-import { GameTitle } from './GameTitle';
+import { ConditionControls } from './ConditionControls';
 import { GuideButton } from './GuideButton';
-import { LevelSuggestion } from './LevelSuggestion';
-import { OptionControl } from './OptionControl';
-
-const LEVEL_SEGMENTS = LEVELS.map((level) => ({ value: level, label: String(level) }));
+import { RulePanel } from './RulePanel';
 
 interface SetupScreenProps {
   gameId: GameId;
@@ -29,63 +25,62 @@ interface SetupScreenProps {
 }
 
 export function SetupScreen({ gameId, initialLevel }: SetupScreenProps) {
-  const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
   const { canPinTallFooter } = useTheme();
   const startSession = useStartSession();
+  const hasPlayed = useHasPlayed(gameId);
   const lastCondition = useLastPlayedCondition(gameId);
   const [condition, setCondition] = useState({
     ...lastCondition,
     level: initialLevel ?? lastCondition.level,
   });
+  const [isRuleExpanded, setIsRuleExpanded] = useState(false);
+  const [isTutorialOpen, setIsTutorialOpen] = useState(false);
+  const buildTutorial = TUTORIAL_BUILDERS[gameId];
 
-  function setLevel(level: Level) {
-    setCondition({ ...condition, level });
+  function handleStart() {
+    setIsTutorialOpen(false);
+    startSession({ condition, mode: 'standard' });
   }
 
-  function setOption({ key }: OptionField, value: OptionValue) {
-    setCondition({ ...condition, options: { ...condition.options, [key]: value } });
+  if (buildTutorial && isTutorialOpen) {
+    return (
+      <TutorialScreen
+        tutorial={buildTutorial(condition.options)}
+        condition={condition}
+        onClose={() => setIsTutorialOpen(false)}
+        onStart={handleStart}
+      />
+    );
   }
-
   return (
-    <ScreenFrame header={<BackHeader />}>
+    <ScreenFrame header={<BackHeader title={GAME_METADATA[gameId].name} />}>
       <ScrollBody
         footer={
           <>
             {canPinTallFooter && <GuideButton gameId={gameId} level={condition.level} />}
-            <ActionButton
-              label="Start"
-              onPress={() => startSession({ condition, mode: 'standard' })}
-            />
+            <ActionButton label="Start" onPress={handleStart} />
           </>
         }
       >
-        <GameTitle gameId={gameId} />
+        {hasPlayed && (
+          <ActionButton
+            label="How to play"
+            icon={InfoIcon}
+            variant="plain"
+            isSmall
+            aria-expanded={isRuleExpanded}
+            onPress={() => setIsRuleExpanded(!isRuleExpanded)}
+          />
+        )}
+        {(!hasPlayed || isRuleExpanded) && (
+          <RulePanel
+            condition={condition}
+            onOpenTutorial={buildTutorial && (() => setIsTutorialOpen(true))}
+          />
+        )}
         {!canPinTallFooter && <GuideButton gameId={gameId} level={condition.level} />}
-        <Section title="Level">
-          <SegmentedControl
-            label="Level"
-            segments={LEVEL_SEGMENTS}
-            value={condition.level}
-            onChange={setLevel}
-          />
-          <ThemedText variant="caption" color="textSecondary">
-            {levelDescriptions[condition.level]}
-          </ThemedText>
-          <LevelSuggestion condition={condition} onAccept={setLevel} />
-        </Section>
-        {GAME_DEFINITIONS[gameId].optionFields.map((field) => (
-          <OptionControl
-            key={field.key}
-            field={field}
-            value={condition.options[field.key]}
-            onChange={(value) => setOption(field, value)}
-          />
-        ))}
+        <ConditionControls condition={condition} onChange={setCondition} />
         <ConditionBest conditionKey={buildConditionKey(condition)} />
-        <Section title="How to play">
-          <ThemedText>{instructions}</ThemedText>
-          <ThemedText>{scoringDescription}</ThemedText>
-        </Section>
       </ScrollBody>
     </ScreenFrame>
   );

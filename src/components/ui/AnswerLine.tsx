@@ -1,20 +1,17 @@
 import { View } from 'react-native';
 
-import { toSpokenDigits, toSpokenMath } from '../../utils/speech';
+import { toSpokenMath } from '../../utils/speech';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
 
 interface AnswerLineProps extends Pick<ThemedTextProps, 'variant' | 'color'> {
   label: string;
   answer: string;
-  /** `answer` is spoken digit by digit, not as a number. */
-  isDigitSequence: boolean;
 }
 
-export function AnswerLine({ label, answer, isDigitSequence, ...textProps }: AnswerLineProps) {
-  const spokenAnswer = isDigitSequence ? toSpokenDigits(answer) : toSpokenMath(answer);
+export function AnswerLine({ label, answer, ...textProps }: AnswerLineProps) {
   return (
-    <View accessible aria-label={`${label}: ${spokenAnswer}`} style={layoutStyles.splitRow}>
+    <View accessible aria-label={`${label}: ${toSpokenMath(answer)}`} style={layoutStyles.splitRow}>
       <ThemedText color="textSecondary">{label}</ThemedText>
       <ThemedText isTabular {...textProps}>
         {answer}

@@ -8,7 +8,13 @@ import { CaretLeftIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
-export function BackHeader({ title, action }: { title?: string; action?: ReactNode }) {
+interface BackHeaderProps {
+  title?: string;
+  action?: ReactNode;
+  onBack?(): void;
+}
+
+export function BackHeader({ title, action, onBack = navigateBack }: BackHeaderProps) {
   const { isLargeText } = useTheme();
   // Equal side columns centre the title; large text needs their width instead.
   const sideStyle = !isLargeText && layoutStyles.fill;
@@ -16,7 +22,7 @@ export function BackHeader({ title, action }: { title?: string; action?: ReactNo
   return (
     <View style={layoutStyles.row}>
       <View style={[sideStyle, styles.leading]}>
-        <IconButton label="Back" icon={CaretLeftIcon} onPress={navigateBack} />
+        <IconButton label="Back" icon={CaretLeftIcon} onPress={onBack} />
       </View>
       {title !== undefined && (
         <ThemedText role="heading" variant="button" style={isLargeText && layoutStyles.fill}>

@@ -21,15 +21,16 @@ function createCumulativeFrames(digits: string, digitDurationMs: number): Frame[
   ];
 }
 
-/** A blank follows each digit, so that a repeated digit reads as two. */
+/** Blanks separate the digits, so that a repeated digit reads as two. */
 function createSingleDigitFrames(digits: string, digitDurationMs: number): Frame[] {
-  return [
-    createBlankFrame(LEAD_IN_MS),
-    ...[...digits].flatMap((digit) => [
-      createCharacterFrame(digit, digitDurationMs),
-      createBlankFrame(BLANK_MS),
-    ]),
-  ];
+  const digitFrames = [...digits].flatMap((digit, index) => {
+    const positionText = `Digit ${index + 1} of ${digits.length}`;
+    return [
+      { ...createBlankFrame(index === 0 ? LEAD_IN_MS : BLANK_MS), positionText },
+      { ...createCharacterFrame(digit, digitDurationMs), positionText },
+    ];
+  });
+  return [...digitFrames, createBlankFrame(BLANK_MS)];
 }
 
 function createDelayStimulus(): Stimulus {

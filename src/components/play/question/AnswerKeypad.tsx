@@ -6,15 +6,9 @@ import { gradeAnswer } from '../../../games/grading';
 import { getSymbolKeys } from '../../../games/keypadLayout';
 import type { TypedAnswerSpec } from '../../../games/types';
 import { useDispatchEvent, useSessionState } from '../../../hooks/useStores';
-import { useTheme } from '../../../hooks/useTheme';
 import { ActionKey } from '../../ui/ActionButton';
 import { KeyGrid } from '../../ui/KeyGrid';
-
-const DIGIT_ROWS = [
-  ['1', '2', '3'],
-  ['4', '5', '6'],
-  ['7', '8', '9'],
-];
+import { DigitKeys } from './DigitKeys';
 
 function SubmitButton() {
   const dispatchEvent = useDispatchEvent();
@@ -40,7 +34,6 @@ export function AnswerKeypad({
   answer: TypedAnswerSpec;
   children?: ReactNode;
 }) {
-  const { isCompact } = useTheme();
   const dispatchEvent = useDispatchEvent();
   const { topRow, cornerKey } = getSymbolKeys(answer);
 
@@ -53,11 +46,7 @@ export function AnswerKeypad({
   return (
     <>
       {topRow.length > 0 && <KeyGrid rows={[topRow]} isShort onKeyPress={handleKeyPress} />}
-      <KeyGrid
-        rows={[...DIGIT_ROWS, [cornerKey, '0', 'backspace']]}
-        isShort={isCompact}
-        onKeyPress={handleKeyPress}
-      />
+      <DigitKeys cornerKey={cornerKey} onKeyPress={handleKeyPress} />
       {children}
       <SubmitButton />
     </>

@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
-import { useDispatchEvent } from '../../../hooks/useStores';
 import { toSpokenMath } from '../../../utils/speech';
 import { ActionButton } from '../../ui/ActionButton';
 
-export function ChoiceButtons({ choices }: { choices: readonly string[] }) {
-  const dispatchEvent = useDispatchEvent();
+interface ChoiceButtonsProps {
+  choices: readonly string[];
+  onSelect(choice: string): void;
+}
+
+export function ChoiceButtons({ choices, onSelect }: ChoiceButtonsProps) {
   return choices.map((choice) => (
     <ActionButton
       key={choice}
@@ -14,7 +17,7 @@ export function ChoiceButtons({ choices }: { choices: readonly string[] }) {
       aria-label={toSpokenMath(choice)}
       variant="choice"
       style={styles.choice}
-      onPress={() => dispatchEvent({ type: 'selectChoice', choice })}
+      onPress={() => onSelect(choice)}
     />
   ));
 }

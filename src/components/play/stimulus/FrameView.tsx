@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import type { FrameContent } from '../../../games/types';
+import { DigitCells } from '../../digitSpan/DigitCells';
 import { Panel } from '../../ui/Panel';
 import { ThemedText } from '../../ui/ThemedText';
-import { DigitCells } from '../DigitCells';
 import { PlanChangeList } from './PlanChangeList';
 import { PlanEventList } from './PlanEventList';
 

@@ -3,6 +3,7 @@ import { useEffect, type ComponentType } from 'react';
 import type { GameId } from '../../../constants/games';
 import { useServices, useSessionState } from '../../../hooks/useStores';
 import { isResuming, selectFrame, selectStimulus } from '../../../session/state';
+import { SpanStimulus } from '../../digitSpan/SpanStimulus';
 import { TrialStimulus } from '../../nback/TrialStimulus';
 import { FrameView } from './FrameView';
 import { ResumeNotice } from './ResumeNotice';
@@ -11,6 +12,7 @@ import { TimedStimulus, type TimedStimulusProps } from './TimedStimulus';
 
 /** The games that add a status or controls to `TimedStimulus`. */
 const TIMED_LAYOUTS: Partial<Record<GameId, ComponentType<TimedStimulusProps>>> = {
+  digitSpan: SpanStimulus,
   nback: TrialStimulus,
 };
 

@@ -1,0 +1,19 @@
+import type { GameId } from '../constants/games';
+import { formatCount } from '../utils/numberFormat';
+import { DEFAULT_STEPS_BACK } from './nback/constants';
+import type { Condition, GameOptions } from './types';
+
+const RULE_BUILDERS: Record<GameId, (options: GameOptions) => string> = {
+  digitSpan: () => 'Watch the digits, then enter them in the same order.',
+  nback: ({ stepsBack = DEFAULT_STEPS_BACK }) =>
+    `Tap Match when a digit is the same as the one ${formatCount(stepsBack, 'step')} earlier.`,
+  percentage: () => 'Work out each problem, then type the answer.',
+  planning: () => 'Memorise a plan, then answer questions as it changes.',
+  probability: () => 'Work out the chances, then type or choose the answer.',
+  magnitude: () => 'Read, scale and check large numbers.',
+};
+
+/** The one sentence that a new player needs. */
+export function describeRule({ gameId, options }: Condition): string {
+  return RULE_BUILDERS[gameId](options);
+}
