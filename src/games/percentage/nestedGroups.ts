@@ -12,6 +12,8 @@ const SECOND_RATES = [10, 20, 25, 30, 40, 50, 75];
 interface NestedGroups extends SettingRanges {
   /** The whole group, its subgroup, and the subgroup of that. */
   names: readonly [string, string, string];
+  /** The members of the subgroup, in the plural. */
+  subgroupNoun: string;
   describeRates(parameters: TwoRateParameters): string;
   partQuestion: string;
   baseQuestion: string;
@@ -21,6 +23,7 @@ export const NESTED_GROUPS: readonly NestedGroups[] = [
   {
     baseRange: [40, 400, 10],
     names: ['Staff', 'Cyclists', 'Daily'],
+    subgroupNoun: 'cyclists',
     describeRates: ({ firstRate, secondRate }) =>
       `At a firm, ${firstRate}% of the staff cycle to work, and ${secondRate}% of those cycle daily.`,
     partQuestion: 'How many cycle daily?',
@@ -29,6 +32,7 @@ export const NESTED_GROUPS: readonly NestedGroups[] = [
   {
     baseRange: [80, 600, 20],
     names: ['Applicants', 'Interviewed', 'Offers'],
+    subgroupNoun: 'interviewees',
     describeRates: ({ firstRate, secondRate }) =>
       `A college interviews ${firstRate}% of its applicants, and ${secondRate}% of those get an offer.`,
     partQuestion: 'How many get an offer?',
@@ -37,6 +41,7 @@ export const NESTED_GROUPS: readonly NestedGroups[] = [
   {
     baseRange: [120, 800, 20],
     names: ['Visitors', 'Enter the shop', 'Buy'],
+    subgroupNoun: 'shop’s visitors',
     describeRates: ({ firstRate, secondRate }) =>
       `At a zoo, ${firstRate}% of the visitors enter the shop, and ${secondRate}% of those buy a gift.`,
     partQuestion: 'How many buy a gift?',

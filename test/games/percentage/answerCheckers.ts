@@ -46,8 +46,8 @@ export const ANSWER_CHECKERS = {
     part * 10_000 === outerRate * innerRate * base,
 
   rateFromPart: (rate, { amounts: [base, part] }) => isPart(part, rate, base),
-  rateFromTwoCounts: (rate, { amounts: [part, remainder] }) =>
-    rate * remainder === (100 - rate) * part,
+  rateFromTwoCounts: (rate, { amounts: [part, ...otherCounts] }) =>
+    rate * computeSum(otherCounts) === (100 - rate) * part,
   rateFromTable: (rate, { rowNumbers: [part], tableNumbers }) =>
     isPart(part, rate, computeSum(tableNumbers)),
   complementRate: (rate, { amounts: [base, part] }) => isPart(base - part, rate, base),

@@ -1,5 +1,7 @@
 // Each checker takes a common wrong answer, the result of `parsePrompt` and the feedback's message,
 // and holds if the faulty method that the message names gives that answer.
+import { computeSum } from '../../../src/utils/arrays';
+
 const checkPartOnly = (value, { rates: [rate], amounts: [amount] }) =>
   value * 100 === rate * amount;
 const checkRateAdded = (value, { rates: [rate], amounts: [amount] }) =>
@@ -38,7 +40,8 @@ export const MISTAKE_CHECKERS = {
     value * 100 === innerRate * base,
 
   rateFromPart: (value, { amounts: [base, part] }) => value * part === base,
-  rateFromTwoCounts: (value, { amounts: [part, remainder] }) => value * remainder === part * 100,
+  rateFromTwoCounts: (value, { amounts: [part, ...otherCounts] }) =>
+    value * computeSum(otherCounts) === part * 100,
   rateFromTable: (value, { rowNumbers: [part] }) => value === part,
   complementRate: (value, { amounts: [base, part] }) => value * base === part * 100,
   markupRate: (value, { amounts: [cost, price] }) => value * cost === price * 100,

@@ -80,6 +80,12 @@ test.each(TEMPLATES)('copying a number from the prompt rarely answers $id', ({ i
   expect(computeMatchRatio(getTemplateSample('percentage', id), isCopyable)).toBeLessThan(0.2);
 });
 
+test('no rate is asked of two equal counts', () => {
+  const hasEqualCounts = (question) => new Set(parsePrompt(question).amounts).size === 1;
+
+  expect(getTemplateSample('percentage', 'rateFromTwoCounts').find(hasEqualCounts)).toBeUndefined();
+});
+
 test('a team plays at most 60 games', () => {
   const gameCounts = listPromptData(/ games/).flatMap(({ amounts }) => amounts);
 

@@ -71,8 +71,16 @@ export const baseBeforeTwoCutsTemplate: QuestionTemplate<TwoRateParameters> = {
       unit,
       explanation: describeTwoReversals(resultRates, base),
       steps: [
-        ...buildBaseSteps(100 - secondRate, intermediate, `Undo the last ${secondRate}%.`),
-        ...buildBaseSteps(100 - firstRate, base, `Undo the first ${firstRate}%.`),
+        ...buildBaseSteps(
+          100 - secondRate,
+          intermediate,
+          `Undo the last ${secondRate}%, which left ${100 - secondRate}%.`,
+        ),
+        ...buildBaseSteps(
+          100 - firstRate,
+          base,
+          `Undo the first ${firstRate}%, which left ${100 - firstRate}%.`,
+        ),
       ],
       figure: buildStageFigure({
         base,

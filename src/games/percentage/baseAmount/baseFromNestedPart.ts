@@ -12,7 +12,7 @@ export const baseFromNestedPartTemplate: QuestionTemplate<TwoRateParameters> = {
   lessonId: 'reverseSequences',
   sampleParameters: sampleNestedParameters,
   buildContent(parameters) {
-    const { describeRates, baseQuestion } = getSetting(NESTED_GROUPS, parameters);
+    const { subgroupNoun, describeRates, baseQuestion } = getSetting(NESTED_GROUPS, parameters);
     const { firstRate, secondRate, base } = parameters;
     const subgroupSize = computePart(firstRate, base);
     const result = computePart(secondRate, subgroupSize);
@@ -21,13 +21,13 @@ export const baseFromNestedPartTemplate: QuestionTemplate<TwoRateParameters> = {
       answer: base,
       explanation: describeTwoReversals([firstRate, secondRate], base),
       steps: [
-        ...buildBaseSteps(secondRate, subgroupSize, 'Find the middle group.'),
+        ...buildBaseSteps(secondRate, subgroupSize, `Find the ${subgroupNoun}.`),
         ...buildBaseSteps(firstRate, base, 'Now find everyone.'),
       ],
       figure: buildNestedFigure(parameters, 'base'),
       mistake: {
         value: subgroupSize,
-        message: `That is the middle group, which is only ${firstRate}% of everyone.`,
+        message: `That counts the ${subgroupNoun}, who are only ${firstRate}% of everyone.`,
       },
     });
   },

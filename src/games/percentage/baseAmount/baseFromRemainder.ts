@@ -16,7 +16,7 @@ const SETTINGS: readonly (NamedSetting & { unit?: Unit })[] = [
     baseRange: [200, 2400, 50],
     names: { base: 'Tickets', part: 'Sold', result: 'Left' },
     buildPrompt: ({ rate, remainder }) =>
-      `A concert has sold ${rate}% of its tickets and has ${remainder} left. How many tickets did it start with?`,
+      `A box office has sold ${rate}% of its tickets and has ${remainder} left. How many tickets did it start with?`,
   },
   {
     baseRange: [200, 4000, 100],

@@ -38,7 +38,7 @@ const SETTINGS: readonly NamedSetting<
     baseRange: [60, 600, 20],
     names: ['Tea', 'Coffee'],
     buildPrompt: ({ firstRate, secondRate, difference }) =>
-      `In a survey, ${firstRate}% chose tea and ${secondRate}% chose coffee. Tea was chosen by ${difference} more people. How many people were asked?`,
+      `In a survey, ${firstRate}% chose tea and ${secondRate}% chose coffee. Tea was chosen by ${difference} more people than coffee. How many people were asked?`,
   },
   {
     baseRange: [200, 900, 20],

@@ -20,7 +20,7 @@ export const priceFromMarginTemplate: QuestionTemplate<RateParameters> = {
     const amounts = computeAmounts(parameters);
     const { rate, base, remainder } = amounts;
     return createIntegerContent({
-      prompt: `${seller} pays $${remainder} for a ${noun} and wants a profit margin of ${rate}% of the selling price. What must it sell for?`,
+      prompt: `${seller} pays $${remainder} for a ${noun} and wants a profit margin of ${rate}% of the selling price. What must the selling price be?`,
       ...solveBaseBeforeDecrease(amounts, MARGIN_NAMES, '$'),
       explanation: `The cost is the other ${100 - rate}% of the price, and ${remainder} is ${100 - rate}% of ${base}.`,
       steps: [

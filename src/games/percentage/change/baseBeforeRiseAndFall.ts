@@ -50,13 +50,13 @@ export const baseBeforeRiseAndFallTemplate: QuestionTemplate<TwoRateParameters> 
       unit: '$',
       explanation: describeTwoReversals([100 + riseRate, 100 - fallRate], base),
       steps: [
-        ...buildBaseSteps(100 - fallRate, peak, 'Undo the fall.'),
-        ...buildBaseSteps(100 + riseRate, base, 'Undo the rise.'),
+        ...buildBaseSteps(100 - fallRate, peak, `Undo the fall, which left ${100 - fallRate}%.`),
+        ...buildBaseSteps(100 + riseRate, base, `Undo the rise, which made ${100 + riseRate}%.`),
       ],
       figure: createBarFigure(buildRiseAndFallBars(riseRate, fallRate, base, 'base')),
       mistake: {
         value: computeMistake(riseRate, fallRate, base),
-        message: `That takes both rates from the first ${noun}, but the fall was ${fallRate}% of the higher one.`,
+        message: `That takes both rates from the original ${noun}, but the fall was ${fallRate}% of the higher one.`,
       },
     });
   },

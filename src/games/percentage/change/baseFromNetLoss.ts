@@ -38,7 +38,7 @@ export const baseFromNetLossTemplate: QuestionTemplate<RateParameters> = {
       unit: '$',
       explanation: `It ends at ${100 - rate}% of ${100 + rate}% = ${100 - lossRate}%, and the missing ${loss} is ${lossRate}% of ${base}.`,
       steps: [
-        `It rises to 100% + ${rate}% = ${100 + rate}% of the first ${noun}.`,
+        `It rises to 100% + ${rate}% = ${100 + rate}% of the original ${noun}.`,
         `The fall is ${rate}% of ${100 + rate}% = ${rate + lossRate}%.`,
         `So the $${loss} lost is ${rate + lossRate}% − ${rate}% = ${lossRate}%.`,
         ...buildBaseSteps(lossRate, base),
@@ -46,7 +46,7 @@ export const baseFromNetLossTemplate: QuestionTemplate<RateParameters> = {
       figure: createBarFigure([baseBar, riseBar, { ...fallBar, brackets: [lossBracket] }]),
       mistake: {
         value: computeBase(rate, loss),
-        message: `That takes $${loss} as ${rate}% of the first ${noun}, but it is only ${lossRate}%.`,
+        message: `That takes $${loss} as ${rate}% of the original ${noun}, but it is only ${lossRate}%.`,
       },
     });
   },

@@ -13,7 +13,7 @@ const FALL_NAMES = { base: 'Before', part: 'Fall', result: 'After' };
 const SETTINGS: readonly (SettingRanges & { subject: string; unit?: Unit })[] = [
   { subject: 'A club’s membership', baseRange: [40, 400, 10] },
   { subject: 'A monthly energy bill', baseRange: [60, 240, 4], rateRange: [5, 45], unit: '$' },
-  { subject: 'A shop’s number of daily orders', baseRange: [40, 300, 4] },
+  { subject: 'Attendance at a weekly quiz', baseRange: [40, 300, 4] },
 ];
 
 interface ChangeParameters extends RateParameters {

@@ -16,7 +16,7 @@ const SETTINGS: readonly Setting[] = [
   {
     baseRange: [2, 12, 1],
     buildPrompt: ({ base, total }) =>
-      `The interest rate on a loan goes from ${base}% to ${total}%. By what percentage does the interest charged on it rise?`,
+      `The interest rate on a loan goes from ${base}% to ${total}%. By what percentage does the yearly interest on the same sum rise?`,
   },
   {
     baseRange: [8, 30, 2],

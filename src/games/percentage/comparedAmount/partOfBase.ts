@@ -15,7 +15,7 @@ const SETTINGS: readonly NamedSetting<PartNames>[] = [
     baseRange: [120, 600, 20],
     names: { base: 'Pupils', part: 'Walk' },
     buildPrompt: ({ rate, base }) =>
-      `A school has ${base} pupils, and ${rate}% of them walk there. How many walk?`,
+      `A school has ${base} pupils, and ${rate}% of them walk to school. How many walk?`,
   },
   {
     baseRange: [40, 400, 10],

@@ -32,7 +32,7 @@ const SETTINGS: readonly (Setting<ShortfallParameters> & { baseName: string })[]
     rateRange: [40, 85],
     baseName: 'All marks',
     buildPrompt: ({ rate, base, currentCount }) =>
-      `To pass a course you need ${rate}% of its ${base} marks. You have ${currentCount} so far. How many more do you need?`,
+      `To pass a course you need ${rate}% of the ${base} marks available. You have ${currentCount} so far. How many more do you need?`,
   },
   {
     baseRange: [120, 600, 20],

@@ -30,6 +30,7 @@ export const priceBeforePairDealTemplate: QuestionTemplate<RateParameters> = {
       unit: '$',
       explanation: `You pay 100% + ${100 - rate}% of one price, and ${payment} is ${totalRate}% of ${base}.`,
       steps: [
+        `The second costs 100% − ${rate}% = ${100 - rate}% of its price.`,
         `You pay 100% + ${100 - rate}% = ${totalRate}% of one price.`,
         ...buildBaseSteps(totalRate, base),
       ],

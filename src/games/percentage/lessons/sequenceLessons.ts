@@ -25,7 +25,7 @@ A part of a part works the same way: 50% of 40% = 20%.`,
     id: 'interest',
     title: 'Interest',
     summary: 'Simple interest repeats; compound interest grows.',
-    ideaMarkdown: `**Simple** interest is always a percentage of the first sum, so it is the same every year.
+    ideaMarkdown: `**Simple** interest is always a percentage of the starting sum, so it is the same every year.
 
 > simple interest = one year’s interest × years
 

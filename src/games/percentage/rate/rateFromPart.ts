@@ -16,7 +16,7 @@ const SETTINGS: readonly NamedSetting<PartNames>[] = [
     rateRange: [25, 95],
     names: { base: 'All marks', part: 'Your score' },
     buildPrompt: ({ base, part }) =>
-      `A test has ${base} marks, and you score ${part}. What percentage is that?`,
+      `A test is marked out of ${base}, and you score ${part}. What percentage is that?`,
   },
   {
     baseRange: [40, 360, 10],

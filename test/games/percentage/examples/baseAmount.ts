@@ -46,7 +46,7 @@ export const BASE_AMOUNT_EXAMPLES = {
     parameters: { firstRate: 45, secondRate: 30, base: 240, presentation: { settingIndex: 1 } },
     expectedText: {
       prompt:
-        'In a survey, 45% chose tea and 30% chose coffee. Tea was chosen by 36 more people. How many people were asked?',
+        'In a survey, 45% chose tea and 30% chose coffee. Tea was chosen by 36 more people than coffee. How many people were asked?',
       answer: '240',
       explanation: 'The difference of 15% is 36, so 5% is 12 and 100% is 20 × 12 = 240.',
       steps: [
@@ -70,12 +70,15 @@ export const BASE_AMOUNT_EXAMPLES = {
       answer: '200',
       explanation: 'Work backwards: 20 is 25% of 80, and 80 is 40% of 200.',
       steps: [
-        'Find the middle group. 20 is one block of 25%.',
+        'Find the interviewees. 20 is one block of 25%.',
         '100% is 4 blocks: 4 × 20 = 80.',
         'Now find everyone. 40% is 2 blocks of 20%: 80 ÷ 2 = 40.',
         '100% is 5 blocks: 5 × 40 = 200.',
       ],
-      mistake: { value: '80', message: 'That is the middle group, which is only 40% of everyone.' },
+      mistake: {
+        value: '80',
+        message: 'That counts the interviewees, who are only 40% of everyone.',
+      },
       description:
         '3 bars on one scale show Applicants, 200; Interviewed: 40% of them, 80; Offers: 25% of those, 20.',
     },
@@ -89,9 +92,9 @@ export const BASE_AMOUNT_EXAMPLES = {
       unit: '$',
       explanation: 'Work backwards: 90 is 75% of 120, and 120 is 75% of 160.',
       steps: [
-        'Undo the last 25%. 75% is 3 blocks of 25%: 90 ÷ 3 = 30.',
+        'Undo the last 25%, which left 75%. 75% is 3 blocks of 25%: 90 ÷ 3 = 30.',
         '100% is 4 blocks: 4 × 30 = 120.',
-        'Undo the first 25%. 75% is 3 blocks of 25%: 120 ÷ 3 = 40.',
+        'Undo the first 25%, which left 75%. 75% is 3 blocks of 25%: 120 ÷ 3 = 40.',
         '100% is 4 blocks: 4 × 40 = 160.',
       ],
       mistake: {
@@ -147,7 +150,7 @@ export const BASE_AMOUNT_EXAMPLES = {
     parameters: { rate: 40, base: 200, presentation: { settingIndex: 1 } },
     expectedText: {
       prompt:
-        'A furniture shop pays $120 for a desk and wants a profit margin of 40% of the selling price. What must it sell for?',
+        'A furniture shop pays $120 for a desk and wants a profit margin of 40% of the selling price. What must the selling price be?',
       answer: '200',
       unit: '$',
       explanation: 'The cost is the other 60% of the price, and 120 is 60% of 200.',

@@ -89,7 +89,7 @@ export const CHANGE_EXAMPLES = {
     parameters: { rate: 25, base: 4, presentation: { settingIndex: 0 } },
     expectedText: {
       prompt:
-        'The interest rate on a loan goes from 4% to 5%. By what percentage does the interest charged on it rise?',
+        'The interest rate on a loan goes from 4% to 5%. By what percentage does the yearly interest on the same sum rise?',
       answer: '25',
       unit: '%',
       explanation: 'The rise is 1 point, and 1 is 25% of the original 4.',
@@ -238,15 +238,15 @@ export const CHANGE_EXAMPLES = {
       unit: '$',
       explanation: 'Work backwards: 180 is 75% of 240, and 240 is 150% of 160.',
       steps: [
-        'Undo the fall. 75% is 3 blocks of 25%: 180 ÷ 3 = 60.',
+        'Undo the fall, which left 75%. 75% is 3 blocks of 25%: 180 ÷ 3 = 60.',
         '100% is 4 blocks: 4 × 60 = 240.',
-        'Undo the rise. 150% is 3 blocks of 50%: 240 ÷ 3 = 80.',
+        'Undo the rise, which made 150%. 150% is 3 blocks of 50%: 240 ÷ 3 = 80.',
         '100% is 2 blocks: 2 × 80 = 160.',
       ],
       mistake: {
         value: '144',
         message:
-          'That takes both rates from the first fare, but the fall was 25% of the higher one.',
+          'That takes both rates from the original fare, but the fall was 25% of the higher one.',
       },
       description: '3 bars on one scale show At first, $160; Up 50%, $240; Down 25% of that, $180.',
     },
@@ -260,7 +260,7 @@ export const CHANGE_EXAMPLES = {
       unit: '$',
       explanation: 'It ends at 80% of 120% = 96%, and the missing 12 is 4% of 300.',
       steps: [
-        'It rises to 100% + 20% = 120% of the first fare.',
+        'It rises to 100% + 20% = 120% of the original fare.',
         'The fall is 20% of 120% = 24%.',
         'So the $12 lost is 24% − 20% = 4%.',
         '4% is 4 blocks of 1%: 12 ÷ 4 = 3.',
@@ -268,7 +268,7 @@ export const CHANGE_EXAMPLES = {
       ],
       mistake: {
         value: '60',
-        message: 'That takes $12 as 20% of the first fare, but it is only 4%.',
+        message: 'That takes $12 as 20% of the original fare, but it is only 4%.',
       },
       description:
         '3 bars on one scale show At first, $300; Up 20%, $360; Down 20% of that, $288; Below the start: 4% = $12.',

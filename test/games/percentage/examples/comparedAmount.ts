@@ -2,7 +2,7 @@ export const COMPARED_AMOUNT_EXAMPLES = {
   partOfBase: {
     parameters: { rate: 35, base: 240, presentation: { settingIndex: 1 } },
     expectedText: {
-      prompt: 'A school has 240 pupils, and 35% of them walk there. How many walk?',
+      prompt: 'A school has 240 pupils, and 35% of them walk to school. How many walk?',
       answer: '84',
       explanation: '35% of 240 is 30% + 5%: 72 + 12 = 84.',
       steps: [

@@ -115,6 +115,7 @@ export const DISCOUNT_EXAMPLES = {
       unit: '$',
       explanation: 'You pay 100% + 60% of one price, and 144 is 160% of 90.',
       steps: [
+        'The second costs 100% − 40% = 60% of its price.',
         'You pay 100% + 60% = 160% of one price.',
         '160% is 8 blocks of 20%: 144 ÷ 8 = 18.',
         '100% is 5 blocks: 5 × 18 = 90.',

@@ -14,12 +14,13 @@ export const RATE_EXAMPLES = {
   rateFromTwoCounts: {
     parameters: { rate: 20, base: 40, presentation: { settingIndex: 0 } },
     expectedText: {
-      prompt: 'A team won 8 games and lost the other 32. What percentage of its games did it win?',
+      prompt:
+        'A team won 8 games, drew 11 and lost the other 21. What percentage of its games did it win?',
       answer: '20',
       unit: '%',
       explanation: 'The whole is 40, and 8 is 20% of 40.',
       steps: [
-        'The whole is 8 + 32 = 40.',
+        'The whole is 8 + 11 + 21 = 40.',
         '10% of 40 is 4.',
         'So 8 is 2 × 4, which is 2 × 10% = 20%.',
       ],
