@@ -1,5 +1,5 @@
 import { formatCount } from '../../utils/numberFormat';
-import { shiftDigits } from './decimals';
+import { getLeadingExponent, shiftDigits } from './decimals';
 import { formatFactor, formatValue } from './notation';
 
 // A shift multiplies by 10^exponent. The digits move, to the left for a positive exponent.
@@ -21,4 +21,10 @@ export function formatShiftEquation(value: number, exponent: number): string {
 
 export function buildShiftStep(value: number, exponent: number): string {
   return `Move each digit ${describeShift(exponent)}: ${formatShiftEquation(value, exponent)}.`;
+}
+
+/** Shows how to measure a shift to the left. `value` is at least 1. */
+export function buildDigitCountStep(value: number, exponent: number): string {
+  const digitCount = getLeadingExponent(value) + 1;
+  return `Count the whole-number digits: ${formatValue(shiftDigits(value, exponent))} has ${digitCount + exponent}, and ${formatValue(value)} has ${digitCount}.`;
 }

@@ -2,7 +2,7 @@ import { LEVELS } from '../../../src/constants/games';
 import { computeSum } from '../../../src/utils/arrays';
 import { listEquations, listFalseEquations } from '../../support/equations';
 import { computeMatchRatio, getLevelSample } from '../../support/questionSample';
-import { parseQuantities, parseQuantity } from './quantities';
+import { parseNumber, parseQuantities, parseQuantity } from './quantities';
 import { listTemplateQuestions, QUESTIONS } from './questionSample';
 import { DEFINITION_PATTERN } from './solvers';
 import { TEMPLATE_IDS, TEMPLATES } from './templates';
@@ -90,6 +90,27 @@ describe('answers', () => {
       expect(listTemplateQuestions(templateId).find(hasDistantChoice)).toBeUndefined();
     },
   );
+
+  test.each(['readReportScale', 'changeReportScale', 'reportTotal'])(
+    'reading the wrong row of %s never gives the answer',
+    (templateId) => {
+      const hasEqualEntries = ({ table }) =>
+        new Set(table.rows.map(([, entry]) => entry)).size < table.rows.length;
+
+      expect(listTemplateQuestions(templateId).find(hasEqualEntries)).toBeUndefined();
+    },
+  );
+
+  test('reading the wrong column of reportPerPerson never gives the answer', () => {
+    const hasEqualQuotients = ({ table }) => {
+      const [, moneyRow, peopleRow] = table.rows;
+      const computeQuotient = (index) =>
+        parseNumber(moneyRow[index]).div(parseNumber(peopleRow[index]));
+      return computeQuotient(1).equals(computeQuotient(2));
+    };
+
+    expect(listTemplateQuestions('reportPerPerson').find(hasEqualQuotients)).toBeUndefined();
+  });
 
   test('estimates list their choices in a fixed order', () => {
     const choiceOrders = QUESTIONS.filter(({ type }) => type === 'estimateCheck').map(

@@ -1,7 +1,13 @@
 import { createRandomSource } from '../../../src/games/random';
 import { computeSum, createRange } from '../../../src/utils/arrays';
 import { computeMatchRatio } from '../../support/questionSample';
-import { parseBareNumbers, parseClaim, parseExponents, parseScale } from './quantities';
+import {
+  parseBareNumbers,
+  parseClaim,
+  parseExponents,
+  parseQuantity,
+  parseScale,
+} from './quantities';
 import { listTemplateLevels, TEMPLATE_IDS, TEMPLATES } from './templates';
 
 const SAMPLE_SIZE = 1000;
@@ -9,13 +15,8 @@ const SAMPLING_TOLERANCE = 0.06;
 
 const ESTIMATE_IDS = TEMPLATE_IDS.filter((id) => id.startsWith('check'));
 const LARGEST_IDS = ['largestMixed', 'largestScientific'];
-const CHOICE_IDS = [
-  ...ESTIMATE_IDS,
-  ...LARGEST_IDS,
-  'normalForm',
-  'negativePower',
-  'smallToScientific',
-];
+const EXPONENT_IDS = ['normalForm', 'negativePower', 'smallToScientific'];
+const CHOICE_IDS = [...ESTIMATE_IDS, ...LARGEST_IDS, ...EXPONENT_IDS];
 
 function sampleContents(templateId, level) {
   const template = TEMPLATES.find(({ id }) => id === templateId);
@@ -49,11 +50,12 @@ function createMaximumStrategy(scoreChoice) {
 function computeBestAdvantage(contents, getFeature) {
   const counts = {};
   for (const content of contents) {
-    const countsByAnswer = (counts[getFeature(content)] ??= {});
-    countsByAnswer[content.answer.value] = (countsByAnswer[content.answer.value] ?? 0) + 1;
+    const correctIndex = content.answer.choices.indexOf(content.answer.value);
+    const countsByIndex = (counts[getFeature(content)] ??= {});
+    countsByIndex[correctIndex] = (countsByIndex[correctIndex] ?? 0) + 1;
   }
-  const bestCounts = Object.values(counts).map((countsByAnswer) =>
-    Math.max(...Object.values(countsByAnswer)),
+  const bestCounts = Object.values(counts).map((countsByIndex) =>
+    Math.max(...Object.values(countsByIndex)),
   );
   return computeSum(bestCounts) / contents.length - 1 / contents[0].answer.choices.length;
 }
@@ -84,6 +86,17 @@ describe.each(listTemplateLevels(CHOICE_IDS))('%s at level %i', (templateId, lev
   test.each(strategies)('picking %s is no better than guessing', (_name, selectChoice) => {
     expect(computeAdvantage(contents, selectChoice)).toBeLessThan(SAMPLING_TOLERANCE);
   });
+
+  if (EXPONENT_IDS.includes(templateId)) {
+    test('no rule on the exponents of the choices is better than guessing', () => {
+      // normalForm's choices are measured from the prompt's exponent, which alone decides nothing.
+      const getFirstExponent = ({ prompt, answer }) =>
+        Math.floor(Math.log10(parseQuantity(answer.choices[0]).valueOf())) -
+        (templateId === 'normalForm' ? parseExponents(prompt)[0] : 0);
+
+      expect(computeBestAdvantage(contents, getFirstExponent)).toBeLessThan(SAMPLING_TOLERANCE);
+    });
+  }
 
   if (ESTIMATE_IDS.includes(templateId)) {
     test('no rule on the digit count of the claim is better than guessing', () => {

@@ -14,10 +14,10 @@ import {
   type UnitPair,
 } from '../units';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
-import { buildRoundingStep, roundOperand, sampleOperand } from './operands';
+import { sampleOperand } from './operands';
 
 const SETTINGS: Settings<UnitPair & { describe(quantity: string): string }> = [
-  { ...KILOGRAM_TO_GRAM, describe: (quantity) => `A bakery orders ${quantity} of flour.` },
+  { ...KILOGRAM_TO_GRAM, describe: (quantity) => `A bakery has used ${quantity} of flour.` },
   { ...LITRE_TO_MILLILITRE, describe: (quantity) => `A dairy bottles ${quantity} of milk.` },
   { ...KILOMETRE_TO_METRE, describe: (quantity) => `A van has driven ${quantity}.` },
 ];
@@ -57,16 +57,15 @@ export const checkConversionTemplate: QuestionTemplate<
     const setting = getElement(SETTINGS, presentation.settingIndex);
     const { largeUnit, smallUnit } = setting;
     const [sourceUnit, targetUnit] = exponent > 0 ? [largeUnit, smallUnit] : [smallUnit, largeUnit];
-    const estimatedValue = shiftDigits(roundOperand(amount), exponent);
-    const equation = `${formatProse(roundOperand(amount))} ${formatShiftOperation(exponent)} = ${formatProse(estimatedValue)}`;
+    const trueValue = convertAmount(operands);
+    const equation = `${formatProse(amount)} ${formatShiftOperation(exponent)} = ${formatProse(trueValue)}`;
     return buildClaimContent(errorExponent, {
       premise: setting.describe(`${formatProse(amount)}${NO_BREAK_SPACE}${sourceUnit}`),
       describeClaim: (claimText) => `that is about ${claimText}${NO_BREAK_SPACE}${targetUnit}.`,
-      trueValue: convertAmount(operands),
-      estimatedValue,
+      trueValue,
+      estimatedValue: trueValue,
       steps: [
-        buildRoundingStep([amount]),
-        `${describeConversion(setting)}, so convert: ${equation}.`,
+        `${describeConversion(setting)}, so ${exponent > 0 ? 'multiply' : 'divide'}: ${equation}.`,
       ],
       summary: equation,
     });

@@ -55,22 +55,23 @@ export const checkRateChainTemplate: QuestionTemplate<
   buildContent({ operands, errorExponent, presentation }) {
     const { population, dailyAmount, dayCount } = operands;
     const { largeUnit, smallUnit, substance } = getElement(SETTINGS, presentation.settingIndex);
-    const amountPerPerson = dailyAmount * dayCount;
-    const alignedAmount = shiftDigits(amountPerPerson, -METRIC_PREFIX_EXPONENT);
-    const equation = formatProductEquation(roundOperand(population), alignedAmount);
+    const roundedPopulation = roundOperand(population);
+    const dailyTotal = roundedPopulation * dailyAmount;
+    const alignedDailyTotal = shiftDigits(dailyTotal, -METRIC_PREFIX_EXPONENT);
+    const equation = formatProductEquation(alignedDailyTotal, dayCount);
     return buildClaimContent(errorExponent, {
       premise: `${formatProse(population)} people each use ${formatQuantity(dailyAmount, smallUnit)} of ${substance} a day.`,
       describeClaim: (claimText) =>
         `in ${dayCount} days they use about ${claimText}${NO_BREAK_SPACE}${largeUnit}.`,
       trueValue: computeTotal(operands),
-      estimatedValue: computeTotal({ ...operands, population: roundOperand(population) }),
+      estimatedValue: alignedDailyTotal * dayCount,
       steps: [
-        `One person uses ${dailyAmount} × ${dayCount} = ${formatQuantity(amountPerPerson, smallUnit)}.`,
-        `In ${largeUnit}, that is ${formatShiftEquation(amountPerPerson, -METRIC_PREFIX_EXPONENT)}.`,
         buildRoundingStep([population]),
-        `For everyone: ${equation}.`,
+        `Each day they use ${formatProductEquation(roundedPopulation, dailyAmount)} ${smallUnit}.`,
+        `In ${largeUnit}, that is ${formatShiftEquation(dailyTotal, -METRIC_PREFIX_EXPONENT)}.`,
+        `In ${dayCount} days: ${equation}.`,
       ],
-      summary: `Each uses ${formatQuantity(alignedAmount, largeUnit)}, so all use about ${equation}`,
+      summary: `At about ${formatQuantity(alignedDailyTotal, largeUnit)} a day, they use ${equation}`,
       mistake: {
         errorExponent: METRIC_PREFIX_EXPONENT,
         message: `You get that by leaving the total in ${smallUnit}.`,

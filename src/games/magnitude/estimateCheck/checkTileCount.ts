@@ -13,7 +13,7 @@ const TILE_WIDTHS_CM = [5, 10, 20, 50];
 const SETTINGS: Settings<{ noun: string; surface: string }> = [
   { noun: 'tiles', surface: 'a floor' },
   { noun: 'stones', surface: 'a courtyard' },
-  { noun: 'blocks', surface: 'a terrace' },
+  { noun: 'blocks', surface: 'a forecourt' },
 ];
 
 interface Paving {

@@ -1,7 +1,7 @@
 import { formatList } from '../../../utils/listFormat';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import { roundToSignificantDigits, shiftDigits } from '../decimals';
-import { formatProse } from '../notation';
+import { formatProse, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
 
 /** Draws 19, 21, 29, … or 91, times a power of ten from 10^`minExponent` to 10^`maxExponent`. */
@@ -32,7 +32,7 @@ export function formatProductEquation(first: number, second: number): string {
   return `${formatProse(first)} × ${formatProse(second)} = ${formatProse(first * second)}`;
 }
 
-/** Gives `2,400 ÷ 60 = 40`. */
+/** Gives `2,400,000 ÷ 60 = 40,000`. It has no scale words, which would hide the zeros to cancel. */
 export function formatQuotientEquation(dividend: number, divisor: number): string {
-  return `${formatProse(dividend)} ÷ ${formatProse(divisor)} = ${formatProse(dividend / divisor)}`;
+  return `${formatValue(dividend)} ÷ ${formatValue(divisor)} = ${formatValue(dividend / divisor)}`;
 }

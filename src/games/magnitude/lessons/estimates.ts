@@ -8,7 +8,7 @@ export const ESTIMATE_LESSONS: readonly Lesson[] = [
     id: 'checkingClaims',
     title: 'Checking a claim',
     summary: 'Round, work it out, and compare the sizes.',
-    ideaMarkdown: `You can catch a lost zero without the exact answer. Round each number to its first digit, work with those, and compare. Too big and too small share a button.
+    ideaMarkdown: `You can catch a lost zero without the exact answer. Round each number to its first digit, work with those, and compare. The answer is the same whether the claim is too big or too small.
 
 - **Reasonable**: about the same size
 - **Off by ×10**: 10 times too big or too small
@@ -51,8 +51,8 @@ A tenth of the money among a tenth of the people gives each the same share. Divi
     summary: 'Build a big number from small, easy steps.',
     ideaMarkdown: `Start with one person, one minute or one row, and scale up a step at a time. Round numbers are close enough:
 
-- A day has about 25 hours
-- A year has about 50 weeks, or about 400 days
+- Count a day as 25 hours
+- Count a year as 50 weeks, or as 400 days
 
 For a floor, count the tiles along each side, then multiply.`,
     buildExample: () =>

@@ -14,7 +14,7 @@ export const POWER_LESSONS: readonly Lesson[] = [
 
 > 3.2 million = 3.2 × 10⁶
 
-On the keypad, **e** means “times 10 to the power”, so type **3.2e6** or 3200000.`,
+This is called **scientific form**. On the keypad, **e** means “times 10 to the power”, so type **3.2e6** or 3200000.`,
     buildExample: () => findExponentTemplate.buildContent({ mantissa: 3.2, exponent: 6 }),
     reasonMarkdown: `## Why it works
 
@@ -36,12 +36,7 @@ Count places, not zeros. 3,200,000 has 5 zeros, but its exponent is 6.`,
 - 10⁻² = 0.01
 
 > 10⁻³ = 1 ÷ 1,000`,
-    buildExample: () =>
-      negativePowerTemplate.buildContent({
-        mantissa: 4.5,
-        exponent: -3,
-        presentation: { correctIndex: 1 },
-      }),
+    buildExample: () => negativePowerTemplate.buildContent({ mantissa: 4.5, exponent: -3 }),
     reasonMarkdown: `## Why it works
 
 Each step down in the exponent divides by 10, and the pattern carries on below zero.
@@ -54,7 +49,7 @@ The number is small, not negative. The first digit takes up one of the places, s
     id: 'normalForm',
     title: 'Normal scientific form',
     summary: 'One non-zero digit in front makes numbers easy to compare.',
-    ideaMarkdown: `In **normal form**, the number in front has one non-zero digit before its decimal part: it is at least 1, and under 10.
+    ideaMarkdown: `In **normal form**, also called standard form, the number in front has one non-zero digit before its decimal part: it is at least 1, and under 10.
 
 > 45 × 10⁵ = 4.5 × 10⁶
 
@@ -63,7 +58,7 @@ In normal form, the higher exponent wins, and −3 is higher than −4. If the e
       normalFormTemplate.buildContent({
         mantissa: 450,
         exponent: 5,
-        presentation: { correctIndex: 2 },
+        presentation: { choiceOffsets: [-2, -1, 1, 2] },
       }),
     reasonMarkdown: `## Why it works
 

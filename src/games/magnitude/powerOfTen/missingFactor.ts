@@ -5,7 +5,7 @@ import { buildShiftChart } from '../charts';
 import { getTrailingExponent, shiftDigits } from '../decimals';
 import { formatFactor, formatValue } from '../notation';
 import { sampleMantissa } from '../parameters';
-import { describeShift } from '../shifts';
+import { buildDigitCountStep, describeShift } from '../shifts';
 import type { ShiftParameters } from './shiftContent';
 
 export const missingFactorTemplate: QuestionTemplate<ShiftParameters> = {
@@ -22,12 +22,15 @@ export const missingFactorTemplate: QuestionTemplate<ShiftParameters> = {
   },
   buildContent({ value, exponent }) {
     const product = shiftDigits(value, exponent);
-    const movement = `From ${formatValue(value)} to ${formatValue(product)}, each digit moves ${describeShift(exponent)}.`;
+    const movement = `each digit moves ${describeShift(exponent)}`;
     return {
       prompt: `${formatValue(value)} times what is ${formatValue(product)}?`,
       answer: createDecimalAnswer(shiftDigits(1, exponent)),
-      explanation: movement,
-      steps: [movement, `Write one zero for each place: ${formatFactor(exponent)}.`],
+      explanation: `From ${formatValue(value)} to ${formatValue(product)}, ${movement}.`,
+      steps: [
+        buildDigitCountStep(value, exponent),
+        `So ${movement}. Write one zero for each place: ${formatFactor(exponent)}.`,
+      ],
       figure: buildShiftChart(value, [{ exponent }]),
       mistake: createMistake(
         shiftDigits(1, getTrailingExponent(product)),

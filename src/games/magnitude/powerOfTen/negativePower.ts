@@ -7,6 +7,7 @@ import { buildShiftStep, describeShift } from '../shifts';
 import {
   buildSmallNumberChart,
   sampleSmallNumber,
+  SMALL_EXPONENTS,
   type SmallNumberParameters,
 } from './smallNumbers';
 
@@ -16,18 +17,18 @@ export const negativePowerTemplate: QuestionTemplate<SmallNumberParameters> = {
   levels: [3],
   lessonId: 'negativeExponents',
   sampleParameters: sampleSmallNumber,
-  buildContent({ mantissa, exponent, presentation }) {
+  buildContent({ mantissa, exponent }) {
     const rule = `Multiplying by ${formatPower(10, exponent)} is dividing by ${formatFactor(-exponent)}`;
     return {
       prompt: `Which is ${formatScientific(mantissa, exponent)} as a decimal?`,
       ...buildExponentChoices({
-        ...presentation,
         exponent,
+        choiceExponents: SMALL_EXPONENTS,
         formatChoice: (choiceExponent) => formatValue(shiftDigits(mantissa, choiceExponent)),
         mistakes: [
           {
             exponent: exponent - 1,
-            message: `That fills all ${-exponent} places with zeros. The first digit takes up one of them.`,
+            message: `That fills the ${-exponent} places with zeros. The first digit takes up one of them.`,
           },
           { exponent: exponent + 1, message: 'That moves the digits one place too few.' },
         ],

@@ -1,24 +1,25 @@
 import { formatPower } from '../../../utils/numberFormat';
 import type { PlaceValueFigure } from '../../figures/placeValue';
-import { sampleInteger } from '../../random';
+import { sampleElement } from '../../random';
 import type { TemplateContext } from '../../templates';
 import { buildShiftChart } from '../charts';
 import { shiftDigits } from '../decimals';
-import { sampleCorrectIndex, type ExponentChoiceParameters } from '../exponentChoices';
 import { sampleSignificand } from '../parameters';
 
-export interface SmallNumberParameters extends ExponentChoiceParameters {
+/** Every question offers all of these, so its choices do not reveal the correct one. */
+export const SMALL_EXPONENTS = [-5, -4, -3, -2];
+
+export interface SmallNumberParameters {
   /** From 1.1 to 9.9. */
   mantissa: number;
-  /** Negative. */
+  /** One of `SMALL_EXPONENTS`. */
   exponent: number;
 }
 
 export function sampleSmallNumber({ randomSource }: TemplateContext): SmallNumberParameters {
   return {
     mantissa: shiftDigits(sampleSignificand(randomSource), -1),
-    exponent: sampleInteger(randomSource, -5, -3),
-    presentation: sampleCorrectIndex(randomSource),
+    exponent: sampleElement(randomSource, SMALL_EXPONENTS),
   };
 }
 

@@ -8,13 +8,14 @@ import { describeShift } from '../shifts';
 import {
   buildSmallNumberChart,
   sampleSmallNumber,
+  SMALL_EXPONENTS,
   type SmallNumberParameters,
 } from './smallNumbers';
 
 const SETTINGS: Settings<(value: number) => string> = [
-  (value) => `A grain of grit is ${formatQuantity(value, 'm')} wide.`,
-  (value) => `A seed weighs ${formatQuantity(value, 'kg')}.`,
-  (value) => `A lab sample is ${formatQuantity(value, 'L')}.`,
+  (value) => `A layer of ice is ${formatQuantity(value, 'm')} thick.`,
+  (value) => `A crystal weighs ${formatQuantity(value, 'kg')}.`,
+  (value) => `A syringe holds ${formatQuantity(value, 'L')}.`,
 ];
 
 export const smallToScientificTemplate: QuestionTemplate<SmallNumberParameters & StoryParameters> =
@@ -22,21 +23,17 @@ export const smallToScientificTemplate: QuestionTemplate<SmallNumberParameters &
     id: 'smallToScientific',
     levels: [3],
     lessonId: 'negativeExponents',
-    sampleParameters(context) {
-      const { presentation, ...smallNumber } = sampleSmallNumber(context);
-      return {
-        ...smallNumber,
-        presentation: { ...presentation, ...sampleSetting(context.randomSource) },
-      };
-    },
-    buildContent({ mantissa, exponent, presentation: { correctIndex, settingIndex } }) {
+    sampleParameters: (context) => ({
+      ...sampleSmallNumber(context),
+      presentation: sampleSetting(context.randomSource),
+    }),
+    buildContent({ mantissa, exponent, presentation: { settingIndex } }) {
       const value = shiftDigits(mantissa, exponent);
-      const movement = `From ${formatValue(mantissa)} to ${formatValue(value)}, each digit moves ${describeShift(exponent)}`;
       return {
         prompt: `${getElement(SETTINGS, settingIndex)(value)} Which is that number in scientific form?`,
         ...buildExponentChoices({
           exponent,
-          correctIndex,
+          choiceExponents: SMALL_EXPONENTS,
           formatChoice: (choiceExponent) => formatScientific(mantissa, choiceExponent),
           mistakes: [
             {
@@ -49,9 +46,9 @@ export const smallToScientificTemplate: QuestionTemplate<SmallNumberParameters &
             },
           ],
         }),
-        explanation: `${movement}, so the exponent is ${formatExponent(exponent)}.`,
+        explanation: `From ${formatValue(mantissa)} to ${formatValue(value)}, each digit moves ${describeShift(exponent)}, so the exponent is ${formatExponent(exponent)}.`,
         steps: [
-          `${movement}.`,
+          `The first non-zero digit is ${describeShift(exponent)} of the ones column.`,
           `A move to the right is a negative exponent: ${formatValue(value)} = ${formatScientific(mantissa, exponent)}.`,
         ],
         figure: buildSmallNumberChart(mantissa, exponent),

@@ -3,7 +3,7 @@ import { getLeadingExponent } from '../decimals';
 import { getGroupScale, SCALE_STEP } from '../scales';
 import type { Settings } from '../settings';
 
-/** One entry per scale, from thousands to trillions. */
+/** One entry per scale, from thousands to billions. */
 const SETTINGS_BY_SCALE: readonly Settings<(count: string) => string>[] = [
   [
     (count) => `A district has ${count} residents.`,
@@ -20,14 +20,9 @@ const SETTINGS_BY_SCALE: readonly Settings<(count: string) => string>[] = [
     (count) => `A forest has ${count} trees.`,
     (count) => `A reservoir holds ${count} litres.`,
   ],
-  [
-    (count) => `A drive holds ${count} bytes.`,
-    (count) => `A chip does ${count} sums a second.`,
-    (count) => `A lake holds ${count} litres.`,
-  ],
 ];
 
-/** A sentence that suits the size of `value`, which is at least 1,000 and is written as `text`. */
+/** A sentence that suits the size of `value`, which is from 10³ to under 10¹² and is written as `text`. */
 export function describeCount(value: number, text: string, settingIndex: number): string {
   const scaleIndex = getGroupScale(getLeadingExponent(value)) / SCALE_STEP - 1;
   return getElement(getElement(SETTINGS_BY_SCALE, scaleIndex), settingIndex)(text);

@@ -4,9 +4,9 @@ import type { QuestionTemplate } from '../../templates';
 import { createDecimalAnswer, createMistake } from '../answers';
 import { buildShiftChart } from '../charts';
 import { getLeadingExponent, getTrailingExponent, shiftDigits } from '../decimals';
-import { formatExponentEquation, formatValue } from '../notation';
+import { formatValue } from '../notation';
 import { sampleMantissa } from '../parameters';
-import { describeShift } from '../shifts';
+import { buildDigitCountStep, describeShift } from '../shifts';
 
 export const findExponentTemplate: QuestionTemplate<{ mantissa: number; exponent: number }> = {
   id: 'findExponent',
@@ -18,14 +18,14 @@ export const findExponentTemplate: QuestionTemplate<{ mantissa: number; exponent
   }),
   buildContent({ mantissa, exponent }) {
     const value = shiftDigits(mantissa, exponent);
-    const movement = `From ${formatValue(mantissa)} to ${formatValue(value)}, each digit moves ${describeShift(exponent)}`;
+    const digitCount = getLeadingExponent(mantissa) + 1;
     return {
       prompt: `${formatValue(value)} is ${formatValue(mantissa)} times 10 to what power?`,
       answer: createDecimalAnswer(exponent),
-      explanation: `${movement}.`,
+      explanation: `From ${formatValue(mantissa)} to ${formatValue(value)}, each digit moves ${describeShift(exponent)}.`,
       steps: [
-        `Count the whole-number digits: ${formatValue(value)} has ${getLeadingExponent(value) + 1}, and ${formatValue(mantissa)} has ${getLeadingExponent(mantissa) + 1}.`,
-        `Each extra digit is one more ten, so the power is ${formatExponentEquation(getLeadingExponent(value) + 1, '−', getLeadingExponent(mantissa) + 1)}.`,
+        buildDigitCountStep(mantissa, exponent),
+        `Each extra digit is one more ten, so the power is ${digitCount + exponent} − ${digitCount} = ${exponent}.`,
       ],
       figure: buildShiftChart(mantissa, [{ exponent, label: `× ${formatPower(10, exponent)}` }]),
       mistake: createMistake(

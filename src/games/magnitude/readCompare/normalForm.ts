@@ -3,30 +3,36 @@ import { sampleElement, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { buildShiftChart } from '../charts';
 import { getLeadingExponent, getNormalMantissa, shiftDigits } from '../decimals';
-import {
-  buildExponentChoices,
-  sampleCorrectIndex,
-  type ExponentChoiceParameters,
-} from '../exponentChoices';
+import { buildExponentChoices } from '../exponentChoices';
 import { formatExponentEquation, formatFactor, formatScientific } from '../notation';
 import { sampleSignificand } from '../parameters';
 import { formatShiftEquation, formatShiftOperation } from '../shifts';
 
-export const normalFormTemplate: QuestionTemplate<
-  ExponentChoiceParameters & { mantissa: number; exponent: number }
-> = {
+// An offset is the exponent of the normal form less that of the prompt. Every question offers all
+// of its level's, so the prompt's exponent does not reveal the correct choice.
+const NEAR_OFFSETS = [-2, -1, 1, 2];
+const FAR_OFFSETS = [-3, -2, 2, 3];
+
+interface NormalFormParameters {
+  mantissa: number;
+  exponent: number;
+  presentation: { choiceOffsets: readonly number[] };
+}
+
+export const normalFormTemplate: QuestionTemplate<NormalFormParameters> = {
   id: 'normalForm',
   levels: [3, 4],
   lessonId: 'normalForm',
-  sampleParameters: ({ randomSource, level }) => ({
-    mantissa: shiftDigits(
-      sampleSignificand(randomSource),
-      sampleElement(randomSource, level === 3 ? [-2, 0, 1] : [-4, -3, 1, 2]),
-    ),
-    exponent: sampleInteger(randomSource, 5, 9) * (level === 3 ? 1 : -1),
-    presentation: sampleCorrectIndex(randomSource),
-  }),
-  buildContent({ mantissa, exponent, presentation }) {
+  sampleParameters({ randomSource, level }) {
+    const choiceOffsets = level === 3 ? NEAR_OFFSETS : FAR_OFFSETS;
+    const normalMantissa = getNormalMantissa(sampleSignificand(randomSource));
+    return {
+      mantissa: shiftDigits(normalMantissa, sampleElement(randomSource, choiceOffsets)),
+      exponent: sampleInteger(randomSource, 5, 9) * (level === 3 ? 1 : -1),
+      presentation: { choiceOffsets },
+    };
+  },
+  buildContent({ mantissa, exponent, presentation: { choiceOffsets } }) {
     const offset = getLeadingExponent(mantissa);
     const distance = Math.abs(offset);
     const normalMantissa = getNormalMantissa(mantissa);
@@ -36,13 +42,11 @@ export const normalFormTemplate: QuestionTemplate<
     return {
       prompt: `Which is ${formatScientific(mantissa, exponent)} in normal scientific form?`,
       ...buildExponentChoices({
-        ...presentation,
         exponent: exponent + offset,
-        spacing: distance,
+        choiceExponents: choiceOffsets.map((choiceOffset) => exponent + choiceOffset),
         formatChoice,
         mistakes: [
           { exponent: exponent - offset, message: 'That changes the exponent the wrong way.' },
-          { exponent, message: 'That changes the number in front, but not the exponent.' },
         ],
       }),
       explanation: `The number in front is ${offset > 0 ? 'divided' : 'multiplied'} by ${formatFactor(distance)}, so ${exponentChange}.`,

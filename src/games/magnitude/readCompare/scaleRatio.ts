@@ -10,11 +10,11 @@ import { sampleSetting, type Settings, type StoryParameters } from '../settings'
 
 const SETTINGS: Settings<(large: string, small: string) => string> = [
   (large, small) =>
-    `A bank is worth $${large} and a shop chain $${small}. The bank is worth how many times as much?`,
+    `A bank is worth $${large} and a shop chain $${small}. How many times as much is the bank worth?`,
   (large, small) =>
-    `A railway costs $${large} and a bridge $${small}. The railway costs how many times as much?`,
+    `A railway costs $${large} and a bridge $${small}. How many times as much does the railway cost?`,
   (large, small) =>
-    `A reservoir holds ${large} litres and a pond ${small}. The reservoir holds how many times as much?`,
+    `A reservoir holds ${large} litres and a boating lake ${small} litres. How many times as much does the reservoir hold?`,
 ];
 
 export const scaleRatioTemplate: QuestionTemplate<StoryParameters & Quotient> = {

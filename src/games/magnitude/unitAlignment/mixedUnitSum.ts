@@ -16,18 +16,30 @@ import {
 } from '../units';
 import type { ConversionParameters } from './conversions';
 
-const SUMS: readonly (UnitPair & { describe(large: string, small: string): string })[] = [
-  { ...KILOMETRE_TO_METRE, describe: (large, small) => `You cycle ${large}, then walk ${small}.` },
+interface SumSetting extends UnitPair {
+  dimension: string;
+  describe(large: string, small: string): string;
+}
+
+const SUMS: readonly SumSetting[] = [
+  {
+    ...KILOMETRE_TO_METRE,
+    dimension: 'distance',
+    describe: (large, small) => `You cycle ${large}, then walk ${small}.`,
+  },
   {
     ...METRE_TO_CENTIMETRE,
-    describe: (large, small) => `A fence of ${large} is made ${small} longer.`,
+    dimension: 'length',
+    describe: (large, small) => `A fence is ${large} long, and you add ${small} to the end.`,
   },
   {
     ...KILOGRAM_TO_GRAM,
+    dimension: 'weight',
     describe: (large, small) => `A parcel weighs ${large}, and wrapping adds ${small}.`,
   },
   {
     ...LITRE_TO_MILLILITRE,
+    dimension: 'volume',
     describe: (large, small) => `You mix ${large} of water with ${small} of plant food.`,
   },
 ];
@@ -59,7 +71,7 @@ export const mixedUnitSumTemplate: QuestionTemplate<
       createRow(sum, { label: `= ${sumText}`, isEmphasized: true }),
     ];
     return {
-      prompt: `${setting.describe(largeText, smallText)} What is the total, in ${smallUnit}?`,
+      prompt: `${setting.describe(largeText, smallText)} What is the total ${setting.dimension}, in ${smallUnit}?`,
       answer: createDecimalAnswer(sum),
       unit: smallUnit,
       explanation: `${conversion}, and ${addition}.`,

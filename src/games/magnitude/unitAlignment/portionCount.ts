@@ -18,20 +18,24 @@ import { createFactorMistake } from './conversions';
 const SMALL_UNITS_PER_LARGE = 1000;
 const PORTION_SIZES = [20, 25, 40, 50, 125, 200, 250];
 
-const SETTINGS: Settings<UnitPair & { ask(portion: string, total: string): string }> = [
-  {
-    ...KILOGRAM_TO_GRAM,
-    ask: (portion, total) => `How many ${portion} packets can you fill from ${total} of tea?`,
-  },
-  {
-    ...LITRE_TO_MILLILITRE,
-    ask: (portion, total) => `How many ${portion} bottles can you fill from ${total} of shampoo?`,
-  },
-  {
-    ...METRE_TO_MILLIMETRE,
-    ask: (portion, total) => `How many ${portion} pieces can you cut from ${total} of wire?`,
-  },
-];
+const SETTINGS: Settings<UnitPair & { noun: string; ask(portion: string, total: string): string }> =
+  [
+    {
+      ...KILOGRAM_TO_GRAM,
+      noun: 'packets',
+      ask: (portion, total) => `How many ${portion} packets can you fill from ${total} of tea?`,
+    },
+    {
+      ...LITRE_TO_MILLILITRE,
+      noun: 'bottles',
+      ask: (portion, total) => `How many ${portion} bottles can you fill from ${total} of shampoo?`,
+    },
+    {
+      ...METRE_TO_MILLIMETRE,
+      noun: 'pieces',
+      ask: (portion, total) => `How many ${portion} pieces can you cut from ${total} of wire?`,
+    },
+  ];
 
 export const portionCountTemplate: QuestionTemplate<
   StoryParameters & { total: number; portionSize: number }
@@ -55,14 +59,14 @@ export const portionCountTemplate: QuestionTemplate<
     return {
       prompt: setting.ask(portionText, totalText),
       answer: createDecimalAnswer(count),
-      explanation: `${unitText} makes ${countPerUnit}, so ${conclusion}.`,
+      explanation: `${unitText} makes ${countPerUnit} ${setting.noun}, so ${conclusion}.`,
       steps: [
-        `${describeConversion(setting)}, which makes ${formatValue(SMALL_UNITS_PER_LARGE)} ÷ ${portionSize} = ${countPerUnit}.`,
-        `So ${conclusion}.`,
+        `${describeConversion(setting)}, which makes ${formatValue(SMALL_UNITS_PER_LARGE)} ÷ ${portionSize} = ${countPerUnit} ${setting.noun}.`,
+        `So ${conclusion} ${setting.noun}.`,
       ],
       figure: {
         kind: 'bar',
-        description: `A bar of ${total} blocks of ${unitText}, each making ${countPerUnit}, shows ${count} in all.`,
+        description: `A bar of ${total} blocks of ${unitText}, each making ${countPerUnit} ${setting.noun}, shows ${count} in all.`,
         bars: [
           {
             segments: [

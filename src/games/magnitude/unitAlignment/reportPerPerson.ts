@@ -1,5 +1,5 @@
 import { getElement } from '../../../utils/arrays';
-import { sampleInteger } from '../../random';
+import { sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { getLeadingExponent, shiftDigits } from '../decimals';
 import { sampleDigit } from '../parameters';
@@ -33,10 +33,10 @@ const SETTINGS: Settings<Setting> = [
     ask: (subject) => `What is the ${subject}’s income per client`,
   },
   {
-    subjects: ['Coast', 'Capital'],
-    moneyName: 'Takings',
-    peopleName: 'Visitors',
-    ask: (subject) => `What are the ${subject}’s takings per visitor`,
+    subjects: ['North', 'South'],
+    moneyName: 'Funding',
+    peopleName: 'Pupils',
+    ask: (subject) => `What is the funding per pupil in the ${subject}`,
   },
 ];
 
@@ -52,9 +52,10 @@ export const reportPerPersonTemplate: QuestionTemplate<ComparisonParameters & Qu
       digit: sampleDigit(randomSource),
       exponent,
     });
-    const other = sampleQuotient();
+    const quotient = sampleQuotient();
+    const other = sampleUntil(sampleQuotient, ({ digit }) => digit !== quotient.digit);
     return {
-      ...sampleQuotient(),
+      ...quotient,
       presentation: sampleComparison(randomSource, [computeDividend(other), other.divisor]),
     };
   },

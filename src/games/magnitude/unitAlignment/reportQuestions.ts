@@ -1,6 +1,6 @@
 import { createRange, getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
-import { shuffleElements, type RandomSource } from '../../random';
+import { sampleUntil, shuffleElements, type RandomSource } from '../../random';
 import type { QuestionContent } from '../../types';
 import { formatFactor } from '../notation';
 import { buildReportTable, REPORT_ROW_COUNT, REPORTS } from '../reports';
@@ -25,7 +25,10 @@ export function sampleReport(
   { scale, askedCount, sampleEntry }: { scale: number; askedCount: number; sampleEntry(): number },
 ): ReportParameters {
   const rowIndexes = createRange(0, REPORT_ROW_COUNT - 1);
-  const entries = rowIndexes.map(sampleEntry);
+  const entries = sampleUntil(
+    () => rowIndexes.map(sampleEntry),
+    (candidates) => new Set(candidates).size === REPORT_ROW_COUNT,
+  );
   return {
     entries: entries.slice(0, askedCount),
     scale,

@@ -11,7 +11,7 @@ import { describeConversion, METRE_TO_CENTIMETRE } from '../units';
 
 const CUBIC_CM_PER_LITRE_EXPONENT = 3;
 const LENGTHS_IN_METRES = [1.1, 1.2, 1.5, 2, 3];
-const SUBJECTS: Settings<string> = ['A fish tank', 'A water trough', 'A planter'];
+const SUBJECTS: Settings<string> = ['tank', 'trough', 'planter'];
 
 interface TankParameters extends StoryParameters {
   lengthMetres: number;
@@ -51,7 +51,7 @@ export const tankVolumeTemplate: QuestionTemplate<TankParameters> = {
       createShiftedRow(volume, -CUBIC_CM_PER_LITRE_EXPONENT, 'cm³ to L'),
     ];
     return {
-      prompt: `${hint}.\n${getElement(SUBJECTS, presentation.settingIndex)} is a box ${sides.join(' by ')}. How much does it hold, in L?`,
+      prompt: `${hint}.\nA rectangular ${getElement(SUBJECTS, presentation.settingIndex)} measures ${sides.join(' by ')} inside. How much does it hold, in L?`,
       answer: createDecimalAnswer(litres),
       unit: 'L',
       explanation: `In cm, ${lengthCm} × ${widthCm} × ${depthCm} = ${volumeText}, which is ${formatQuantity(litres, 'L')}.`,

@@ -43,14 +43,13 @@ export const ESTIMATE_CHECK_EXAMPLES = {
       'A dairy bottles 61,000 mL of milk.\nClaim: that is about 61 L.\nReasonable, or how far off?',
     choices: ['Reasonable', 'Off by ×10', 'Off by ×10²', 'Off by ×10³'],
     answer: 'Reasonable',
-    explanation: '60,000 ÷ 1,000 = 60, and the claim is close to that.',
+    explanation: '61,000 ÷ 1,000 = 61, and the claim is close to that.',
     steps: [
-      'Round 61,000 to 60,000.',
-      '1 L is 1,000 mL, so convert: 60,000 ÷ 1,000 = 60.',
+      '1 L is 1,000 mL, so divide: 61,000 ÷ 1,000 = 61.',
       'The claim of 61 is close to that: reasonable.',
     ],
     figureDescription:
-      'A line of powers of ten shows the estimate of 60, and the claim of 61, which is close to that.',
+      'A line of powers of ten shows the estimate of 61, and the claim of 61, which is close to that.',
   },
   checkQuotient: {
     parameters: {
@@ -62,7 +61,7 @@ export const ESTIMATE_CHECK_EXAMPLES = {
       '6,100 investors share a payout of $42 million equally.\nClaim: each gets about $690,000.\nReasonable, or how far off?',
     choices: ['Reasonable', 'Off by ×10', 'Off by ×10²', 'Off by ×10³'],
     answer: 'Off by ×10²',
-    explanation: '42 million ÷ 6,000 = 7,000, and the claim is about 100 times too big.',
+    explanation: '42,000,000 ÷ 6,000 = 7,000, and the claim is about 100 times too big.',
     steps: [
       'Round 6,100 to 6,000.',
       'Cancel zeros, and divide: 42,000,000 ÷ 6,000 = 42,000 ÷ 6 = 7,000.',
@@ -88,7 +87,7 @@ export const ESTIMATE_CHECK_EXAMPLES = {
     explanation: '0.7% of 800 million = 5.6 million, and the claim is about 10 times too big.',
     steps: [
       'Round 810 million to 800 million.',
-      'Find 1%: 800 million ÷ 100 = 8 million.',
+      'Find 1%: 800,000,000 ÷ 100 = 8,000,000.',
       'Multiply by the rate: 0.7 × 8 million = 5.6 million.',
       'The claim of 57 million is about 10 times too big: off by ×10.',
     ],
@@ -203,12 +202,12 @@ export const ESTIMATE_CHECK_EXAMPLES = {
     choices: ['Reasonable', 'Off by ×10', 'Off by ×10²', 'Off by ×10³'],
     answer: 'Reasonable',
     explanation:
-      'Each uses 0.48 kg, so all use about 70 million × 0.48 = 33.6 million, and the claim is close to that.',
+      'At about 420,000 kg a day, they use 420,000 × 80 = 33.6 million, and the claim is close to that.',
     steps: [
-      'One person uses 6 × 80 = 480 g.',
-      'In kg, that is 480 ÷ 1,000 = 0.48.',
       'Round 71 million to 70 million.',
-      'For everyone: 70 million × 0.48 = 33.6 million.',
+      'Each day they use 70 million × 6 = 420 million g.',
+      'In kg, that is 420,000,000 ÷ 1,000 = 420,000.',
+      'In 80 days: 420,000 × 80 = 33.6 million.',
       'The claim of 34 million is close to that: reasonable.',
     ],
     mistake: { value: 'Off by ×10³', message: 'You get that by leaving the total in g.' },

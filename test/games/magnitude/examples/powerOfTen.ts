@@ -32,8 +32,8 @@ export const POWER_OF_TEN_EXAMPLES = {
     answer: '100',
     explanation: 'From 1.6 to 160, each digit moves 2 places left.',
     steps: [
-      'From 1.6 to 160, each digit moves 2 places left.',
-      'Write one zero for each place: 100.',
+      'Count the whole-number digits: 160 has 3, and 1.6 has 1.',
+      'So each digit moves 2 places left. Write one zero for each place: 100.',
     ],
     mistake: {
       value: '10',
@@ -69,9 +69,9 @@ export const POWER_OF_TEN_EXAMPLES = {
       'A place-value chart shows 33.9 moving 5 places left, then 3 places right, to make 3,390.',
   },
   negativePower: {
-    parameters: { mantissa: 1.7, exponent: -4, presentation: { correctIndex: 3 } },
+    parameters: { mantissa: 1.7, exponent: -4 },
     prompt: 'Which is 1.7 × 10⁻⁴ as a decimal?',
-    choices: ['0.00000017', '0.0000017', '0.000017', '0.00017'],
+    choices: ['0.000017', '0.00017', '0.0017', '0.017'],
     answer: '0.00017',
     explanation: 'Multiplying by 10⁻⁴ is dividing by 10,000, so each digit moves 4 places right.',
     steps: [
@@ -80,23 +80,23 @@ export const POWER_OF_TEN_EXAMPLES = {
     ],
     mistake: {
       value: '0.000017',
-      message: 'That fills all 4 places with zeros. The first digit takes up one of them.',
+      message: 'That fills the 4 places with zeros. The first digit takes up one of them.',
     },
     figureDescription: 'A place-value chart shows 1.7 moving 4 places right, to make 0.00017.',
   },
   smallToScientific: {
-    parameters: { mantissa: 4.8, exponent: -4, presentation: { correctIndex: 3, settingIndex: 2 } },
-    prompt: 'A lab sample is 0.00048 L. Which is that number in scientific form?',
-    choices: ['4.8 × 10⁻⁷', '4.8 × 10⁻⁶', '4.8 × 10⁻⁵', '4.8 × 10⁻⁴'],
+    parameters: { mantissa: 4.8, exponent: -4, presentation: { settingIndex: 2 } },
+    prompt: 'A syringe holds 0.00048 L. Which is that number in scientific form?',
+    choices: ['4.8 × 10⁻⁵', '4.8 × 10⁻⁴', '4.8 × 10⁻³', '4.8 × 10⁻²'],
     answer: '4.8 × 10⁻⁴',
     explanation: 'From 4.8 to 0.00048, each digit moves 4 places right, so the exponent is −4.',
     steps: [
-      'From 4.8 to 0.00048, each digit moves 4 places right.',
+      'The first non-zero digit is 4 places right of the ones column.',
       'A move to the right is a negative exponent: 0.00048 = 4.8 × 10⁻⁴.',
     ],
     mistake: {
-      value: '4.8 × 10⁻⁵',
-      message: 'That counts every decimal place. Stop at the first non-zero digit.',
+      value: '4.8 × 10⁻³',
+      message: 'That counts the zeros in the decimal part, not the places the digits move.',
     },
     figureDescription: 'A place-value chart shows 4.8 moving 4 places right, to make 0.00048.',
   },

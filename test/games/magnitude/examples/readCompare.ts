@@ -128,9 +128,9 @@ export const READ_COMPARE_EXAMPLES = {
       'A place-value chart shows 21.8 moving 9 places left, then 6 places right, to make 21,800.',
   },
   normalForm: {
-    parameters: { mantissa: 760, exponent: -6, presentation: { correctIndex: 2 } },
+    parameters: { mantissa: 760, exponent: -6, presentation: { choiceOffsets: [-3, -2, 2, 3] } },
     prompt: 'Which is 760 × 10⁻⁶ in normal scientific form?',
-    choices: ['7.6 × 10⁻⁸', '7.6 × 10⁻⁶', '7.6 × 10⁻⁴', '7.6 × 10⁻²'],
+    choices: ['7.6 × 10⁻⁹', '7.6 × 10⁻⁸', '7.6 × 10⁻⁴', '7.6 × 10⁻³'],
     answer: '7.6 × 10⁻⁴',
     explanation: 'The number in front is divided by 100, so the exponent goes up by 2.',
     steps: [
@@ -187,7 +187,7 @@ export const READ_COMPARE_EXAMPLES = {
   scaleRatio: {
     parameters: { divisor: 20000000, digit: 6, exponent: 2, presentation: { settingIndex: 1 } },
     prompt:
-      'A railway costs $12 billion and a bridge $20 million. The railway costs how many times as much?',
+      'A railway costs $12 billion and a bridge $20 million. How many times as much does the railway cost?',
     answer: '600',
     explanation: '12 billion = 12,000 million, and 12,000 ÷ 20 = 600.',
     steps: [

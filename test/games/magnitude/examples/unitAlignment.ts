@@ -52,7 +52,7 @@ export const UNIT_ALIGNMENT_EXAMPLES = {
   },
   mixedUnitSum: {
     parameters: { largeAmount: 30.3, smallAmount: 60, unitIndex: 3 },
-    prompt: 'You mix 30.3 L of water with 60 mL of plant food. What is the total, in mL?',
+    prompt: 'You mix 30.3 L of water with 60 mL of plant food. What is the total volume, in mL?',
     answer: '30360',
     unit: 'mL',
     explanation: '30.3 L is 30,300 mL, and 30,300 + 60 = 30,360.',
@@ -94,10 +94,13 @@ export const UNIT_ALIGNMENT_EXAMPLES = {
     parameters: { total: 4, portionSize: 250, presentation: { settingIndex: 2 } },
     prompt: 'How many 250 mm pieces can you cut from 4 m of wire?',
     answer: '16',
-    explanation: '1 m makes 4, so 4 m makes 4 × 4 = 16.',
-    steps: ['1 m is 1,000 mm, which makes 1,000 ÷ 250 = 4.', 'So 4 m makes 4 × 4 = 16.'],
+    explanation: '1 m makes 4 pieces, so 4 m makes 4 × 4 = 16.',
+    steps: [
+      '1 m is 1,000 mm, which makes 1,000 ÷ 250 = 4 pieces.',
+      'So 4 m makes 4 × 4 = 16 pieces.',
+    ],
     mistake: { value: '1.6', message: 'That takes 1 m as 100 mm.' },
-    figureDescription: 'A bar of 4 blocks of 1 m, each making 4, shows 16 in all.',
+    figureDescription: 'A bar of 4 blocks of 1 m, each making 4 pieces, shows 16 in all.',
   },
   reportTotal: {
     parameters: {
@@ -172,7 +175,7 @@ export const UNIT_ALIGNMENT_EXAMPLES = {
   tankVolume: {
     parameters: { lengthMetres: 2.5, widthCm: 50, depthCm: 50, presentation: { settingIndex: 2 } },
     prompt:
-      '1 L is 1,000 cm³.\nA planter is a box 2.5 m by 50 cm by 50 cm. How much does it hold, in L?',
+      '1 L is 1,000 cm³.\nA rectangular planter measures 2.5 m by 50 cm by 50 cm inside. How much does it hold, in L?',
     answer: '625',
     unit: 'L',
     explanation: 'In cm, 250 × 50 × 50 = 625,000 cm³, which is 625 L.',
