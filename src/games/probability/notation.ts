@@ -1,22 +1,16 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
 
-import { computeSum } from '../../utils/arrays';
+import { computeSum, createRange } from '../../utils/arrays';
+import { formatList } from '../../utils/listFormat';
 import { formatPower } from '../../utils/numberFormat';
 import { roundToPercent } from '../grading';
-import { listFallingFactors } from './counting';
+import { toChance } from './chances';
+import { computeFactorial, countCombinations, listFallingFactors } from './counting';
 import type { Share } from './parameters';
 
 /** Joins `terms` with equals signs, omitting a term that repeats an earlier one. */
 export function formatEquation(...terms: string[]): string {
   return [...new Set(terms)].join(' = ');
-}
-
-/** Gives `2/6 = 1/3`, or `3/8` when the fraction is already reduced. */
-export function formatReduction(numerator: number, denominator: number): string {
-  return formatEquation(
-    `${numerator}/${denominator}`,
-    new Fraction(numerator, denominator).toFraction(),
-  );
 }
 
 /** Gives `3 + 2 + 1 = 6`, or `3` for a single term. */
@@ -29,9 +23,23 @@ export function formatFallingProduct(itemCount: number, pickCount: number): stri
   return listFallingFactors(itemCount, pickCount).join(' × ');
 }
 
-/** Gives `(2/3)²`, or `2/3` when `exponent` is 1. */
+/** `formatCombination(7, 3)` gives `7 × 6 × 5 ÷ 6`. */
+export function formatCombination(itemCount: number, pickCount: number): string {
+  const productText = formatFallingProduct(itemCount, pickCount);
+  return pickCount === 1 ? productText : `${productText} ÷ ${computeFactorial(pickCount)}`;
+}
+
+/** `formatCombinationEquation(7, 3)` gives `7 × 6 × 5 ÷ 6 = 35`. */
+export function formatCombinationEquation(itemCount: number, pickCount: number): string {
+  return formatEquation(
+    formatCombination(itemCount, pickCount),
+    String(countCombinations(itemCount, pickCount)),
+  );
+}
+
+/** Gives `(2/3)²`. */
 export function formatFractionPower(base: Fraction, exponent: number): string {
-  return exponent === 1 ? base.toFraction() : formatPower(`(${base.toFraction()})`, exponent);
+  return formatPower(`(${base.toFraction()})`, exponent);
 }
 
 export function formatShare({ count, totalCount }: Share): string {
@@ -52,6 +60,17 @@ export function formatPercentRelation(chance: Fraction): string {
   return ` ${isExactPercent(chance) ? '=' : '≈'} ${formatPercent(chance)}`;
 }
 
-export function formatReducedShare({ count, totalCount }: Share): string {
-  return formatReduction(count, totalCount);
+/** Gives `2/6 = 1/3`, or `3/8` when the fraction is already reduced. */
+export function formatReducedShare(share: Share): string {
+  return formatEquation(formatShare(share), toChance(share).toFraction());
+}
+
+/** Gives `6/15 = 2/5 = 40%`. */
+export function formatShareEquation(share: Share): string {
+  return formatReducedShare(share) + formatPercentRelation(toChance(share));
+}
+
+/** Gives `4`, `4 or 5` or `4 to 6`. */
+export function formatRange([min, max]: readonly [number, number]): string {
+  return max - min > 1 ? `${min} to ${max}` : formatList(createRange(min, max), 'or');
 }

@@ -15,9 +15,23 @@ export interface Share {
   totalCount: number;
 }
 
-/** Multiplies both terms of `share` by `factor`: 2/3 and 2 give 4 of 6. */
-export function scaleShare(share: Fraction, factor: number): Share {
-  return { count: Number(share.n) * factor, totalCount: Number(share.d) * factor };
+/** Ascending, so that neighbours are close. Each has a percentage that is easy to recall. */
+export const SIMPLE_SHARES: readonly Share[] = [
+  { count: 1, totalCount: 5 },
+  { count: 1, totalCount: 4 },
+  { count: 3, totalCount: 10 },
+  { count: 1, totalCount: 3 },
+  { count: 2, totalCount: 5 },
+  { count: 1, totalCount: 2 },
+  { count: 3, totalCount: 5 },
+  { count: 2, totalCount: 3 },
+  { count: 3, totalCount: 4 },
+  { count: 4, totalCount: 5 },
+];
+
+/** Multiplies both terms by `factor`: 2 of 3 and a factor of 2 give 4 of 6. */
+export function scaleShare({ count, totalCount }: Share, factor: number): Share {
+  return { count: count * factor, totalCount: totalCount * factor };
 }
 
 /** Draws uniformly from the reduced proper fractions that have one of `denominators`. */

@@ -72,16 +72,6 @@ export interface TrialSetting {
   failureLabel: string;
 }
 
-const WIN_PHRASES = {
-  successGerund: 'winning',
-  successVerb: 'wins',
-  pluralSuccessVerb: 'win',
-  failureVerb: 'loses',
-  pluralFailureVerb: 'lose',
-  successLabel: 'Win',
-  failureLabel: 'Lose',
-};
-
 export const TRIAL_SETTINGS: readonly TrialSetting[] = [
   {
     noun: 'free throw',
@@ -94,7 +84,17 @@ export const TRIAL_SETTINGS: readonly TrialSetting[] = [
     successLabel: 'In',
     failureLabel: 'Miss',
   },
-  { noun: 'spin', pluralNoun: 'spins', ...WIN_PHRASES },
+  {
+    noun: 'spin',
+    pluralNoun: 'spins',
+    successGerund: 'winning',
+    successVerb: 'wins',
+    pluralSuccessVerb: 'win',
+    failureVerb: 'loses',
+    pluralFailureVerb: 'lose',
+    successLabel: 'Win',
+    failureLabel: 'Lose',
+  },
   {
     noun: 'arrow',
     pluralNoun: 'arrows',
@@ -132,28 +132,14 @@ export const TRIAL_SETTINGS: readonly TrialSetting[] = [
 
 /** One of the equally likely numbers from 1 to `maxNumber`. */
 export interface NumberSetting {
-  /** Takes a regular plural. */
-  noun: string;
   describePick(maxNumber: number): string;
 }
 
 export const NUMBER_SETTINGS: readonly NumberSetting[] = [
-  {
-    noun: 'ticket',
-    describePick: (maxNumber) => `A raffle draws one of the tickets numbered 1 to ${maxNumber}.`,
-  },
-  {
-    noun: 'sector',
-    describePick: (maxNumber) => `You spin a fair spinner numbered 1 to ${maxNumber}.`,
-  },
-  {
-    noun: 'seat',
-    describePick: (maxNumber) => `You get a random seat from those numbered 1 to ${maxNumber}.`,
-  },
-  {
-    noun: 'locker',
-    describePick: (maxNumber) => `A gym gives you a random locker, numbered 1 to ${maxNumber}.`,
-  },
+  { describePick: (maxNumber) => `A raffle draws one of the tickets numbered 1 to ${maxNumber}.` },
+  { describePick: (maxNumber) => `You spin a fair spinner numbered 1 to ${maxNumber}.` },
+  { describePick: (maxNumber) => `You get a random seat from those numbered 1 to ${maxNumber}.` },
+  { describePick: (maxNumber) => `A gym gives you a random locker, numbered 1 to ${maxNumber}.` },
 ];
 
 /** Two independent numbers, each equally likely to be any from 1 to `sideCount`. */

@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 
+import { EXACT_CHANCE_TYPE } from '../../../src/games/probability/exactChance';
 import { PROBABILITY_FORMATS } from '../../../src/games/types';
-import { getGameSample } from '../../support/questionSample';
+import { computeMatchRatio, getGameSample, getLevelSample } from '../../support/questionSample';
 import { describeSteps } from '../../support/templateContract';
 import { parseIntegers } from './checkers/outcomes';
 
@@ -32,6 +33,21 @@ describe.each(PROBABILITY_FORMATS)('in the %s format', (answerFormat) => {
       listTypedChances(answerFormat).find(({ answer, mistake }) => mistake.value === answer.value),
     ).toBeUndefined();
   });
+
+  test.each(EXACT_CHANCE_TYPE.templates)(
+    'no answer of $id is right over 45% of the time',
+    ({ id, levels }) => {
+      for (const level of levels) {
+        const answers = getLevelSample('probability', level, { answerFormat })
+          .filter(({ templateId }) => templateId === id)
+          .map(({ answer }) => answer.value);
+        const isTooFrequent = (answer) =>
+          computeMatchRatio(answers, (other) => other === answer) > 0.45;
+
+        expect(answers.find(isTooFrequent)).toBeUndefined();
+      }
+    },
+  );
 
   test('the reason ends with the fraction', () => {
     const lacksAnswer = ({ explanation, answer }) => !explanation.endsWith(` ${answer.value}.`);

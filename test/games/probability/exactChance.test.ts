@@ -2,17 +2,13 @@ import Fraction from 'fraction.js';
 
 import { computeSum } from '../../../src/utils/arrays';
 import { describeShortcuts } from '../../support/shortcuts';
-import { EXACT_CHANCE_PROMPT_SOLVERS } from './checkers/exactChance';
+import { promptSolvers } from './checkers/exactChance';
 import { parseIntegers } from './checkers/outcomes';
-import { EXACT_CHANCE_EXAMPLES } from './examples/exactChance';
-import { EXACT_CHANCE_FIGURE_SOLVERS } from './figureCheckers/exactChance';
+import { examples } from './examples/exactChance';
+import { figureSolvers } from './figureCheckers/exactChance';
 import { describeQuestionType, listDistinctQuestions } from './typeContract';
 
-describeQuestionType('exactChance', {
-  promptSolvers: EXACT_CHANCE_PROMPT_SOLVERS,
-  figureSolvers: EXACT_CHANCE_FIGURE_SOLVERS,
-  examples: EXACT_CHANCE_EXAMPLES,
-});
+describeQuestionType('exactChance', { promptSolvers, figureSolvers, examples });
 
 function parseRatio(text) {
   const [first, second] = parseIntegers(text);

@@ -16,6 +16,13 @@ function createRowStrategy(computeScore) {
     selectMaxChoice(choices, (choice) => computeScore(getRowValues(table, choice)));
 }
 
+function createAverageStrategy(roundAverage) {
+  return ({ prompt }) => {
+    const [trialCount, numerator, denominator] = parseIntegers(prompt);
+    return `Exactly ${roundAverage((trialCount * numerator) / denominator)}`;
+  };
+}
+
 describeQuestionType('mostLikely', { promptSolvers, figureSolvers, examples });
 
 describeShortcuts('probability', {
@@ -52,15 +59,12 @@ describeShortcuts('probability', {
     'the smallest difference': createChoiceStrategy(([min]) => -min),
   },
   likeliestWinCount: {
-    'the average, rounded down'({ prompt, choices }) {
-      const [trialCount, numerator, denominator] = parseIntegers(prompt);
-      return choices.find(
-        (choice) => Number(choice) === Math.floor((trialCount * numerator) / denominator),
-      );
-    },
+    'the average, rounded down': createAverageStrategy(Math.floor),
+    'the average, rounded up': createAverageStrategy(Math.ceil),
+    'the average, rounded to the nearest count': createAverageStrategy(Math.round),
     'the extreme that one try favours'({ prompt, choices }) {
       const [, numerator, denominator] = parseIntegers(prompt);
-      return choices.at(2 * numerator > denominator ? -1 : 0);
+      return choices[2 * numerator > denominator ? 1 : 0];
     },
   },
 });

@@ -9,17 +9,13 @@ import {
   createOptionSelector,
   parseAmounts,
   parseChances,
-  STRATEGY_PROMPT_SOLVERS,
+  promptSolvers,
 } from './checkers/strategyComparison';
-import { STRATEGY_EXAMPLES } from './examples/strategyComparison';
-import { STRATEGY_FIGURE_SOLVERS } from './figureCheckers/strategyComparison';
+import { examples } from './examples/strategyComparison';
+import { figureSolvers } from './figureCheckers/strategyComparison';
 import { describeQuestionType, listDistinctQuestions } from './typeContract';
 
-describeQuestionType('strategyComparison', {
-  promptSolvers: STRATEGY_PROMPT_SOLVERS,
-  figureSolvers: STRATEGY_FIGURE_SOLVERS,
-  examples: STRATEGY_EXAMPLES,
-});
+describeQuestionType('strategyComparison', { promptSolvers, figureSolvers, examples });
 
 const OPTION_SHORTCUTS = {
   'the longer option': createOptionSelector((option) => option.length),
@@ -42,7 +38,7 @@ const MISCONCEPTIONS = {
   },
   dieVersusPercent: {
     'an inclusive limit': ({ prompt }) =>
-      STRATEGY_PROMPT_SOLVERS.dieVersusPercent({
+      promptSolvers.dieVersusPercent({
         prompt: prompt.replace('over', 'at least').replace('under', 'at most'),
       }),
   },

@@ -9,11 +9,10 @@ import type { TemplateContent } from '../../templates';
 import {
   computeFactorial,
   computeProduct,
-  countCombinations,
   countPermutations,
   listFallingFactors,
 } from '../counting';
-import { formatEquation, formatFallingProduct } from '../notation';
+import { formatFallingProduct } from '../notation';
 
 interface CountContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
   count: number;
@@ -68,20 +67,6 @@ export function buildPositionFigure(
     divisors,
     caption,
   };
-}
-
-/** `formatCombination(7, 3)` gives `7 × 6 × 5 ÷ 6`. */
-export function formatCombination(itemCount: number, pickCount: number): string {
-  const productText = formatFallingProduct(itemCount, pickCount);
-  return pickCount === 1 ? productText : `${productText} ÷ ${computeFactorial(pickCount)}`;
-}
-
-/** `formatCombinationEquation(7, 3)` gives `7 × 6 × 5 ÷ 6 = 35`. */
-export function formatCombinationEquation(itemCount: number, pickCount: number): string {
-  return formatEquation(
-    formatCombination(itemCount, pickCount),
-    String(countCombinations(itemCount, pickCount)),
-  );
 }
 
 /** `formatCombinationFormula(7, 3)` gives `7! ÷ (3! × 4!)`. */

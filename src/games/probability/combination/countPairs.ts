@@ -2,12 +2,8 @@ import { getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
-import {
-  buildCountContent,
-  formatCombination,
-  formatCombinationEquation,
-  formatCombinationFormula,
-} from './content';
+import { formatCombination, formatCombinationEquation } from '../notation';
+import { buildCountContent, formatCombinationFormula } from './content';
 
 const SETTINGS = [
   {

@@ -2,11 +2,11 @@ import { getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
+import { formatCombinationEquation } from '../notation';
 import {
   buildCombinationFigure,
   buildCombinationSteps,
   buildCountContent,
-  formatCombinationEquation,
   formatCombinationFormula,
 } from './content';
 

@@ -15,10 +15,10 @@ import {
 
 const SETTINGS = [
   {
-    roles: ['gold', 'silver', 'bronze', 'fourth'],
+    roles: ['first', 'second', 'third', 'fourth'],
     noun: 'place',
     describeTask: (count: number, rolesText: string) =>
-      `${count} runners take ${rolesText}, with no ties`,
+      `${count} runners take ${rolesText} place, with no ties`,
   },
   {
     roles: ['chair', 'deputy', 'treasurer', 'clerk'],

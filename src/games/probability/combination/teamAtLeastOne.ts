@@ -3,7 +3,8 @@ import { createItems } from '../../figures/itemArray';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
-import { buildCountContent, formatCombination, formatCombinationEquation } from './content';
+import { formatCombination, formatCombinationEquation } from '../notation';
+import { buildCountContent } from './content';
 
 const SETTINGS = [
   { noun: 'team', required: 'adult', others: 'children' },

@@ -2,12 +2,8 @@ import { computeSum, getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { computeProduct, countCombinations } from '../counting';
-import {
-  buildCountContent,
-  buildPositionFigure,
-  formatCombination,
-  formatCombinationEquation,
-} from './content';
+import { formatCombination, formatCombinationEquation } from '../notation';
+import { buildCountContent, buildPositionFigure } from './content';
 
 const SETTINGS = [
   { subject: 'a shelter show', nouns: ['cats', 'dogs'] },

@@ -2,11 +2,11 @@ import { getElement } from '../../../utils/arrays';
 import { sampleElement, sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations, countPermutations } from '../counting';
+import { formatCombinationEquation } from '../notation';
 import {
   buildCombinationFigure,
   buildCombinationSteps,
   buildCountContent,
-  formatCombinationEquation,
   formatCombinationFormula,
 } from './content';
 

@@ -14,7 +14,7 @@ const SETTINGS = [
   { noun: 'email', condition: 'spam', opposite: 'real', detector: 'A filter' },
   { noun: 'part', condition: 'faulty', opposite: 'good', detector: 'A scanner' },
   { noun: 'review', condition: 'fake', opposite: 'real', detector: 'A website' },
-  { noun: 'tree', condition: 'sick', opposite: 'well', detector: 'A test' },
+  { noun: 'tree', condition: 'rotten', opposite: 'sound', detector: 'A test' },
 ];
 
 interface Numbers {
@@ -74,7 +74,7 @@ export const baseRateTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
     const flaggedSum = formatSum([truePositiveCount, falsePositiveCount]);
     const result = `${truePositiveCount} of those are ${condition}: ${formatReducedShare(chances.correct)}.`;
     return buildChanceContent(chances, presentation.format, {
-      prompt: `Of ${populationSize} ${noun}s, ${affectedCount} are ${condition}. ${detector} flags ${truePositivePercent}% of those, and ${falsePositivePercent}% of the rest. What is the chance that a flagged ${noun} is ${condition}?`,
+      prompt: `Of ${populationSize} ${noun}s, ${affectedCount} are ${condition}. ${detector} flags ${truePositivePercent}% of the ${condition} ${noun}s, and ${falsePositivePercent}% of the rest. What is the chance that a flagged ${noun} is ${condition}?`,
       explanation: `${flaggedSum} ${noun}s are flagged, and ${result}`,
       steps: [
         `Rightly flagged: ${truePositivePercent}% of ${affectedCount} = ${truePositiveCount}.`,

@@ -4,7 +4,7 @@ import type { OutcomeState } from '../../figures/itemArray';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { listRollCounts } from '../counting';
-import { formatReducedShare, formatSum } from '../notation';
+import { formatRange, formatReducedShare, formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
@@ -68,9 +68,9 @@ export const conditionalDiceTemplate: QuestionTemplate<ChanceParameters<Numbers>
       steps: [
         `Keep only the totals from ${minTotal} to ${2 * sideCount}: ${formatSum(listRollCounts(sideCount, minTotal, 2 * sideCount))} pairs.`,
         isDouble
-          ? `The doubles from ${sideCount - count + 1} to ${sideCount} are high enough.`
+          ? `A double is high enough only if it shows ${formatRange([sideCount - count + 1, sideCount])}.`
           : `${sideCount} can go with ${formatCount((count - 1) / 2, 'lower number')}, either way round, or with itself: 2 × ${(count - 1) / 2} + 1 = ${count}.`,
-        `That is ${count} of them: ${reduction}.`,
+        `That is ${count} of the ${totalCount} pairs: ${reduction}.`,
       ],
       figure: {
         ...buildNumberPairGrid(setting, sideCount, (first, second) => ({

@@ -2,7 +2,7 @@ import { computeSum, getElement } from '../../../utils/arrays';
 import { sampleElement, sampleInteger } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
 import { listRollCounts } from '../counting';
-import { formatReducedShare, formatSum } from '../notation';
+import { formatRange, formatReducedShare, formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
@@ -16,11 +16,11 @@ interface Numbers {
   sideCount: number;
   total: number;
   /** True counts every higher total too. */
-  isLowerLimit: boolean;
+  isLowerBound: boolean;
 }
 
-function listCountsByTotal({ sideCount, total, isLowerLimit }: Numbers): number[] {
-  return listRollCounts(sideCount, total, isLowerLimit ? 2 * sideCount : total);
+function listCountsByTotal({ sideCount, total, isLowerBound }: Numbers): number[] {
+  return listRollCounts(sideCount, total, isLowerBound ? 2 * sideCount : total);
 }
 
 function computeChances(numbers: Numbers): Chances {
@@ -33,21 +33,21 @@ function computeChances(numbers: Numbers): Chances {
 
 function sampleNumbers({ randomSource, level }: TemplateContext): Numbers {
   const sideCount = sampleElement(randomSource, [4, 6, 6, 6, 8, 10]);
-  const isLowerLimit = level === 3;
+  const isLowerBound = level === 3;
   // A lower limit leaves at most six totals to add.
-  const minTotal = isLowerLimit ? Math.max(sideCount, 2 * sideCount - 5) : 3;
+  const minTotal = isLowerBound ? Math.max(sideCount, 2 * sideCount - 5) : 3;
   return {
     sideCount,
     total: sampleInteger(randomSource, minTotal, 2 * sideCount - 1),
-    isLowerLimit,
+    isLowerBound,
   };
 }
 
 function buildCountStep(numbers: Numbers, noun: string): string {
-  const { sideCount, total, isLowerLimit } = numbers;
+  const { sideCount, total, isLowerBound } = numbers;
   const pairs = `${formatSum(listCountsByTotal(numbers))} pairs`;
-  if (isLowerLimit) return `Count each total from ${total} to ${2 * sideCount}: ${pairs}.`;
-  const range = `${Math.max(1, total - sideCount)} to ${Math.min(sideCount, total - 1)}`;
+  if (isLowerBound) return `Count each total from ${total} to ${2 * sideCount}: ${pairs}.`;
+  const range = formatRange([Math.max(1, total - sideCount), Math.min(sideCount, total - 1)]);
   return `The first ${noun} can be ${range}, and each fixes the other ${noun}: ${pairs}.`;
 }
 
@@ -60,12 +60,12 @@ export const diceSumTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
       sampleNumbers(context),
     ),
   buildContent({ presentation, ...numbers }) {
-    const { sideCount, total, isLowerLimit } = numbers;
+    const { sideCount, total, isLowerBound } = numbers;
     const setting = getElement(NUMBER_PAIR_SETTINGS, presentation.settingIndex);
     const chances = computeChances(numbers);
     const { count, totalCount } = chances.correct;
-    const event = `total ${isLowerLimit ? 'at least ' : ''}${total}`;
-    const isMarked = (sum: number) => (isLowerLimit ? sum >= total : sum === total);
+    const event = `total ${isLowerBound ? 'at least ' : ''}${total}`;
+    const isMarked = (sum: number) => (isLowerBound ? sum >= total : sum === total);
     const reduction = formatReducedShare(chances.correct);
     return buildChanceContent(chances, presentation.format, {
       prompt: `${setting.describePicks(sideCount)} What is the chance they ${event}?`,

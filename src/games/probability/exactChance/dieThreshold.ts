@@ -15,11 +15,11 @@ import {
 interface Numbers {
   maxNumber: number;
   limit: number;
-  isLowerLimit: boolean;
+  isLowerBound: boolean;
 }
 
-function computeChances({ maxNumber, limit, isLowerLimit }: Numbers): Chances {
-  const count = isLowerLimit ? maxNumber - limit + 1 : limit;
+function computeChances({ maxNumber, limit, isLowerBound }: Numbers): Chances {
+  const count = isLowerBound ? maxNumber - limit + 1 : limit;
   return {
     correct: { count, totalCount: maxNumber },
     mistaken: { count: count - 1, totalCount: maxNumber },
@@ -31,25 +31,25 @@ function sampleNumbers(randomSource: RandomSource): Numbers {
   return {
     maxNumber,
     limit: sampleInteger(randomSource, 3, maxNumber - 1),
-    isLowerLimit: sampleElement(randomSource, [true, true, false]),
+    isLowerBound: sampleElement(randomSource, [true, true, false]),
   };
 }
 
 export const dieThresholdTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
   id: 'dieThreshold',
   levels: [1],
-  lessonId: 'fractionToPercent',
+  lessonId: 'boundaries',
   sampleParameters: (context) =>
     sampleChanceParameters(context, NUMBER_SETTINGS, computeChances, () =>
       sampleNumbers(context.randomSource),
     ),
   buildContent({ presentation, ...numbers }) {
-    const { maxNumber, limit, isLowerLimit } = numbers;
+    const { maxNumber, limit, isLowerBound } = numbers;
     const setting = getElement(NUMBER_SETTINGS, presentation.settingIndex);
     const chances = computeChances(numbers);
     const { count } = chances.correct;
-    const relation = isLowerLimit ? 'at least' : 'at most';
-    const [min, max] = isLowerLimit ? [limit, maxNumber] : [1, limit];
+    const relation = isLowerBound ? 'at least' : 'at most';
+    const [min, max] = isLowerBound ? [limit, maxNumber] : [1, limit];
     const result = `${count} of the ${maxNumber} numbers: ${formatReducedShare(chances.correct)}.`;
     const items = createRange(1, maxNumber).map((value): OutcomeItem => ({
       state: value >= min && value <= max ? 'marked' : 'unmarked',
@@ -60,7 +60,7 @@ export const dieThresholdTemplate: QuestionTemplate<ChanceParameters<Numbers>> =
       explanation: `From ${min} to ${max} is ${result}`,
       steps: [
         `“${capitalizeText(relation)} ${limit}” includes ${limit}, so count from ${min} to ${max}.`,
-        ...(isLowerLimit
+        ...(isLowerBound
           ? [`Leave out the ${limit - 1} below: ${maxNumber} − ${limit - 1} = ${count}.`]
           : []),
         `That is ${result}`,

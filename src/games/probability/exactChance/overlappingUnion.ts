@@ -106,7 +106,7 @@ export const overlappingUnionTemplate: QuestionTemplate<ChanceParameters<Numbers
         arrangement: 'rows',
         groups: buildGroups(numbers),
         caption: 'A multiple of both counts only once',
-        description: `The numbers 1 to ${maxNumber}, with ${chances.correct.count} multiples marked: ${firstCount - overlapCount} of ${first} only, ${overlapCount} of both and ${secondCount - overlapCount} of ${second} only.`,
+        description: `The numbers 1 to ${maxNumber}, with the ${chances.correct.count} multiples of ${first} or ${second} marked, and the multiples of both shown only once.`,
       },
       mistakeMessage: `That counts every multiple of ${commonMultiple} twice.`,
     });

@@ -31,10 +31,10 @@ function computeChances({ maxNumber, chosenCount }: Numbers): Chances {
 }
 
 function sampleNumbers(randomSource: RandomSource): Numbers {
-  const maxNumber = sampleInteger(randomSource, 5, 10);
+  const maxNumber = sampleInteger(randomSource, 6, 10);
   return {
     maxNumber,
-    chosenCount: sampleInteger(randomSource, DRAW_COUNT, Math.min(6, maxNumber - 1)),
+    chosenCount: sampleInteger(randomSource, DRAW_COUNT, Math.min(6, maxNumber - 2)),
   };
 }
 

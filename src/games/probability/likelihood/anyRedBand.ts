@@ -1,4 +1,5 @@
 import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import { formatCount } from '../../../utils/numberFormat';
 import {
   sampleElement,
   sampleIndex,
@@ -46,7 +47,7 @@ export const anyRedBandTemplate: QuestionTemplate<{
 }> = {
   id: 'anyRedBand',
   levels: [3, 4],
-  lessonId: 'severalPicks',
+  lessonId: 'atLeastOne',
   sampleParameters({ randomSource, level }) {
     const pickCount = level === 3 ? 2 : 3;
     // Judging by one pick scores only when no target is likely, so that band is the rarest.
@@ -71,7 +72,8 @@ export const anyRedBandTemplate: QuestionTemplate<{
     const [target, other] = setting.kinds;
     const [targetCount, otherCount] = counts;
     const totalCount = computeSum(counts);
-    const goal = isNegated ? `no ${target}` : `at least one ${target}`;
+    const targetNoun = `${target} ${setting.noun}`;
+    const goal = isNegated ? `no ${targetNoun}s` : `at least one ${targetNoun}`;
     const factors = createRange(0, pickCount - 1).map((index) => ({
       count: otherCount - index,
       totalCount: totalCount - index,
@@ -79,9 +81,9 @@ export const anyRedBandTemplate: QuestionTemplate<{
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, pickCount)} How likely are you to get ${goal}?`,
       ...solveProduct(factors, {
-        productText: `For no ${target}, every pick must be ${other}`,
+        productText: `For no ${targetNoun}s, every pick must be ${other}`,
         complementText: isNegated ? undefined : capitalizeText(goal),
-        zeroReason: `With only ${otherCount} ${other}, ${pickCount} picks must include a ${target} ${setting.noun}.`,
+        zeroReason: `With only ${formatCount(otherCount, `${other} ${setting.noun}`)}, ${pickCount} picks must include a ${targetNoun}.`,
       }),
       figure: {
         kind: 'tree',

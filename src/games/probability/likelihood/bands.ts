@@ -48,7 +48,7 @@ export function sampleForBand<Candidate>(
 interface BandContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
   /** `steps` derive it; a last step that classifies it is appended. */
   chance: Share;
-  mistake: { band: Band; message: string };
+  mistake?: { band: Band; message: string };
 }
 
 export function buildBandContent({
@@ -70,7 +70,7 @@ export function buildBandContent({
     },
     steps: [...steps, `${reason}, so ${verdict}.`],
     mistake:
-      mistake.band === band
+      !mistake || mistake.band === band
         ? undefined
         : { value: BAND_TEXTS[mistake.band].label, message: mistake.message },
   };

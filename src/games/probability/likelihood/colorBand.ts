@@ -64,10 +64,13 @@ export const colorBandTemplate: QuestionTemplate<{
         })),
         caption: describeBalance(chance),
       },
-      mistake: {
-        band: 'even',
-        message: 'Two possible answers are even only when each has the same count.',
-      },
+      mistake:
+        kindIndex === ABSENT_KIND_INDEX
+          ? undefined
+          : {
+              band: 'even',
+              message: 'Two kinds give an even chance only if their counts are equal.',
+            },
     });
   },
 };

@@ -11,18 +11,24 @@ const SETTINGS = [
   {
     describeTask: (pickCount: number, optionCount: number) =>
       `You spin ${pickCount} fair spinners numbered 1 to ${optionCount}.`,
+    pickNoun: 'spinners',
+    optionNoun: 'numbers',
     match: 'at least two show the same number',
     noMatch: 'all show different numbers',
   },
   {
     describeTask: (pickCount: number, optionCount: number) =>
       `Without conferring, ${pickCount} diners each pick one of ${optionCount} dishes at random.`,
+    pickNoun: 'diners',
+    optionNoun: 'dishes',
     match: 'at least two pick the same dish',
     noMatch: 'all pick different dishes',
   },
   {
     describeTask: (pickCount: number, optionCount: number) =>
       `In a lift, ${pickCount} strangers each go to one of ${optionCount} floors at random.`,
+    pickNoun: 'strangers',
+    optionNoun: 'floors',
     match: 'at least two go to the same floor',
     noMatch: 'all go to different floors',
   },
@@ -32,7 +38,7 @@ const SETTINGS = [
 // prettier-ignore
 const SIZES = [
   [4, 3], [5, 3], [5, 4], [6, 4], [6, 5], [7, 5],
-  [3, 3], [3, 4], [3, 5], [4, 4], [4, 5], [4, 6], [4, 8], [5, 6],
+  [3, 3], [3, 4], [3, 5], [4, 4], [4, 5], [4, 6], [4, 7], [4, 8],
   [3, 6], [3, 7], [3, 8],
 ] as const;
 
@@ -55,7 +61,10 @@ export const matchBandTemplate: QuestionTemplate<{
     };
   },
   buildContent({ pickCount, optionCount, isMatchGoal, presentation }) {
-    const { describeTask, match, noMatch } = getElement(SETTINGS, presentation.settingIndex);
+    const { describeTask, pickNoun, optionNoun, match, noMatch } = getElement(
+      SETTINGS,
+      presentation.settingIndex,
+    );
     // The picks after the first that has no unused option do not change the product.
     const factors = createRange(0, Math.min(pickCount - 1, optionCount)).map((usedCount) => ({
       count: optionCount - usedCount,
@@ -66,7 +75,7 @@ export const matchBandTemplate: QuestionTemplate<{
       ...solveProduct(factors.slice(1), {
         productText: 'For all to differ, each must miss the earlier ones',
         complementText: isMatchGoal ? 'A match' : undefined,
-        zeroReason: `There are only ${optionCount} options for ${pickCount} of them, so at least two must match.`,
+        zeroReason: `There are only ${optionCount} ${optionNoun} for ${pickCount} ${pickNoun}, so at least two must match.`,
       }),
       figure: {
         kind: 'itemArray',
@@ -87,7 +96,7 @@ export const matchBandTemplate: QuestionTemplate<{
       },
       mistake: {
         band: isMatchGoal ? 'unlikely' : 'likely',
-        message: `That is true of just 2, but any pair of the ${pickCount} can match.`,
+        message: `That is true of just 2 ${pickNoun}, but any pair of the ${pickCount} can match.`,
       },
     });
   },

@@ -1,9 +1,7 @@
-import Fraction from 'fraction.js';
-
-import { computeComplement } from '../chances';
+import { computeComplementShare } from '../chances';
 import { computeProduct } from '../counting';
 import { formatShare } from '../notation';
-import { scaleShare, type Share } from '../parameters';
+import type { Share } from '../parameters';
 
 interface ProductTexts {
   /** Introduces the multiplication. */
@@ -19,14 +17,15 @@ export function solveProduct(
   factors: readonly Share[],
   { productText, complementText, zeroReason }: ProductTexts,
 ) {
-  const product = new Fraction(
-    computeProduct(factors.map(({ count }) => count)),
-    computeProduct(factors.map(({ totalCount }) => totalCount)),
-  );
-  const chance = scaleShare(complementText ? computeComplement(product) : product, 1);
-  if (product.equals(0)) return { chance, explanation: zeroReason, steps: [zeroReason] };
+  // Unreduced, as in the figure: comparing with half needs no reduction.
+  const product = {
+    count: computeProduct(factors.map(({ count }) => count)),
+    totalCount: computeProduct(factors.map(({ totalCount }) => totalCount)),
+  };
+  const chance = complementText ? computeComplementShare(product) : product;
+  if (product.count === 0) return { chance, explanation: zeroReason, steps: [zeroReason] };
 
-  const productStep = `${productText}: ${factors.map(formatShare).join(' × ')} = ${product.toFraction()}`;
+  const productStep = `${productText}: ${factors.map(formatShare).join(' × ')} = ${formatShare(product)}`;
   if (!complementText)
     return { chance, explanation: `${productStep}.`, steps: [`${productStep}.`] };
   return {
@@ -34,7 +33,7 @@ export function solveProduct(
     explanation: `${productStep}, which leaves ${formatShare(chance)}.`,
     steps: [
       `${productStep}.`,
-      `${complementText} is the rest: 1 − ${product.toFraction()} = ${formatShare(chance)}.`,
+      `${complementText} is the rest: 1 − ${formatShare(product)} = ${formatShare(chance)}.`,
     ],
   };
 }

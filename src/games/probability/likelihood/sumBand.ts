@@ -7,20 +7,20 @@ import { buildNumberPairGrid } from '../numberPairGrid';
 import type { Share } from '../parameters';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
-  buildBandContent,
-  classifyChance,
-  describeBalance,
-  describeShare,
-  sampleForBand,
-} from './bands';
-import {
   countInThreshold,
   describeBoundary,
   formatThreshold,
   meetsThreshold,
   sampleThreshold,
   type Threshold,
-} from './thresholds';
+} from '../thresholds';
+import {
+  buildBandContent,
+  classifyChance,
+  describeBalance,
+  describeShare,
+  sampleForBand,
+} from './bands';
 
 interface NumberPair {
   sideCount: number;
@@ -111,7 +111,7 @@ export const sumBandTemplate: QuestionTemplate<
 > = {
   id: 'sumBand',
   levels: [2, 3],
-  lessonId: 'boundaries',
+  lessonId: 'twoDice',
   sampleParameters: ({ randomSource, level }) => ({
     ...(level === 2 ? sampleUnconditionalPair(randomSource) : sampleConditionalPair(randomSource)),
     presentation: { settingIndex: sampleIndex(randomSource, NUMBER_PAIR_SETTINGS) },
@@ -143,11 +143,11 @@ export const sumBandTemplate: QuestionTemplate<
       mistake: isConditional
         ? {
             band: classifyChance(computeUnconditionalChance(pair)),
-            message: `That ignores that the ${fact}.`,
+            message: `That would be right if you did not know that the ${fact}.`,
           }
         : {
             band: 'even',
-            message: `The middle total, ${sideCount + 1}, falls wholly on one side, so the split is not even.`,
+            message: `An even chance needs ${chance.totalCount / 2} of the ${chance.totalCount} pairs, not ${chance.count}.`,
           },
     });
   },

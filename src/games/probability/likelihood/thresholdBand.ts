@@ -3,6 +3,14 @@ import { sampleElement, sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import type { Share } from '../parameters';
 import { NUMBER_SETTINGS } from '../settings';
+import {
+  countInThreshold,
+  describeBoundary,
+  formatThreshold,
+  meetsThreshold,
+  sampleThreshold,
+  type Threshold,
+} from '../thresholds';
 import { capitalizeText } from '../wording';
 import {
   BANDS,
@@ -12,14 +20,6 @@ import {
   describeShare,
   sampleForBand,
 } from './bands';
-import {
-  countInThreshold,
-  describeBoundary,
-  formatThreshold,
-  meetsThreshold,
-  sampleThreshold,
-  type Threshold,
-} from './thresholds';
 
 interface NumberRange {
   maxNumber: number;

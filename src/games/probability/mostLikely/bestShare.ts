@@ -2,8 +2,9 @@ import { getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
 import { sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
+import { formatShareEquation } from '../notation';
 import type { Share } from '../parameters';
-import { buildShareRanking, formatShareEquation, sampleCloseShares } from './shares';
+import { buildShareRanking, sampleCloseShares } from './shares';
 
 const SETTINGS = [
   {

@@ -3,7 +3,7 @@ import { formatList } from '../../../utils/listFormat';
 import type { OutcomeState } from '../../figures/itemArray';
 import { sampleElement, sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatSum } from '../notation';
+import { formatRange, formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import { buildRankingAnswer, findUniqueMaxIndex } from './ranking';
@@ -56,10 +56,6 @@ function listWidths(ranges: readonly Range[]): number[] {
   return ranges.map(([min, max]) => max - min);
 }
 
-function formatRange([min, max]: Range): string {
-  return max - min > 1 ? `${min} to ${max}` : formatList(createRange(min, max), 'or');
-}
-
 export const likeliestGapTemplate: QuestionTemplate<
   Case & { presentation: { settingIndex: number } }
 > = {
@@ -98,7 +94,7 @@ export const likeliestGapTemplate: QuestionTemplate<
       answer,
       explanation: `A difference of ${answer.value} comes from ${maxText} pairs, more than either other choice.`,
       steps: [
-        `Differences from 0 up have ${formatList(listPairCounts(sideCount, [0, sideCount - 1]), 'and')} ways.`,
+        `There are ${sideCount} doubles. A difference of 1 has ${sideCount - 1} pairs, each either way round; each step up loses 2 ways.`,
         ...ranges.map(
           (range) =>
             `A difference of ${formatRange(range)}: ${formatSum(listPairCounts(sideCount, range))} ways.`,

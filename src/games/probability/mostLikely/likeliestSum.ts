@@ -14,7 +14,7 @@ export const likeliestSumTemplate: QuestionTemplate<{
 }> = {
   id: 'likeliestSum',
   levels: [2, 3],
-  lessonId: 'likeliestTotals',
+  lessonId: 'twoDice',
   sampleParameters({ randomSource, level }) {
     const sideCount = level === 2 ? sampleElement(randomSource, [4, 6, 6]) : 8;
     return {

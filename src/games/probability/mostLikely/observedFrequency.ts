@@ -22,7 +22,7 @@ const SETTINGS = [
   },
   {
     subject: 'a bike shop’s repairs',
-    question: 'which part is the next repair most likely to be',
+    question: 'which part is it most likely to repair next',
     heading: 'Part',
     outcomes: ['Tyre', 'Chain', 'Brake'],
     periods: ['Thu', 'Fri'],

@@ -1,15 +1,15 @@
 import { getElement } from '../../../utils/arrays';
 import { sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatSum } from '../notation';
+import { formatShareEquation, formatSum } from '../notation';
 import type { Share } from '../parameters';
-import { buildShareRanking, formatShareEquation, sampleCloseShares } from './shares';
+import { buildShareRanking, sampleCloseShares } from './shares';
 
 const SETTINGS = [
   {
     subject: 'recent trips',
-    question: 'whose next trip is most likely to be late',
-    headings: ['Travel', 'Late', 'On time'],
+    question: 'which service is most likely to be late next time',
+    headings: ['Service', 'Late', 'On time'],
     names: ['Bus', 'Train', 'Ferry'],
     events: 'late trips',
   },

@@ -10,23 +10,10 @@ import {
 } from '../../random';
 import { buildShareSegments } from '../chanceBars';
 import { toChance } from '../chances';
-import { formatPercentRelation, formatReduction, formatShare } from '../notation';
-import type { Share } from '../parameters';
+import { formatPercentRelation, formatShare } from '../notation';
+import { scaleShare, SIMPLE_SHARES, type Share } from '../parameters';
 import { buildRankingAnswer, findUniqueMaxIndex } from './ranking';
 
-// Ascending. Each has a percentage that is easy to recall.
-const SIMPLE_SHARES = [
-  [1, 5],
-  [1, 4],
-  [3, 10],
-  [1, 3],
-  [2, 5],
-  [1, 2],
-  [3, 5],
-  [2, 3],
-  [3, 4],
-  [4, 5],
-] as const;
 const NEIGHBOR_COUNT = 4;
 // Each range holds a multiple of every denominator.
 const TOTAL_RANGES = [
@@ -53,14 +40,14 @@ export function sampleCloseShares(randomSource: RandomSource): Share[] {
   const neighbors = SIMPLE_SHARES.slice(startIndex, startIndex + NEIGHBOR_COUNT);
   const ascendingShares = sampleUntil(
     () =>
-      sampleElements(randomSource, neighbors, 3).map(([numerator, denominator], index) => {
+      sampleElements(randomSource, neighbors, 3).map((share, index) => {
         const { min, max } = getElement(TOTAL_RANGES, index);
         const factor = sampleInteger(
           randomSource,
-          Math.ceil(min / denominator),
-          Math.floor(max / denominator),
+          Math.ceil(min / share.totalCount),
+          Math.floor(max / share.totalCount),
         );
-        return { count: numerator * factor, totalCount: denominator * factor };
+        return scaleShare(share, factor);
       }),
     (shares) =>
       findUniqueMaxIndex(listRatios(shares)) === bestIndex &&
@@ -68,11 +55,6 @@ export function sampleCloseShares(randomSource: RandomSource): Share[] {
       isAscending(shares.map(({ count, totalCount }) => totalCount - count)),
   );
   return shuffleElements(randomSource, ascendingShares);
-}
-
-/** Gives `6/15 = 2/5 = 40%`. */
-export function formatShareEquation(share: Share): string {
-  return formatReduction(share.count, share.totalCount) + formatPercentRelation(toChance(share));
 }
 
 /** The parts of a question that asks which of `shares`, named by `choices`, is the largest. */

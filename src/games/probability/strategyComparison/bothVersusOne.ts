@@ -31,11 +31,11 @@ interface Numbers extends Stages {
 
 /** The percentage that remains after each stage. */
 function listRunningPercents({ firstPercent, laterShares }: Stages): number[] {
-  let percent = firstPercent;
-  return [
-    percent,
-    ...laterShares.map(({ count, totalCount }) => (percent = (percent * count) / totalCount)),
-  ];
+  const percents = [firstPercent];
+  laterShares.forEach(({ count, totalCount }, index) => {
+    percents.push((getElement(percents, index) * count) / totalCount);
+  });
+  return percents;
 }
 
 function isRoundPercent(percent: number): boolean {
@@ -88,7 +88,7 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
     percentAfter: getElement(percents, index + 1),
   }));
   return {
-    description: `${percents.length} independent ${setting.pluralNoun} ${percents.length === 2 ? 'both' : 'all'} ${setting.pluralSuccessVerb}, with chances ${formatList(chanceTexts, 'and')}`,
+    description: `${percents.length} ${setting.pluralNoun} ${percents.length === 2 ? 'both' : 'all'} ${setting.pluralSuccessVerb}, with independent chances of ${formatList(chanceTexts, 'and')}`,
     value: new Fraction(product, 100),
     valueText: `${product}%`,
     calculation: `${chanceTexts.join(' × ')} = ${product}%`,
@@ -135,7 +135,7 @@ export const bothVersusOneTemplate: QuestionTemplate<StrategyParameters<Numbers>
     ),
   buildContent({ presentation, secondPercent, ...stages }) {
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
-    const second = buildSingleTrialStrategy(setting, { count: secondPercent, totalCount: 100 });
+    const second = buildSingleTrialStrategy(setting, secondPercent);
     return buildStrategyContent(
       [buildStagedStrategy(setting, stages), second],
       presentation.isSwapped,

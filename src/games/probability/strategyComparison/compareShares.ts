@@ -33,7 +33,7 @@ function hasConflictingCounts({ first, second }: SharePair): boolean {
 export const compareSharesTemplate: QuestionTemplate<StrategyParameters<SharePair>> = {
   id: 'compareShares',
   levels: [1],
-  lessonId: 'comparingStrategies',
+  lessonId: 'comparingShares',
   sampleParameters: ({ randomSource }) =>
     sampleStrategyParameters(randomSource, SETTINGS, (comparison) =>
       sampleUntil(() => sampleSharePair(randomSource, comparison, 5), hasConflictingCounts),

@@ -60,7 +60,7 @@ function formatDollars(amount: number): string {
 }
 
 function describeResult(amount: number): string {
-  return `${amount < 0 ? 'losing' : 'gaining'} ${formatDollars(amount)}`;
+  return `${formatDollars(amount)} ${amount < 0 ? 'down' : 'up'}`;
 }
 
 function formatSignedNumber(amount: number): string {
@@ -94,7 +94,7 @@ function buildRiskyStrategy(success: Share, gain: number, loss: number): Strateg
     steps: [
       `the gain averages ${gainProduct} = ${formatNumber(gainPart)}.`,
       `the loss averages ${lossProduct} = ${formatNumber(lossPart)}.`,
-      `${formatNumber(gainPart)} − ${formatNumber(lossPart)} = ${formatSignedNumber(average)}, which means ${describeResult(average)}.`,
+      `${formatNumber(gainPart)} − ${formatNumber(lossPart)} = ${formatSignedNumber(average)}, which leaves you ${describeResult(average)}.`,
     ],
     bars: [
       buildAmountBar(`${formatShare(success)} of ${formatDollars(gain)}`, gainPart, 'tinted'),
@@ -118,7 +118,7 @@ function buildSureStrategy(amount: number): Strategy {
 export const expectedLossTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
   id: 'expectedLoss',
   levels: [4],
-  lessonId: 'expectedLoss',
+  lessonId: 'expectedValue',
   sampleParameters: ({ randomSource }) =>
     sampleStrategyParameters(randomSource, SETTINGS, (comparison) =>
       sampleNumbers(randomSource, comparison),

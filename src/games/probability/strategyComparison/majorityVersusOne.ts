@@ -8,7 +8,6 @@ import { computeComplementShare, toChance } from '../chances';
 import { formatFractionPower, formatShare } from '../notation';
 import { sampleReducedShare, type Share } from '../parameters';
 import { TRIAL_SETTINGS, type TrialSetting } from '../settings';
-import { buildSingleTrialStrategy } from './singleTrial';
 import { buildStrategyContent, type Strategy } from './strategyContent';
 import {
   sampleSecondValue,
@@ -19,7 +18,7 @@ import {
 
 interface Numbers {
   success: Share;
-  /** The single trial's chance, out of the cube of `success.totalCount`. */
+  /** The raffle's chance, out of the cube of `success.totalCount`. */
   secondCount: number;
 }
 
@@ -54,7 +53,7 @@ function buildMajorityStrategy(setting: TrialSetting, success: Share): Strategy 
   const failureText = formatShare(computeComplementShare(success));
   const sum = `${formatOutcomes(3 * oneOrderCount)} + ${formatOutcomes(allThreeCount)} = ${formatOutcomes(majorityCount)}`;
   return {
-    description: `at least 2 of 3 independent ${setting.pluralNoun} ${setting.pluralSuccessVerb}, each with chance ${successText}`,
+    description: `at least 2 of 3 ${setting.pluralNoun} ${setting.pluralSuccessVerb}, each with an independent chance of ${successText}`,
     value: new Fraction(majorityCount, outcomeCount),
     valueText: formatOutcomes(majorityCount),
     calculation: sum,
@@ -83,6 +82,22 @@ function buildMajorityStrategy(setting: TrialSetting, success: Share): Strategy 
   };
 }
 
+function buildRaffleStrategy(share: Share): Strategy {
+  return {
+    description: `you win a single draw, holding ${share.count} of the ${share.totalCount} tickets`,
+    value: toChance(share),
+    valueText: formatShare(share),
+    calculation: formatShare(share),
+    steps: [],
+    bars: [
+      {
+        label: 'your tickets',
+        segments: padSegments([{ value: share.count / share.totalCount, variant: 'solid' }]),
+      },
+    ],
+  };
+}
+
 export const majorityVersusOneTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
   id: 'majorityVersusOne',
   levels: [4],
@@ -94,16 +109,13 @@ export const majorityVersusOneTemplate: QuestionTemplate<StrategyParameters<Numb
   buildContent({ success, secondCount, presentation }) {
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
     const { firstTrialCount, outcomeCount } = countOutcomes(success);
-    const second = buildSingleTrialStrategy(setting, {
-      count: secondCount,
-      totalCount: outcomeCount,
-    });
+    const second = buildRaffleStrategy({ count: secondCount, totalCount: outcomeCount });
     return buildStrategyContent(
       [buildMajorityStrategy(setting, success), second],
       presentation.isSwapped,
       {
         question: 'Which is more likely?',
-        principle: 'Add exactly 2, in any order, to all 3.',
+        principle: 'Add the chances of exactly 2 and of all 3.',
         mistake: {
           difference: firstTrialCount - secondCount,
           message: `${formatShare(success)} is the chance for one ${setting.noun}, not for at least 2 of 3.`,

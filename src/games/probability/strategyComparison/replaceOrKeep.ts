@@ -77,7 +77,7 @@ function buildRemovalSegments(numbers: Numbers): BarSegment[] {
 export const replaceOrKeepTemplate: QuestionTemplate<StrategyParameters<Numbers>> = {
   id: 'replaceOrKeep',
   levels: [3, 4],
-  lessonId: 'replaceOrKeep',
+  lessonId: 'withoutReplacement',
   sampleParameters: (context) =>
     sampleStrategyParameters(context.randomSource, SETTINGS, (comparison) =>
       sampleNumbers(context, comparison),

@@ -46,7 +46,7 @@ function buildRetryStrategy(setting: TrialSetting, tryPercents: Numbers['tryPerc
   const failureProduct = `${100 - first}% × ${100 - second}%`;
   const bothFail = `both ${setting.pluralFailureVerb}`;
   return {
-    description: `at least 1 of 2 independent ${setting.pluralNoun} ${setting.successVerb}, with chances ${first}% and ${second}%`,
+    description: `at least 1 of 2 ${setting.pluralNoun} ${setting.successVerb}, with independent chances of ${first}% and ${second}%`,
     value: new Fraction(percent, 100),
     valueText: `${percent}%`,
     calculation: `100% − ${failureProduct} = ${percent}%`,
@@ -85,7 +85,7 @@ export const retryVersusOneTemplate: QuestionTemplate<StrategyParameters<Numbers
     ),
   buildContent({ tryPercents, secondPercent, presentation }) {
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
-    const second = buildSingleTrialStrategy(setting, { count: secondPercent, totalCount: 100 });
+    const second = buildSingleTrialStrategy(setting, secondPercent);
     return buildStrategyContent(
       [buildRetryStrategy(setting, tryPercents), second],
       presentation.isSwapped,

@@ -2,22 +2,18 @@ import { getElement } from '../../../utils/arrays';
 import { sampleInteger, type RandomSource } from '../../random';
 import { buildShareSegments } from '../chanceBars';
 import { toChance } from '../chances';
-import { formatPercent, formatPercentRelation, formatReducedShare, formatShare } from '../notation';
-import type { Share } from '../parameters';
+import {
+  formatPercent,
+  formatPercentRelation,
+  formatShare,
+  formatShareEquation,
+} from '../notation';
+import { scaleShare, SIMPLE_SHARES, type Share } from '../parameters';
 import type { Strategy } from './strategyContent';
 import type { Comparison } from './strategyParameters';
 
-// In ascending order, so that neighbours are close.
-const SIMPLE_SHARES = [
-  [1, 5],
-  [1, 4],
-  [1, 3],
-  [2, 5],
-  [1, 2],
-  [3, 5],
-  [2, 3],
-  [3, 4],
-] as const;
+// Scaled tenths would have too many outcomes to draw one block each.
+const BASE_SHARES = SIMPLE_SHARES.filter(({ totalCount }) => totalCount < 10);
 
 export interface SharePair {
   first: Share;
@@ -30,17 +26,13 @@ export function sampleSharePair(
   comparison: Comparison,
   maxFactor: number,
 ): SharePair {
-  function sampleScaledShare(index: number): Share {
-    const [count, totalCount] = getElement(SIMPLE_SHARES, index);
-    const factor = sampleInteger(randomSource, 1, maxFactor);
-    return { count: count * factor, totalCount: totalCount * factor };
-  }
-
+  const sampleScaledShare = (index: number) =>
+    scaleShare(getElement(BASE_SHARES, index), sampleInteger(randomSource, 1, maxFactor));
   const offset = comparison * sampleInteger(randomSource, 1, 2);
   const firstIndex = sampleInteger(
     randomSource,
     Math.max(0, offset),
-    SIMPLE_SHARES.length - 1 + Math.min(0, offset),
+    BASE_SHARES.length - 1 + Math.min(0, offset),
   );
   return { first: sampleScaledShare(firstIndex), second: sampleScaledShare(firstIndex - offset) };
 }
@@ -53,13 +45,12 @@ interface ShareText {
 
 export function buildShareStrategy(share: Share, { description, label }: ShareText): Strategy {
   const value = toChance(share);
-  const relation = formatPercentRelation(value);
   return {
     description,
     value,
     valueText: formatPercent(value),
-    calculation: `${formatShare(share)}${relation}`,
-    steps: [`${label}, or ${formatReducedShare(share)}${relation}.`],
+    calculation: formatShare(share) + formatPercentRelation(value),
+    steps: [`${label}, or ${formatShareEquation(share)}.`],
     bars: [{ label, segments: buildShareSegments(share) }],
   };
 }

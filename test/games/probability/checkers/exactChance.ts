@@ -118,7 +118,7 @@ function solveOdds({ prompt }) {
   return `${chance.n} to ${chance.d - chance.n}`;
 }
 
-export const EXACT_CHANCE_PROMPT_SOLVERS = {
+export const promptSolvers = {
   ...Object.fromEntries(
     Object.entries(CHANCE_SOLVERS).map(([id, solveChance]) => [
       id,

@@ -91,7 +91,7 @@ const WEIGHT_SOLVERS = {
         (weight, index) => weight * (denominator - numerator) + shiftedWeights[index] * numerator,
       );
     }
-    return weights[choice];
+    return weights[parseIntegers(choice)[0]];
   },
 };
 

@@ -5,7 +5,7 @@ import { computeChance, listSequences, listTickets, parseIntegers } from './outc
 import { parseCondition, parseRange } from './promptParsing';
 
 export function parseChances(text) {
-  return [...text.matchAll(/(\d+)(?:%|\/(\d+))/g)].map(
+  return [...text.matchAll(/(\d+)(?:%|(?:\/| of the )(\d+))/g)].map(
     ([, numerator, denominator = 100]) => new Fraction(Number(numerator), Number(denominator)),
   );
 }
@@ -34,7 +34,7 @@ export function computeStatedShare(option) {
 /** Adds the chance of every sequence of results that has enough successes. */
 function computeTrialsChance(option) {
   const chances = parseChances(option);
-  const trialCount = Number(option.match(/(\d+) independent/)?.[1] ?? 1);
+  const trialCount = Number(option.match(/^(?:at least \d+ of )?(\d+) /)?.[1] ?? 1);
   const isEnough = option.startsWith('at least')
     ? parseCondition(option)
     : (count) => count === trialCount;
@@ -56,7 +56,7 @@ function computeMeanResult(option, [successResult, failureResult]) {
   return new Fraction(computeSum(results), results.length);
 }
 
-export const STRATEGY_PROMPT_SOLVERS = {
+export const promptSolvers = {
   compareShares: createOptionSelector(computeStatedShare),
   dieVersusPercent: createOptionSelector((option) =>
     option.includes('numbered')

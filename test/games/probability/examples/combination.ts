@@ -59,13 +59,13 @@ export const examples = {
   },
   orderedSelection: {
     parameters: { itemCount: 8, pickCount: 3, presentation: { settingIndex: 0 } },
-    prompt: 'In how many ways can 8 runners take gold, silver and bronze, with no ties?',
+    prompt: 'In how many ways can 8 runners take first, second and third place, with no ties?',
     answer: '336',
     explanation: 'Each place leaves one person fewer: 8 × 7 × 6 = 336.',
     steps: [
-      'Gold: 8 choices.',
-      'Silver: 7 choices, so 8 × 7 = 56.',
-      'Bronze: 6 choices, so 56 × 6 = 336.',
+      'First: 8 choices.',
+      'Second: 7 choices, so 8 × 7 = 56.',
+      'Third: 6 choices, so 56 × 6 = 336.',
     ],
     mistake: { value: '56', message: 'That ignores who gets which place.' },
     supportFormula: '8! ÷ 5! = 8 × 7 × 6',

@@ -1,4 +1,4 @@
-export const EXACT_CHANCE_EXAMPLES = {
+export const examples = {
   singleDraw: {
     parameters: {
       targetCount: 3,
@@ -21,7 +21,7 @@ export const EXACT_CHANCE_EXAMPLES = {
     parameters: {
       maxNumber: 20,
       limit: 15,
-      isLowerLimit: true,
+      isLowerBound: true,
       presentation: { settingIndex: 0, format: 'either' },
     },
     prompt:
@@ -137,7 +137,7 @@ export const EXACT_CHANCE_EXAMPLES = {
     parameters: {
       sideCount: 6,
       total: 8,
-      isLowerLimit: false,
+      isLowerBound: false,
       presentation: { settingIndex: 0, format: 'either' },
     },
     prompt: 'You roll 2 fair dice numbered 1 to 6. What is the chance they total 8?',
@@ -195,7 +195,7 @@ export const EXACT_CHANCE_EXAMPLES = {
     ],
     mistake: { value: '7/10', message: 'That counts every multiple of 10 twice.' },
     figureDescription:
-      'The numbers 1 to 20, with 12 multiples marked: 8 of 2 only, 2 of both and 2 of 5 only.',
+      'The numbers 1 to 20, with the 12 multiples of 2 or 5 marked, and the multiples of both shown only once.',
   },
   tableConditional: {
     parameters: {
@@ -292,7 +292,7 @@ export const EXACT_CHANCE_EXAMPLES = {
     parameters: {
       trialCount: 5,
       successCount: 3,
-      isLowerLimit: true,
+      isLowerBound: true,
       presentation: { settingIndex: 0, format: 'fraction' },
     },
     prompt: 'You flip 5 fair coins. What is the chance of at least 3 heads?',
@@ -325,8 +325,8 @@ export const EXACT_CHANCE_EXAMPLES = {
       'Only 6 pairs total at least 10. In 2 of them both show the same number, so the chance is 2/6 = 1/3.',
     steps: [
       'Keep only the totals from 10 to 12: 3 + 2 + 1 = 6 pairs.',
-      'The doubles from 5 to 6 are high enough.',
-      'That is 2 of them: 2/6 = 1/3.',
+      'A double is high enough only if it shows 5 or 6.',
+      'That is 2 of the 6 pairs: 2/6 = 1/3.',
     ],
     mistake: { value: '1/6', message: 'That is the chance when you know nothing about the total.' },
     figureDescription:
@@ -366,7 +366,7 @@ export const EXACT_CHANCE_EXAMPLES = {
       presentation: { settingIndex: 0, format: 'percent' },
     },
     prompt:
-      'Of 200 emails, 20 are spam. A filter flags 90% of those, and 20% of the rest. What is the chance that a flagged email is spam?',
+      'Of 200 emails, 20 are spam. A filter flags 90% of the spam emails, and 20% of the rest. What is the chance that a flagged email is spam?',
     answer: '1/3',
     explanation: '18 + 36 = 54 emails are flagged, and 18 of those are spam: 18/54 = 1/3.',
     steps: [

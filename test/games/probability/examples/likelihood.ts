@@ -26,7 +26,7 @@ export const examples = {
     ],
     mistake: {
       value: 'Even (exactly 50%)',
-      message: 'Two possible answers are even only when each has the same count.',
+      message: 'Two kinds give an even chance only if their counts are equal.',
     },
     figureDescription: 'The picture marks 3 of the 8 socks, under half.',
   },
@@ -107,7 +107,7 @@ export const examples = {
     ],
     mistake: {
       value: 'Unlikely (under 50%)',
-      message: 'That ignores that the first die shows 5 or 6.',
+      message: 'That would be right if you did not know that the first die shows 5 or 6.',
     },
     figureDescription: 'A grid of totals marks 7 of the 12 possible pairs, over half.',
   },
@@ -123,8 +123,9 @@ export const examples = {
     explanation: 'You get at least 2 heads in 11 of the 16 possible results, over half.',
     steps: [
       'There are 2⁴ = 16 equally likely results.',
-      'From 0 heads up to 4, they split 1, 4, 6, 4 and 1.',
-      'At least 2 heads: 6 + 4 + 1 = 11.',
+      'There is 1 way to get no heads, 4 to get one, and 4 × 3 ÷ 2 = 6 to get two.',
+      'The ways are the same from the other end, so they run 1, 4, 6, 4 and 1.',
+      'Count the ways to get at least 2 heads: 6 + 4 + 1 = 11.',
       '11/16 is over half, so it is likely.',
     ],
     mistake: {
@@ -141,21 +142,22 @@ export const examples = {
       presentation: { settingIndex: 0 },
     },
     prompt:
-      'A drawer holds 2 black socks and 4 white. You take 2 at random, without putting any back. How likely are you to get at least one black?',
+      'A drawer holds 2 black socks and 4 white. You take 2 at random, without putting any back. How likely are you to get at least one black sock?',
     choices,
     answer: 'Likely (over 50%)',
-    explanation: 'For no black, every pick must be white: 4/6 × 3/5 = 2/5, which leaves 3/5.',
+    explanation:
+      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30, which leaves 18/30.',
     steps: [
-      'For no black, every pick must be white: 4/6 × 3/5 = 2/5.',
-      'At least one black is the rest: 1 − 2/5 = 3/5.',
-      '3/5 is over half, so it is likely.',
+      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30.',
+      'At least one black sock is the rest: 1 − 12/30 = 18/30.',
+      '18/30 is over half, so it is likely.',
     ],
     mistake: {
       value: 'Unlikely (under 50%)',
       message: 'That is true of a single pick, but you have 2.',
     },
     figureDescription:
-      'A tree of the 2 picks stops at the first black, and marks any path with at least one black.',
+      'A tree of the 2 picks stops at the first black, and marks any path with at least one black sock.',
   },
   matchBand: {
     parameters: {
@@ -169,15 +171,15 @@ export const examples = {
     choices,
     answer: 'Likely (over 50%)',
     explanation:
-      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 5/18, which leaves 13/18.',
+      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 60/216, which leaves 156/216.',
     steps: [
-      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 5/18.',
-      'A match is the rest: 1 − 5/18 = 13/18.',
-      '13/18 is over half, so it is likely.',
+      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 60/216.',
+      'A match is the rest: 1 − 60/216 = 156/216.',
+      '156/216 is over half, so it is likely.',
     ],
     mistake: {
       value: 'Unlikely (under 50%)',
-      message: 'That is true of just 2, but any pair of the 4 can match.',
+      message: 'That is true of just 2 diners, but any pair of the 4 can match.',
     },
     figureDescription: 'Of 6 options, those that avoid a match fall in turn: 6, 5, 4 and 3.',
   },

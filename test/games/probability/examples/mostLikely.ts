@@ -114,10 +114,10 @@ export const examples = {
       presentation: { settingIndex: 0 },
     },
     prompt:
-      'The table shows recent trips. Going by this record, whose next trip is most likely to be late?',
+      'The table shows recent trips. Going by this record, which service is most likely to be late next time?',
     table: {
       rows: [
-        ['Travel', 'Late', 'On time'],
+        ['Service', 'Late', 'On time'],
         ['Bus', '6', '24'],
         ['Train', '5', '15'],
         ['Ferry', '4', '6'],
@@ -192,7 +192,7 @@ export const examples = {
     explanation:
       'A difference of 1 or 2 comes from 18 of the 36 pairs, more than either other choice.',
     steps: [
-      'Differences from 0 up have 6, 10, 8, 6, 4 and 2 ways.',
+      'There are 6 doubles. A difference of 1 has 5 pairs, each either way round; each step up loses 2 ways.',
       'A difference of 0: 6 ways.',
       'A difference of 1 or 2: 10 + 8 = 18 ways.',
       'A difference of 3 to 5: 6 + 4 + 2 = 12 ways.',
@@ -206,21 +206,24 @@ export const examples = {
   },
   likeliestWinCount: {
     parameters: {
-      trialCount: 7,
-      chance: { count: 2, totalCount: 5 },
-      presentation: { settingIndex: 0, correctIndex: 1 },
+      trialCount: 8,
+      chance: { count: 1, totalCount: 5 },
+      presentation: { settingIndex: 1 },
     },
     prompt:
-      'Each of 7 free throws has a 2/5 chance of going in, independently. What is the most likely number that go in?',
-    choices: ['2', '3', '4'],
-    answer: '3',
-    explanation: 'Take (tries + 1) × chance and round down: 8 × 2/5 = 16/5 gives 3.',
+      'Each of 8 spins has a 1/5 chance of winning, independently. Which is more likely: that exactly 1 will win, or exactly 2?',
+    choices: ['Exactly 1', 'Exactly 2', 'Equally likely'],
+    answer: 'Exactly 1',
+    explanation: 'The peak is at (tries + 1) × chance: 9 × 1/5 = 9/5, which rounds down to 1.',
     steps: [
-      'Add one to the tries: 7 + 1 = 8.',
-      'Multiply by the chance: 8 × 2/5 = 16/5.',
-      'That is between 3 and 4, so round down to 3.',
+      'Add one to the tries: 8 + 1 = 9.',
+      'Multiply by the chance to find the peak: 9 × 1/5 = 9/5.',
+      'That is between 1 and 2. Round down, so “exactly 1” is more likely.',
     ],
-    mistake: { value: '2', message: 'That rounds down 7 × 2/5. Add one to the tries first.' },
-    figureDescription: 'Of the bars for exactly 2, 3 and 4, the one for 3 is the longest.',
+    mistake: {
+      value: 'Exactly 2',
+      message: 'That is nearer the average, 8 × 1/5, but nearer is not always likelier.',
+    },
+    figureDescription: 'Bars for the chance of each count peak at 1.',
   },
 };

@@ -1,4 +1,4 @@
-export const STRATEGY_EXAMPLES = {
+export const examples = {
   compareShares: {
     parameters: {
       first: { count: 4, totalCount: 16 },
@@ -22,12 +22,12 @@ export const STRATEGY_EXAMPLES = {
     parameters: {
       maxNumber: 10,
       limit: 7,
-      isLowerLimit: true,
+      isLowerBound: true,
       secondPercent: 30,
       presentation: { settingIndex: 1, isSwapped: false },
     },
     prompt:
-      'Which is more likely?\nA: a random card from a pack numbered 1 to 10 is over 7\nB: a single shot scores, with chance 30%',
+      'Which is more likely?\nA: a random card from a pack numbered 1 to 10 is over 7\nB: a single shot scores, with a chance of 30%',
     choices: ['A', 'B', 'Equal'],
     answer: 'Equal',
     explanation: 'Over 7 means 8 to 10. A is 3/10 = 30%, and B is 30%.',
@@ -70,7 +70,7 @@ export const STRATEGY_EXAMPLES = {
       presentation: { settingIndex: 0, isSwapped: false },
     },
     prompt:
-      'Which is more likely?\nA: 3 independent free throws all go in, with chances 60%, 2/3 and 3/4\nB: a single free throw goes in, with chance 25%',
+      'Which is more likely?\nA: 3 free throws all go in, with independent chances of 60%, 2/3 and 3/4\nB: a single free throw goes in, with a chance of 25%',
     choices: ['A', 'B', 'Equal'],
     answer: 'A',
     explanation: 'When all must happen, multiply. A is 60% × 2/3 × 3/4 = 30%, and B is 25%.',
@@ -93,7 +93,7 @@ export const STRATEGY_EXAMPLES = {
       presentation: { settingIndex: 2, isSwapped: false },
     },
     prompt:
-      'Which is more likely?\nA: at least 1 of 2 independent arrows hits, with chances 30% and 40%\nB: a single arrow hits, with chance 62%',
+      'Which is more likely?\nA: at least 1 of 2 arrows hits, with independent chances of 30% and 40%\nB: a single arrow hits, with a chance of 62%',
     choices: ['A', 'B', 'Equal'],
     answer: 'B',
     explanation: 'Take away the chance that both miss. A is 100% − 70% × 60% = 58%, and B is 62%.',
@@ -173,14 +173,14 @@ export const STRATEGY_EXAMPLES = {
     steps: [
       'A: the gain averages 1/4 × 120 = 30.',
       'A: the loss averages 3/4 × 80 = 60.',
-      'A: 30 − 60 = −30, which means losing $30.',
-      'Losing $20 beats losing $30, so choose B.',
+      'A: 30 − 60 = −30, which leaves you $30 down.',
+      '$20 down beats $30 down, so choose B.',
     ],
     mistake: {
       value: 'A',
       message: 'That counts the possible gain, but leaves out the possible loss.',
     },
-    figureDescription: 'Bars to one scale compare A at losing $30 with B at losing $20.',
+    figureDescription: 'Bars to one scale compare A at $30 down with B at $20 down.',
   },
   majorityVersusOne: {
     parameters: {
@@ -189,10 +189,11 @@ export const STRATEGY_EXAMPLES = {
       presentation: { settingIndex: 3, isSwapped: false },
     },
     prompt:
-      'Which is more likely?\nA: at least 2 of 3 independent seeds grow, each with chance 1/3\nB: a single seed grows, with chance 8/27',
+      'Which is more likely?\nA: at least 2 of 3 seeds grow, each with an independent chance of 1/3\nB: you win a single draw, holding 8 of the 27 tickets',
     choices: ['A', 'B', 'Equal'],
     answer: 'B',
-    explanation: 'Add exactly 2, in any order, to all 3. A is 6/27 + 1/27 = 7/27, and B is 8/27.',
+    explanation:
+      'Add the chances of exactly 2 and of all 3. A is 6/27 + 1/27 = 7/27, and B is 8/27.',
     steps: [
       'A: only the last fails with chance 1/3 × 1/3 × 2/3 = 2/27.',
       'A: any of the 3 can be the one that fails, so 3 × 2/27 = 6/27.',

@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 import { EXACT_CHANCE_TYPE } from '../../../../src/games/probability/exactChance';
 import { computeFigureChance } from './chances';
 
-export const EXACT_CHANCE_FIGURE_SOLVERS = {
+export const figureSolvers = {
   ...Object.fromEntries(
     EXACT_CHANCE_TYPE.templates.map(({ id }) => [
       id,

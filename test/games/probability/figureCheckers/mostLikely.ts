@@ -35,7 +35,6 @@ export const figureSolvers = {
   likeliestWinCount: ({ bars }, choices) =>
     selectLikeliest(
       choices,
-      (choice) =>
-        bars.find(({ label }) => label.startsWith(`Exactly ${choice} `)).segments[0].value,
+      (choice) => bars.find(({ label }) => label.startsWith(`${choice} `)).segments[0].value,
     ),
 };

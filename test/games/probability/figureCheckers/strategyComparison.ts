@@ -17,7 +17,7 @@ function createBarComparer(weightsByVariant) {
   };
 }
 
-export const STRATEGY_FIGURE_SOLVERS = {
+export const figureSolvers = {
   ...Object.fromEntries(
     STRATEGY_COMPARISON_TYPE.templates.map(({ id }) => [
       id,

@@ -1,5 +1,5 @@
-import { sampleElement, sampleInteger, type RandomSource } from '../../random';
-import { capitalizeText } from '../wording';
+import { sampleElement, sampleInteger, type RandomSource } from '../random';
+import { capitalizeText } from './wording';
 
 export interface Threshold {
   limit: number;

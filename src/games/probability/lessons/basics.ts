@@ -1,10 +1,10 @@
 import type { Lesson } from '../../lesson';
 import { complementDrawTemplate } from '../exactChance/complementDraw';
-import { countOddsTemplate } from '../exactChance/countOdds';
-import { dieThresholdTemplate } from '../exactChance/dieThreshold';
 import { singleDrawTemplate } from '../exactChance/singleDraw';
+import { removalBandTemplate } from '../likelihood/removalBand';
+import { thresholdBandTemplate } from '../likelihood/thresholdBand';
 
-export const BASIC_CHANCE_LESSONS: readonly Lesson[] = [
+export const BASIC_LESSONS: readonly Lesson[] = [
   {
     id: 'countingOutcomes',
     title: 'A chance is a share',
@@ -36,11 +36,10 @@ Otherwise find one part, and multiply by the top number.
 
 > one part = 100% ÷ bottom number`,
     buildExample: () =>
-      dieThresholdTemplate.buildContent({
-        maxNumber: 8,
-        limit: 6,
-        isLowerLimit: true,
-        presentation: { settingIndex: 1, format: 'either' },
+      singleDrawTemplate.buildContent({
+        targetCount: 5,
+        otherCount: 3,
+        presentation: { settingIndex: 2, format: 'percent' },
       }),
     reasonMarkdown: `The whole is 100%, and the bottom number splits it into equal parts. These are worth knowing by heart:
 
@@ -75,26 +74,53 @@ This is called the **complement**.`,
 Stopping a step early, at the chance of the thing that you do not want.`,
   },
   {
-    id: 'odds',
-    title: 'Odds',
-    summary: 'One side compared with the other.',
-    ideaMarkdown: `A chance compares one side with the total. **Odds** compare the two sides.
+    id: 'likelihoodBands',
+    title: 'How likely is it?',
+    summary: 'Weigh the outcomes for against those against.',
+    ideaMarkdown: `Every chance falls in one of five bands.
 
-> odds against = ways to lose, to ways to win
-
-Odds **in favour** are the same two numbers, the other way round.`,
+- **Impossible:** 0%. No outcome works.
+- **Unlikely:** it can happen, but under 50%.
+- **Even:** exactly 50%.
+- **Likely:** over 50%, but it can fail.
+- **Certain:** 100%. Every outcome works.`,
     buildExample: () =>
-      countOddsTemplate.buildContent({
-        ratio: [1, 3],
-        counts: [2, 4, 2],
-        kindIndex: 0,
-        isAgainst: true,
-        presentation: { settingIndex: 2, hasTotalDistractor: true, choiceOrder: [0, 1, 2, 3] },
+      removalBandTemplate.buildContent({
+        counts: [5, 3],
+        removedKindIndex: 0,
+        removedCount: 2,
+        presentation: { settingIndex: 0 },
       }),
-    reasonMarkdown: `The two sides make up the whole, so add them to get back to a chance. Odds of 3 to 1 against have 3 + 1 = 4 parts, and one wins: 1/4 = 25%.
+    reasonMarkdown: `First ask whether it can happen, and whether it can fail. Then weigh the outcomes that you want against the rest. Together they make the whole, so the larger side is over half.
+
+> even: wanted = all the rest
 
 ## The usual trap
 
-Reading 3 to 1 against as 1 chance in 3.`,
+Calling it even because it either happens or does not. Two answers are even only when their counts are equal.`,
+  },
+  {
+    id: 'boundaries',
+    title: 'Over, or at least?',
+    summary: 'Near the middle or an end, the limit itself decides.',
+    ideaMarkdown: `Check whether the limit itself counts.
+
+- **Over, under, more than** and **fewer than** leave it out.
+- **At least** and **at most** keep it in.
+
+From 1 to 10, “over 5” is even and “at least 5” is likely. “Over 10” is impossible, and “at most 10” is certain.`,
+    buildExample: () =>
+      thresholdBandTemplate.buildContent({
+        maxNumber: 10,
+        threshold: { limit: 5, isLowerBound: true, isInclusive: true },
+        presentation: { settingIndex: 0 },
+      }),
+    reasonMarkdown: `Subtracting counts the steps between two numbers, which leaves one end out. To keep both ends, add 1.
+
+> numbers = last − first + 1
+
+## The usual trap
+
+Being out by one. From 5 to 10 there are 10 − 5 + 1 = 6 numbers, not 5.`,
   },
 ];

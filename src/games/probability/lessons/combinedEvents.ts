@@ -1,11 +1,30 @@
 import type { Lesson } from '../../lesson';
 import { atLeastOneTemplate } from '../exactChance/atLeastOne';
 import { dependentPairTemplate } from '../exactChance/dependentPair';
-import { diceSumTemplate } from '../exactChance/diceSum';
 import { independentPairTemplate } from '../exactChance/independentPair';
 import { overlappingUnionTemplate } from '../exactChance/overlappingUnion';
+import { afterStreakTemplate } from '../mostLikely/afterStreak';
 
 export const COMBINED_EVENT_LESSONS: readonly Lesson[] = [
+  {
+    id: 'overlap',
+    title: 'This or that: add',
+    summary: 'Then take off the overlap.',
+    ideaMarkdown: `When either of two things will do, count each, and look for outcomes that are in both groups.
+
+> A or B = A + B − both`,
+    buildExample: () =>
+      overlappingUnionTemplate.buildContent({
+        maxNumber: 20,
+        divisors: [2, 5],
+        presentation: { settingIndex: 0, format: 'either' },
+      }),
+    reasonMarkdown: `Adding counts anything in both groups twice, so take it off once. To count multiples, divide and round down: 20 ÷ 5 = 4.
+
+## The usual trap
+
+Forgetting the overlap. Here 10 and 20 are in both lists.`,
+  },
   {
     id: 'multiplyingChances',
     title: 'This and that: multiply',
@@ -44,49 +63,33 @@ Adding. Needing both is harder than needing either one, so the answer must be sm
 
 - **One of each** has two paths, as either kind can come first. Only one path can happen, so add them: 6/20 + 6/20 = 3/5.
 - **A lottery** is a longer path. Your 3 numbers match 3 drawn from 6 with chance 3/6 × 2/5 × 1/4 = 1/20.
+- **Putting it back** restores the first chance. That helps two of a kind, and keeping it out helps one of each.
+- **An unseen first pick** changes nothing: every item is equally likely to come second.
 
 ## The usual trap
 
-Using the first chance twice.`,
+Using the counts from before the pick.`,
   },
   {
-    id: 'twoDice',
-    title: 'Two dice make a grid',
-    summary: 'Count pairs, not totals.',
-    ideaMarkdown: `With two dice or spinners, picture a grid: a row for each first number, and a column for each second number.
+    id: 'streaks',
+    title: 'Nothing is “due”',
+    summary: 'A streak matters only if it uses something up.',
+    ideaMarkdown: `After a streak, ask one question: has anything been used up?
 
-> chance = wanted cells ÷ all cells`,
+- **No:** a wheel, a coin or a ticket that goes back starts afresh. The chance is what it always was.
+- **Yes:** count what is left.`,
     buildExample: () =>
-      diceSumTemplate.buildContent({
-        sideCount: 6,
-        total: 9,
-        isLowerLimit: false,
-        presentation: { settingIndex: 0, format: 'either' },
+      afterStreakTemplate.buildContent({
+        counts: [6, 4],
+        streakLength: 3,
+        isReplaced: true,
+        presentation: { settingIndex: 0 },
       }),
-    reasonMarkdown: `Every cell is equally likely, and each total lies on one diagonal. The highest total has 1 cell, the next has 2, and so on up to the middle. So a total of at least 10 has 3 + 2 + 1 = 6 cells.
+    reasonMarkdown: `Had the 3 black socks stayed out, it would be 3 black against 4 white, and white would be more likely.
 
 ## The usual trap
 
-Treating the 11 totals as equally likely.`,
-  },
-  {
-    id: 'overlap',
-    title: 'This or that: add',
-    summary: 'Then take off the overlap.',
-    ideaMarkdown: `When either of two things will do, count each, and look for outcomes that are in both groups.
-
-> A or B = A + B − both`,
-    buildExample: () =>
-      overlappingUnionTemplate.buildContent({
-        maxNumber: 20,
-        divisors: [2, 5],
-        presentation: { settingIndex: 0, format: 'either' },
-      }),
-    reasonMarkdown: `Adding counts anything in both groups twice, so take it off once. To count multiples, divide and round down: 20 ÷ 5 = 4.
-
-## The usual trap
-
-Forgetting the overlap. Here 10 and 20 are in both lists.`,
+Expecting luck to even out: the **gambler’s fallacy**. Five heads in a row is rare before you start. Once four have happened, the fifth is still 1/2, because a coin has no memory.`,
   },
   {
     id: 'atLeastOne',
@@ -102,6 +105,8 @@ Forgetting the overlap. Here 10 and 20 are in both lists.`,
         presentation: { settingIndex: 1, format: 'fraction' },
       }),
     reasonMarkdown: `“None” is a single path, so it takes one multiplication. Every other path has a win, and all the paths add up to 1.
+
+If nothing goes back, each miss makes the next one harder. When there are too few items to miss every time, at least one is **certain**.
 
 ## The usual trap
 

@@ -2,7 +2,7 @@ import type { Lesson } from '../../lesson';
 import { baseRateTemplate } from '../exactChance/baseRate';
 import { conditionalDiceTemplate } from '../exactChance/conditionalDice';
 
-export const CONDITIONAL_CHANCE_LESSONS: readonly Lesson[] = [
+export const CONDITION_LESSONS: readonly Lesson[] = [
   {
     id: 'givenFact',
     title: 'Given a fact',
@@ -19,7 +19,7 @@ In a table, that means keeping one row or one column.`,
         isDouble: true,
         presentation: { settingIndex: 0, format: 'fraction' },
       }),
-    reasonMarkdown: `The outcomes that are left are still equally likely, so they become the new whole.
+    reasonMarkdown: `The outcomes that are left are still equally likely, so they become the new whole. A fact can even make a thing certain or impossible: a multiple of 6 is always a multiple of 3, and never odd.
 
 This works backwards too. Two boxes hold 10 chocolates each: A has 3 dark and B has 2. If a random box gives you a dark one, it is one of those 5, so the chance it came from A is 3/5.
 
