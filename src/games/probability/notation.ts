@@ -4,7 +4,7 @@ import { computeSum, createRange } from '../../utils/arrays';
 import { formatList } from '../../utils/listFormat';
 import { formatPower } from '../../utils/numberFormat';
 import { roundToPercent } from '../grading';
-import { toChance } from './chances';
+import { multiplyShares, reduceShare, toChance } from './chances';
 import { computeFactorial, countCombinations, listFallingFactors } from './counting';
 import type { Share } from './parameters';
 
@@ -73,4 +73,22 @@ export function formatShareEquation(share: Share): string {
 /** Gives `4`, `4 or 5` or `4 to 6`. */
 export function formatRange([min, max]: readonly [number, number]): string {
   return max - min > 1 ? `${min} to ${max}` : formatList(createRange(min, max), 'or');
+}
+
+/** Gives `7/9 × 6/8 × 5/7 = 5/12`. */
+export function formatShareProduct(factors: readonly Share[]): string {
+  return `${factors.map(formatShare).join(' × ')} = ${toChance(multiplyShares(factors)).toFraction()}`;
+}
+
+/** Reduces after each factor: `7/9 × 6/8 = 42/72 = 7/12`, then `7/12 × 5/7 = 35/84 = 5/12`. */
+export function buildMultiplicationSteps(
+  introduction: string,
+  factors: readonly Share[],
+): string[] {
+  return factors.slice(1).map((factor, index) => {
+    const product = multiplyShares(factors.slice(0, index + 1));
+    const terms = [index === 0 ? product : reduceShare(product), factor];
+    const equation = `${terms.map(formatShare).join(' × ')} = ${formatReducedShare(multiplyShares(terms))}`;
+    return `${index === 0 ? introduction : 'Multiply by the next chance'}: ${equation}.`;
+  });
 }

@@ -64,6 +64,13 @@ test('the common wrong answer of a choice question is one of its choices', () =>
   expect(questions.find(hasUnlistedMistake)).toBeUndefined();
 });
 
+test('no step multiplies three different fractions at once', () => {
+  const isLongProduct = (step) =>
+    new Set(step.match(/\d+\/\d+(?: × \d+\/\d+)+/)?.[0].split(' × ')).size > 2;
+
+  expect(questions.flatMap(({ steps }) => steps).find(isLongProduct)).toBeUndefined();
+});
+
 const COUNTED_NOUNS =
   'sock|song|ticket|chocolate|pen|card|bead|head|way|pair|number|multiple|chance|place|answer';
 

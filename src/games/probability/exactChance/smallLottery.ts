@@ -3,7 +3,7 @@ import { formatList } from '../../../utils/listFormat';
 import { sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countPermutations } from '../counting';
-import { formatReducedShare } from '../notation';
+import { buildMultiplicationSteps, formatShare, formatShareProduct } from '../notation';
 import { buildBranches, FAILURE_INDEX } from '../trees';
 import {
   buildChanceContent,
@@ -49,21 +49,22 @@ export const smallLotteryTemplate: QuestionTemplate<ChanceParameters<Numbers>> =
   buildContent({ presentation, ...numbers }) {
     const { maxNumber, chosenCount } = numbers;
     const chances = computeChances(numbers);
-    const shares = createRange(0, DRAW_COUNT - 1).map(
-      (index) => `${chosenCount - index}/${maxNumber - index}`,
-    );
-    const product = `${shares.join(' × ')} = ${formatReducedShare(chances.correct)}`;
+    const factors = createRange(0, DRAW_COUNT - 1).map((index) => ({
+      count: chosenCount - index,
+      totalCount: maxNumber - index,
+    }));
+    const shares = factors.map(formatShare);
     const listOutcomes = (path: readonly number[]) => [
       { label: 'Hit', count: chosenCount - path.length },
       { label: 'Miss', count: maxNumber - chosenCount },
     ];
     return buildChanceContent(chances, presentation.format, {
       prompt: `${getElement(ORGANIZERS, presentation.settingIndex)} draws ${DRAW_COUNT} different numbers from 1 to ${maxNumber}. Before the draw, you choose ${chosenCount} of the ${maxNumber}. What is the chance all ${DRAW_COUNT} drawn are yours?`,
-      explanation: `Each hit leaves one number fewer, of yours and in all: ${product}.`,
+      explanation: `Each hit leaves one number fewer, of yours and in all: ${formatShareProduct(factors)}.`,
       steps: [
         `The first number drawn is yours with chance ${getElement(shares, 0)}.`,
         `Each hit leaves one fewer of yours, and one fewer in all: ${shares.slice(1).join(', then ')}.`,
-        `Multiply along the path: ${product}.`,
+        ...buildMultiplicationSteps('Multiply along the path', factors),
       ],
       figure: {
         kind: 'tree',

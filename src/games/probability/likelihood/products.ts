@@ -1,6 +1,5 @@
-import { computeComplementShare } from '../chances';
-import { computeProduct } from '../counting';
-import { formatShare } from '../notation';
+import { computeComplementShare, multiplyShares, reduceShare } from '../chances';
+import { buildMultiplicationSteps, formatShare, formatShareProduct } from '../notation';
 import type { Share } from '../parameters';
 
 interface ProductTexts {
@@ -17,22 +16,18 @@ export function solveProduct(
   factors: readonly Share[],
   { productText, complementText, zeroReason }: ProductTexts,
 ) {
-  // Unreduced, as in the figure: comparing with half needs no reduction.
-  const product = {
-    count: computeProduct(factors.map(({ count }) => count)),
-    totalCount: computeProduct(factors.map(({ totalCount }) => totalCount)),
-  };
+  const product = reduceShare(multiplyShares(factors));
   const chance = complementText ? computeComplementShare(product) : product;
   if (product.count === 0) return { chance, explanation: zeroReason, steps: [zeroReason] };
 
-  const productStep = `${productText}: ${factors.map(formatShare).join(' × ')} = ${formatShare(product)}`;
-  if (!complementText)
-    return { chance, explanation: `${productStep}.`, steps: [`${productStep}.`] };
+  const reason = `${productText}: ${formatShareProduct(factors)}`;
+  const steps = buildMultiplicationSteps(productText, factors);
+  if (!complementText) return { chance, explanation: `${reason}.`, steps };
   return {
     chance,
-    explanation: `${productStep}, which leaves ${formatShare(chance)}.`,
+    explanation: `${reason}, which leaves ${formatShare(chance)}.`,
     steps: [
-      `${productStep}.`,
+      ...steps,
       `${complementText} is the rest: 1 − ${formatShare(product)} = ${formatShare(chance)}.`,
     ],
   };

@@ -145,12 +145,11 @@ export const examples = {
       'A drawer holds 2 black socks and 4 white. You take 2 at random, without putting any back. How likely are you to get at least one black sock?',
     choices,
     answer: 'Likely (over 50%)',
-    explanation:
-      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30, which leaves 18/30.',
+    explanation: 'For no black socks, every pick must be white: 4/6 × 3/5 = 2/5, which leaves 3/5.',
     steps: [
-      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30.',
-      'At least one black sock is the rest: 1 − 12/30 = 18/30.',
-      '18/30 is over half, so it is likely.',
+      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30 = 2/5.',
+      'At least one black sock is the rest: 1 − 2/5 = 3/5.',
+      '3/5 is over half, so it is likely.',
     ],
     mistake: {
       value: 'Unlikely (under 50%)',
@@ -171,11 +170,12 @@ export const examples = {
     choices,
     answer: 'Likely (over 50%)',
     explanation:
-      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 60/216, which leaves 156/216.',
+      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 5/18, which leaves 13/18.',
     steps: [
-      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 60/216.',
-      'A match is the rest: 1 − 60/216 = 156/216.',
-      '156/216 is over half, so it is likely.',
+      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 = 20/36 = 5/9.',
+      'Multiply by the next chance: 5/9 × 3/6 = 15/54 = 5/18.',
+      'A match is the rest: 1 − 5/18 = 13/18.',
+      '13/18 is over half, so it is likely.',
     ],
     mistake: {
       value: 'Unlikely (under 50%)',
