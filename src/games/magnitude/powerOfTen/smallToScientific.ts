@@ -48,7 +48,7 @@ export const smallToScientificTemplate: QuestionTemplate<SmallNumberParameters &
         }),
         explanation: `From ${formatValue(mantissa)} to ${formatValue(value)}, each digit moves ${describeShift(exponent)}, so the exponent is ${formatExponent(exponent)}.`,
         steps: [
-          `The first non-zero digit is ${describeShift(exponent)} of the ones column.`,
+          `The first non-zero digit sits ${describeShift(exponent)} of the ones column.`,
           `A move to the right is a negative exponent: ${formatValue(value)} = ${formatScientific(mantissa, exponent)}.`,
         ],
         figure: buildSmallNumberChart(mantissa, exponent),

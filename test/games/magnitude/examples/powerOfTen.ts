@@ -91,7 +91,7 @@ export const POWER_OF_TEN_EXAMPLES = {
     answer: '4.8 × 10⁻⁴',
     explanation: 'From 4.8 to 0.00048, each digit moves 4 places right, so the exponent is −4.',
     steps: [
-      'The first non-zero digit is 4 places right of the ones column.',
+      'The first non-zero digit sits 4 places right of the ones column.',
       'A move to the right is a negative exponent: 0.00048 = 4.8 × 10⁻⁴.',
     ],
     mistake: {
