@@ -5,6 +5,7 @@ import { deviceServices } from '../src/services/deviceServices';
 import { BANNER_SCENARIOS, CONSENT_SCENARIOS, createFakeAdService } from './fakeAdService';
 import { hasGalleryEntries, registerFigureGallery } from './figureGallery';
 import { previewAccessibilityService } from './previewAccessibilityService';
+import { previewRegionService } from './previewRegionService';
 import { createSampleStorage } from './sampleStorage';
 
 const adService = createFakeAdService({
@@ -22,7 +23,10 @@ const services = {
   ...(sampleSessionCount > 0 && {
     storage: createSampleStorage(deviceServices.storage, sampleSessionCount),
   }),
-  ...(isPreview && { accessibilityService: previewAccessibilityService }),
+  ...(isPreview && {
+    accessibilityService: previewAccessibilityService,
+    regionService: previewRegionService,
+  }),
 };
 
 if (isPreview && hasGalleryEntries()) registerFigureGallery(services);

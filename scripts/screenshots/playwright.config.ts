@@ -20,7 +20,7 @@ export default defineConfig<DeviceOptions>({
     baseURL: process.env.PREVIEW_URL,
     launchOptions,
     actionTimeout: 20_000,
-    locale: 'en-US',
+    locale: 'en-GB',
     timezoneId: 'UTC',
     permissions: ['screen-wake-lock'],
     contextOptions: { reducedMotion: 'reduce' },

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { ColorScheme } from '../constants/theme';
 import type { ColorSet } from '../utils/colors';
+import type { Notation } from '../utils/notation';
 
 export interface Theme {
   colors: ColorSet;
@@ -16,6 +17,7 @@ export interface Theme {
   isCompact: boolean;
   /** False if a keypad or another tall footer must scroll with the content. */
   canPinTallFooter: boolean;
+  notation: Notation;
 }
 
 export const ThemeContext = createContext<Theme | null>(null);

@@ -3,6 +3,7 @@ import type { AdService } from './ads';
 import type { HapticsService } from './haptics';
 import type { IdService } from './ids';
 import type { LogService } from './log';
+import type { RegionService } from './region';
 import type { ShareService } from './share';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
@@ -14,5 +15,6 @@ export interface AppServices {
   hapticsService: HapticsService;
   idService: IdService;
   logService: LogService;
+  regionService: RegionService;
   shareService: ShareService;
 }

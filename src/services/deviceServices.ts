@@ -3,6 +3,7 @@ import type { AppServices } from './appServices';
 import { deviceHapticsService } from './haptics';
 import { deviceIdService } from './ids';
 import { deviceLogService } from './log';
+import { deviceRegionService } from './region';
 import { deviceShareService } from './share';
 import { deviceStorage } from './storage/deviceStorage';
 
@@ -12,5 +13,6 @@ export const deviceServices: Omit<AppServices, 'adService'> = {
   hapticsService: deviceHapticsService,
   idService: deviceIdService,
   logService: deviceLogService,
+  regionService: deviceRegionService,
   shareService: deviceShareService,
 };

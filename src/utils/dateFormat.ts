@@ -2,8 +2,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getElement } from './arrays';
+import { CANONICAL_NOTATION, localizeClockTimes, type Notation } from './notation';
+import { formatRegionalDate } from './regionalDates';
 
-// date-fns's `format` bundles a locale and every token, and Intl's names vary with the platform.
+// Generators use these names, because a seed must give the same question on every phone.
 export const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
@@ -13,24 +15,6 @@ export const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-
-function getMonthName(date: Date): string {
-  return getElement(MONTH_NAMES, date.getMonth());
-}
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -41,26 +25,32 @@ export function formatWeekday(isoDate: string): string {
   return getElement(WEEKDAY_NAMES, parseISO(isoDate).getDay());
 }
 
-/** `2027-01-11` gives `Monday 11 January`, in every time zone. */
-export function formatLongDate(isoDate: string): string {
-  const date = parseISO(isoDate);
-  return `${formatWeekday(isoDate)} ${date.getDate()} ${getMonthName(date)}`;
+/** `2027-01-11` gives `Monday 11 January` or `Monday, January 11`, in every time zone. */
+export function formatLongDate(isoDate: string, notation: Notation = CANONICAL_NOTATION): string {
+  return formatRegionalDate(parseISO(isoDate), 'long', notation.regionCode);
 }
 
-/** Gives `5 Jan`, or `5 Jan 2026` outside the year of `now`. */
-export function formatShortDate(isoTime: string, now: Date): string {
+/** Gives `5 Jan` or `Jan 5`, with the year outside that of `now`. */
+export function formatShortDate(
+  isoTime: string,
+  now: Date,
+  notation: Notation = CANONICAL_NOTATION,
+): string {
   const date = new Date(isoTime);
-  const dayAndMonth = `${date.getDate()} ${getMonthName(date).slice(0, 3)}`;
-  const year = date.getFullYear();
-  return year === now.getFullYear() ? dayAndMonth : `${dayAndMonth} ${year}`;
+  const style = date.getFullYear() === now.getFullYear() ? 'short' : 'shortWithYear';
+  return formatRegionalDate(date, style, notation.regionCode);
 }
 
 /** Gives `Today`, `Yesterday` or the short date. */
-export function formatRelativeDate(isoTime: string, now: Date): string {
+export function formatRelativeDate(
+  isoTime: string,
+  now: Date,
+  notation: Notation = CANONICAL_NOTATION,
+): string {
   const dayCount = differenceInCalendarDays(now, isoTime);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return formatShortDate(isoTime, now);
+  return formatShortDate(isoTime, now, notation);
 }
 
 /** `570` gives `09:30`. */
@@ -69,11 +59,19 @@ export function formatTime(minutesAfterMidnight: number): string {
   return `${padToTwoDigits(hours)}:${padToTwoDigits(minutesAfterMidnight % 60)}`;
 }
 
-/** Gives `Today, 09:32` or `5 Jan, 18:47`. */
-export function formatDateTime(isoTime: string, now: Date): string {
+/** Gives `Today, 09:32` or `Jan 5, 6:47 PM`. */
+export function formatDateTime(
+  isoTime: string,
+  now: Date,
+  notation: Notation = CANONICAL_NOTATION,
+): string {
   const date = new Date(isoTime);
-  const timeText = formatTime(date.getHours() * 60 + date.getMinutes());
-  return `${formatRelativeDate(isoTime, now)}, ${timeText}`;
+  // Hermes's Intl gives `0:30 PM` or `24:30` when `hour12` differs from the region's own clock.
+  const timeText = localizeClockTimes(formatTime(date.getHours() * 60 + date.getMinutes()), {
+    ...notation,
+    hasClockTimes: true,
+  });
+  return `${formatRelativeDate(isoTime, now, notation)}, ${timeText}`;
 }
 
 /** Gives minutes and seconds: `6:42`, `75:03`. */

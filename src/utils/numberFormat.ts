@@ -1,4 +1,4 @@
-// The notation is fixed (1,234.5) whatever the device locale, so that prompts, keypad and grading agree.
+// These functions write the canonical notation, `1,234.5`, which `localizeText` converts for display.
 
 export const NO_BREAK_SPACE = '\u00a0';
 export const MINUS_SIGN = '−';

@@ -138,6 +138,12 @@ describe('Android', () => {
     expect(mainActivity.$['android:screenOrientation']).toBe('portrait');
   });
 
+  test('keeps the main activity when the region changes', () => {
+    const [mainActivity] = androidManifest.application[0].activity;
+
+    expect(mainActivity.$['android:configChanges'].split('|')).toContain('locale');
+  });
+
   test('disables backup', () => {
     expect(androidManifest.application[0].$['android:allowBackup']).toBe('false');
   });

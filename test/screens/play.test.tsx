@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
+import { toSpokenMath } from '../../src/utils/speech';
 import { advanceClock, launchApp, pressButton, relaunchApp } from '../support/app';
 import {
   listHostElements,
@@ -57,7 +58,9 @@ describe('feedback', () => {
     const [{ correctAnswer, explanation }] = getSessionState().items;
 
     expect(screen.getByText('Incorrect')).toBeOnTheScreen();
-    expect(screen.getByLabelText(`Correct answer: ${correctAnswer}`)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(`Correct answer: ${toSpokenMath(correctAnswer)}`),
+    ).toBeOnTheScreen();
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
 

@@ -51,7 +51,7 @@ describe('announcements', () => {
 
   test.each([
     [true, /^Correct\. \S/],
-    [false, /^Incorrect\. The answer is 3 over 8 or 37\.5%\. \S/],
+    [false, /^Incorrect\. The answer is 3 over 8 or 37 point 5 percent\. \S/],
   ])('feedback with isCorrect %s speaks the verdict and the reason', async (isCorrect, pattern) => {
     await launchChanceQuestion('3/8');
     await submitAnswer({ isCorrect });

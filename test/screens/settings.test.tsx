@@ -27,13 +27,15 @@ function launchSettings() {
 test('every choice is kept after a relaunch', async () => {
   await launchSettings();
   await pressControl('radio', 'Reduce motion: Always on');
-  await pressControl('radio', 'Digit display speed: 1.5 s');
+  await pressControl('radio', 'Digit display speed: 1 point 5 seconds');
   await pressControl('switch', 'High contrast');
   await pressControl('switch', 'Haptics');
   await relaunchApp({ initialUrl: '/settings' });
 
   expect(screen.getByRole('radio', { name: 'Reduce motion: Always on' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Digit display speed: 1.5 s' })).toBeChecked();
+  expect(
+    screen.getByRole('radio', { name: 'Digit display speed: 1 point 5 seconds' }),
+  ).toBeChecked();
   expect(screen.getByRole('switch', { name: 'High contrast' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
 });
@@ -46,9 +48,9 @@ test('shows the privacy note and the disclaimer', async () => {
 });
 
 test.each([
-  ['0.8 s', 800],
-  ['1.0 s', 1000],
-  ['1.5 s', 1500],
+  ['0 point 8 seconds', 800],
+  ['1 second', 1000],
+  ['1 point 5 seconds', 1500],
 ])('a digit display speed of %s shows each digit for %i ms', async (label, durationMs) => {
   await launchSettings();
   await pressControl('radio', `Digit display speed: ${label}`);

@@ -8,6 +8,7 @@ import { deviceHapticsService } from '../../src/services/haptics';
 import { deviceShareService } from '../../src/services/share';
 import { createIdService } from './idService';
 import { createMemoryStorage } from './memoryStorage';
+import { createRegionService } from './regions';
 import { connectStorage } from './storageConnection';
 
 let appContext;
@@ -36,6 +37,7 @@ export async function launchApp({ initialUrl = '/', seed = 1, ...serviceOverride
     hapticsService: deviceHapticsService,
     idService: createIdService(seed),
     logService: { logError: jest.fn() },
+    regionService: createRegionService(),
     shareService: deviceShareService,
     ...serviceOverrides,
   };

@@ -4,8 +4,9 @@ import Svg, { TSpan } from 'react-native-svg';
 import { FigureLabel } from '../../src/components/figures/FigureLabel';
 import { ThemedText } from '../../src/components/ui/ThemedText';
 import { ThemeContext } from '../../src/hooks/useTheme';
+import { CANONICAL_NOTATION } from '../../src/utils/notation';
 
-const THEME = { colors: { text: 'black', accent: 'green' } };
+const THEME = { colors: { text: 'black', accent: 'green' }, notation: CANONICAL_NOTATION };
 
 function renderThemed(element) {
   return render(<ThemeContext value={THEME}>{element}</ThemeContext>);

@@ -5,6 +5,7 @@ import { FIGURE_TEXT_VARIANTS } from '../../constants/figureTheme';
 import { SUPERSCRIPT_MINUS_METRICS } from '../../constants/superscript';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
+import { localizeText, type TextKind } from '../../utils/notation';
 import { MINUS_SIGN, SUPERSCRIPT_MINUS } from '../../utils/numberFormat';
 import type { LabelVariant } from './labelMetrics';
 
@@ -18,6 +19,7 @@ interface FigureLabelProps {
   anchor?: 'start' | 'middle' | 'end';
   variant?: LabelVariant;
   color?: ColorName;
+  textKind?: TextKind;
   children: string;
 }
 
@@ -45,9 +47,11 @@ export function FigureLabel({
   anchor = 'middle',
   variant = 'label',
   color = 'text',
+  textKind,
   children,
 }: FigureLabelProps) {
-  const { colors } = useTheme();
+  const { colors, notation } = useTheme();
+  const text = localizeText(children, notation, textKind);
   const { fontFamily, fontSize } = FIGURE_TEXT_VARIANTS[variant];
   return (
     <Text
@@ -58,7 +62,7 @@ export function FigureLabel({
       fontSize={fontSize}
       fill={colors[color]}
     >
-      {children.includes(SUPERSCRIPT_MINUS) ? renderRaisedMinusSpans(children, fontSize) : children}
+      {text.includes(SUPERSCRIPT_MINUS) ? renderRaisedMinusSpans(text, fontSize) : text}
     </Text>
   );
 }

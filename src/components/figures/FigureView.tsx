@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Figure } from '../../games/figures';
+import { useSpokenText } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
-import { toSpokenMath } from '../../utils/speech';
 import type { DrawingProps } from './FigureCanvas';
 import { BarDrawing } from './bar/BarDrawing';
 import { GridDrawing } from './grid/GridDrawing';
@@ -43,8 +43,9 @@ interface FigureViewProps {
 
 export const FigureView = memo(function FigureView({ figure, width }: FigureViewProps) {
   const { fontScale } = useTheme();
+  const label = useSpokenText(figure.description);
   return (
-    <View accessible role="img" aria-label={toSpokenMath(figure.description)}>
+    <View accessible role="img" aria-label={label}>
       <Drawing figure={figure} width={Math.floor(width / fontScale)} />
     </View>
   );

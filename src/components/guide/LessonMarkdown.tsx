@@ -7,8 +7,10 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { FONT, SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { toSpokenMath } from '../../utils/speech';
 import { layoutStyles } from '../ui/layoutStyles';
+import { localizeChildren } from '../ui/localizedChildren';
 import { Panel, RowPanel } from '../ui/Panel';
 import { ThemedText, type ThemedTextProps } from '../ui/ThemedText';
 
@@ -31,6 +33,12 @@ function renderHeading(node: ASTNode, children: ReactNode) {
       {children}
     </View>
   );
+}
+
+/** Not a `ThemedText`, so that it inherits its block's size and colour. */
+function StrongText({ children }: { children: ReactNode }) {
+  const { notation } = useTheme();
+  return <Text style={styles.strong}>{localizeChildren(children, notation)}</Text>;
 }
 
 const RENDER_RULES: RenderRules = {
@@ -69,11 +77,7 @@ const RENDER_RULES: RenderRules = {
       </ThemedText>
     );
   },
-  strong: (node, children) => (
-    <Text key={node.key} style={styles.strong}>
-      {children}
-    </Text>
-  ),
+  strong: (node, children) => <StrongText key={node.key}>{children}</StrongText>,
   text: (node) => node.content,
 };
 

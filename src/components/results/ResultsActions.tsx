@@ -4,9 +4,11 @@ import type { Level } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useServices } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { useSuggestedLevel } from '../../hooks/useSuggestedLevel';
 import type { SessionWithItems } from '../../session/records';
 import { formatShareLine } from '../../session/sessionText';
+import { localizeText } from '../../utils/notation';
 import { navigateHome } from '../shell/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { ArrowClockwiseIcon, CheckCircleIcon, ExportIcon, HouseIcon } from '../ui/icons';
@@ -21,6 +23,7 @@ interface ResultsActionsProps {
 export function ResultsActions({ record, onOpenAnswers }: ResultsActionsProps) {
   const { session } = record;
   const { shareService } = useServices();
+  const { notation } = useTheme();
   const startSession = useStartSession();
   const suggestedLevel = useSuggestedLevel(session);
   // After practice or a replay, the suggestion would rest on older sessions.
@@ -59,7 +62,7 @@ export function ResultsActions({ record, onOpenAnswers }: ResultsActionsProps) {
         <ActionButton
           label="Share"
           icon={ExportIcon}
-          onPress={() => shareService.shareText(formatShareLine(record))}
+          onPress={() => shareService.shareText(localizeText(formatShareLine(record), notation))}
           {...rowButtonProps}
         />
         <ActionButton label="Home" icon={HouseIcon} onPress={navigateHome} {...rowButtonProps} />

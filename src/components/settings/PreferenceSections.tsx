@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { DIGIT_SPEEDS_SEC } from '../../constants/settings';
 import { useSettingsStore } from '../../hooks/useStores';
+import { formatCount } from '../../utils/numberFormat';
 import { layoutStyles } from '../ui/layoutStyles';
 import { RowPanel } from '../ui/Panel';
 import { Section } from '../ui/Section';
@@ -13,7 +14,16 @@ const MOTION_SEGMENTS = [
   { value: 'system', label: 'Follow system' },
   { value: 'on', label: 'Always on' },
 ] as const;
-const SPEED_SEGMENTS = DIGIT_SPEEDS_SEC.map((value) => ({ value, label: `${value.toFixed(1)} s` }));
+const NUMBER_FORMAT_SEGMENTS = [
+  { value: 'system', label: 'System' },
+  { value: 'decimalPoint', label: '1,234.5', spokenLabel: 'Decimal point', textKind: 'verbatim' },
+  { value: 'decimalComma', label: '1.234,5', spokenLabel: 'Decimal comma', textKind: 'verbatim' },
+] as const;
+const SPEED_SEGMENTS = DIGIT_SPEEDS_SEC.map((value) => ({
+  value,
+  label: `${value.toFixed(1)} s`,
+  spokenLabel: formatCount(value, 'second'),
+}));
 
 export function PreferenceSections() {
   const { settings, updateSettings } = useSettingsStore((state) => state);
@@ -37,6 +47,15 @@ export function PreferenceSections() {
             value={settings.highContrast}
             onChange={(highContrast) => updateSettings({ highContrast })}
           />
+          <View style={layoutStyles.stack}>
+            <ThemedText variant="label">Number format</ThemedText>
+            <SegmentedControl
+              label="Number format"
+              segments={NUMBER_FORMAT_SEGMENTS}
+              value={settings.numberFormat}
+              onChange={(numberFormat) => updateSettings({ numberFormat })}
+            />
+          </View>
         </RowPanel>
       </Section>
       <Section title="Play">

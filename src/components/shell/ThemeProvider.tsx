@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { usePreferredNotation } from '../../hooks/usePreferredNotation';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useSystemPreferences } from '../../hooks/useSystemPreferences';
 import { ThemeContext, type Theme } from '../../hooks/useTheme';
@@ -16,6 +17,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { width, height } = useWindowDimensions();
   const system = useSystemPreferences();
+  const notation = usePreferredNotation();
   const isHighContrast =
     useSettingsStore(({ settings }) => settings.highContrast) || system.isHighContrast;
   const isReducedMotion =
@@ -35,6 +37,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       isLargeText,
       isCompact,
       canPinTallFooter,
+      notation,
     }),
     [
       colorScheme,
@@ -44,6 +47,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       isLargeText,
       isCompact,
       canPinTallFooter,
+      notation,
     ],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;

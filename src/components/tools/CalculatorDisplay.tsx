@@ -5,11 +5,22 @@ import { formatExpression } from '../../games/calculator';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useCalculatorStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
+import { toSpokenInput } from '../../utils/speech';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MathText } from '../ui/MathText';
 import { ThemedText } from '../ui/ThemedText';
 
 const TEXT_PROPS = { maxFontSizeMultiplier: FONT_SCALE_LIMIT.keypad };
+
+/** `text` may have an incomplete number, such as `5.`. */
+function buildExpressionProps(text: string) {
+  return {
+    ...TEXT_PROPS,
+    textKind: 'numeric',
+    'aria-label': toSpokenInput(text),
+    children: text,
+  } as const;
+}
 
 /** At large text, a result replaces its expression, which leaves room for the formula above. */
 export function CalculatorDisplay() {
@@ -22,7 +33,7 @@ export function CalculatorDisplay() {
   return (
     <View style={[layoutStyles.splitRow, styles.display]}>
       {result && !isLargeText && (
-        <MathText color="textSecondary" {...TEXT_PROPS}>{`${expression} =`}</MathText>
+        <MathText color="textSecondary" {...buildExpressionProps(`${expression} =`)} />
       )}
       {result && (
         <MathText variant={isLargeText ? 'heading' : 'prompt'} isTabular {...TEXT_PROPS}>
@@ -30,9 +41,11 @@ export function CalculatorDisplay() {
         </MathText>
       )}
       {!result && expression !== '' && (
-        <MathText variant={isCompact ? 'button' : 'heading'} isTabular {...TEXT_PROPS}>
-          {expression}
-        </MathText>
+        <MathText
+          variant={isCompact ? 'button' : 'heading'}
+          isTabular
+          {...buildExpressionProps(expression)}
+        />
       )}
       {(errorMessage !== undefined || expression === '') && (
         <ThemedText

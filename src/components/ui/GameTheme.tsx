@@ -4,7 +4,7 @@ import type { GameId } from '../../constants/games';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { buildColorSet } from '../../utils/colors';
 
-/** Replaces the accent with the game's colour for its children. */
+/** Gives its children the game's colour as their accent and, in Planning, the phone's clock format. */
 export function GameTheme({
   gameId,
   children,
@@ -14,7 +14,11 @@ export function GameTheme({
 }) {
   const theme = useTheme();
   const gameTheme = useMemo(
-    () => ({ ...theme, colors: buildColorSet(theme.colorScheme, theme.isHighContrast, gameId) }),
+    () => ({
+      ...theme,
+      colors: buildColorSet(theme.colorScheme, theme.isHighContrast, gameId),
+      notation: { ...theme.notation, hasClockTimes: gameId === 'planning' },
+    }),
     [theme, gameId],
   );
   return <ThemeContext value={gameTheme}>{children}</ThemeContext>;

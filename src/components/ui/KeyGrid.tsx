@@ -28,6 +28,7 @@ interface KeyAppearance {
 const KEY_APPEARANCES: Record<string, KeyAppearance> = {
   backspace: { name: 'Backspace', icon: BackspaceIcon },
   '.': { name: 'Decimal point' },
+  ',': { name: 'Decimal comma' },
   '/': { name: 'Fraction bar' },
   '%': { name: 'Percent' },
   e: { name: 'e, times ten to the power of' },
@@ -58,9 +59,10 @@ interface KeyProps {
 }
 
 function Key({ value, isShort, isMuted, onKeyPress }: KeyProps & { value: string }) {
-  const { colors, isCompact } = useTheme();
+  const { colors, isCompact, notation } = useTheme();
   const triggerHaptic = useHaptics();
-  const { name, text = value, icon, isOperator } = KEY_APPEARANCES[value] ?? { name: value };
+  const symbol = value === '.' ? notation.decimalSeparator : value;
+  const { name, text = symbol, icon, isOperator } = KEY_APPEARANCES[symbol] ?? { name: value };
   const baseColors = isMuted ? KEY_COLORS.muted : KEY_COLORS.default;
   const { fill, border, content } = isOperator ? KEY_COLORS.operator : baseColors;
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, SPACE } from '../../constants/theme';
@@ -8,34 +9,46 @@ import { Overline } from './Overline';
 import { Panel } from './Panel';
 import { ThemedText } from './ThemedText';
 
-export function MetricPanel({ metrics }: { metrics: readonly { label: string; value: string }[] }) {
+interface MetricPanelProps {
+  metrics: readonly { label: string; value: string }[];
+  /** Drawn under the metrics. */
+  children?: ReactNode;
+}
+
+export function MetricPanel({ metrics, children }: MetricPanelProps) {
   const { colors, isLargeText } = useTheme();
   return (
-    <Panel style={isLargeText ? layoutStyles.stack : styles.columns}>
-      {metrics.map(({ label, value }, index) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${toSpokenScore(value)}`}
-          style={
-            !isLargeText && [
-              layoutStyles.fill,
-              index > 0 && styles.divider,
-              { borderColor: colors.border },
-            ]
-          }
-        >
-          <ThemedText variant="prompt" isCentered isTabular>
-            {value}
-          </ThemedText>
-          <Overline isCentered>{label}</Overline>
-        </View>
-      ))}
+    <Panel style={[styles.panel, !isLargeText && styles.shortPanel]}>
+      <View style={isLargeText ? [layoutStyles.stack, styles.inset] : styles.columns}>
+        {metrics.map(({ label, value }, index) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${toSpokenScore(value)}`}
+            style={
+              !isLargeText && [
+                layoutStyles.fill,
+                index > 0 && styles.divider,
+                { borderColor: colors.border },
+              ]
+            }
+          >
+            <ThemedText variant="prompt" textKind="numeric" isCentered isTabular>
+              {value}
+            </ThemedText>
+            <Overline isCentered>{label}</Overline>
+          </View>
+        ))}
+      </View>
+      {children ? <View style={styles.inset}>{children}</View> : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: SPACE.md },
+  panel: { paddingHorizontal: 0, gap: SPACE.md },
+  shortPanel: { paddingVertical: SPACE.md },
+  inset: { paddingHorizontal: SPACE.lg },
+  columns: { flexDirection: 'row' },
   divider: { borderLeftWidth: BORDER_WIDTH.hairline },
 });

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTheme } from '../../hooks/useTheme';
+import type { TextKind } from '../../utils/notation';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
-  segments: readonly { value: Value; label: string }[];
+  segments: readonly { value: Value; label: string; spokenLabel?: string; textKind?: TextKind }[];
   value: Value | undefined;
   onChange(value: Value): void;
 }
@@ -36,7 +37,7 @@ export function SegmentedControl<Value>({
           <Touchable
             key={segment.label}
             role="radio"
-            aria-label={`${label}: ${segment.label}`}
+            aria-label={`${label}: ${segment.spokenLabel ?? segment.label}`}
             aria-checked={isSelected}
             style={[
               styles.segment,
@@ -48,7 +49,12 @@ export function SegmentedControl<Value>({
               onChange(segment.value);
             }}
           >
-            <ThemedText variant="label" color={isSelected ? 'textOnAccent' : 'text'} isCentered>
+            <ThemedText
+              variant="label"
+              color={isSelected ? 'textOnAccent' : 'text'}
+              textKind={segment.textKind}
+              isCentered
+            >
               {segment.label}
             </ThemedText>
           </Touchable>

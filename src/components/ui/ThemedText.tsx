@@ -4,8 +4,12 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_SCALE_LIMIT, TEXT_VARIANTS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
+import type { TextKind } from '../../utils/notation';
+import { toSpokenLabel } from '../../utils/speech';
+import { findAmbiguousText, localizeChildren } from './localizedChildren';
 import { raiseMinusSigns } from './superscriptMinus';
 
+/** `children` and `aria-label` are in the canonical notation, and are converted to the player's. */
 export interface ThemedTextProps extends TextProps {
   ref?: Ref<Text>;
   variant?: keyof typeof TEXT_VARIANTS;
@@ -13,6 +17,7 @@ export interface ThemedTextProps extends TextProps {
   isCentered?: boolean;
   /** Gives every digit the same width, for numbers that change or line up. */
   isTabular?: boolean;
+  textKind?: TextKind;
 }
 
 /** Text that changes on a key press passes these to `Text`, to render one component fewer. */
@@ -21,10 +26,13 @@ export function useThemedTextProps({
   color = 'text',
   isCentered,
   isTabular,
+  textKind,
   style,
+  children,
+  'aria-label': label = findAmbiguousText(children),
   ...textProps
 }: ThemedTextProps) {
-  const { colors } = useTheme();
+  const { colors, notation } = useTheme();
   return {
     // Headings receive the screen reader's focus, which Android gives only to an accessible view.
     accessible: textProps.role === 'heading' ? true : undefined,
@@ -37,6 +45,8 @@ export function useThemedTextProps({
       isTabular && styles.tabular,
       style,
     ],
+    children: localizeChildren(children, notation, textKind),
+    'aria-label': label && toSpokenLabel(label, notation),
     ...textProps,
   };
 }

@@ -11,6 +11,8 @@ import Animated from 'react-native-reanimated';
 
 import { SIZE } from '../../constants/theme';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
+import { useTheme } from '../../hooks/useTheme';
+import { toSpokenLabel } from '../../utils/speech';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -25,7 +27,13 @@ export interface TouchableProps extends Omit<PressableProps, 'onPressIn' | 'onPr
  * The base of every control except a key, which uses `KeyButton`. A press starts the tap guard,
  * unless the control is a toggle: one with `aria-checked` or `aria-expanded`.
  */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  onPress,
+  'aria-label': label,
+  ...pressableProps
+}: TouchableProps) {
+  const { notation } = useTheme();
   const isToggle =
     (pressableProps['aria-checked'] ?? pressableProps['aria-expanded']) !== undefined;
   const { pressStyle, handleTouchDown, handleTouchUp, handlePress } = useGuardedPress({
@@ -37,6 +45,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   return (
     <AnimatedPressable
       role="button"
+      aria-label={label && toSpokenLabel(label, notation)}
       style={[styles.target, style, pressStyle]}
       onPressIn={handleTouchDown}
       onPressOut={handleTouchUp}

@@ -120,7 +120,13 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
     }
     cells.push(...positionCells(row, columns, y));
     if (row.value.includes('.')) {
-      labels.push({ x: getGapX(0), y: y + ROW_HEIGHT / 2, variant: 'digit', children: '.' });
+      labels.push({
+        x: getGapX(0),
+        y: y + ROW_HEIGHT / 2,
+        variant: 'digit',
+        textKind: 'numeric',
+        children: '.',
+      });
     }
     if (roundingExponent !== undefined) {
       roundingPath += `M${getGapX(roundingExponent)} ${y}v${ROW_HEIGHT}`;

@@ -6,7 +6,7 @@ import { useSessionState } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import type { SessionState } from '../../../session/state';
 import { formatNumber, NO_BREAK_SPACE } from '../../../utils/numberFormat';
-import { toSpokenMath } from '../../../utils/speech';
+import { toSpokenInput, toSpokenMath } from '../../../utils/speech';
 import { ThemedText, useThemedTextProps } from '../../ui/ThemedText';
 
 // Each part selects its own text, so that a key press renders only the part that changes.
@@ -21,7 +21,10 @@ function InputText({ isActive }: { isActive: boolean }) {
   const textProps = useThemedTextProps({
     variant: isCompact ? 'prompt' : 'title',
     isTabular: true,
-    'aria-label': `Your answer: ${toSpokenMath(text) || 'empty'}`,
+    textKind: 'numeric',
+    'aria-label': `Your answer: ${toSpokenInput(text) || 'empty'}`,
+    // A no-break space gives the empty field its line height.
+    children: text || NO_BREAK_SPACE,
   });
   if (text === '' && !isActive)
     return (
@@ -29,8 +32,7 @@ function InputText({ isActive }: { isActive: boolean }) {
         Tap to enter your answer
       </ThemedText>
     );
-  // A no-break space gives the empty field its line height.
-  return <Text {...textProps}>{text || NO_BREAK_SPACE}</Text>;
+  return <Text {...textProps} />;
 }
 
 function UnitText({ side }: { side: 'prefix' | 'suffix' }) {

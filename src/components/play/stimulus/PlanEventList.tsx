@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { PRIORITY_LABELS } from '../../../games/planning/priorities';
 import type { PlanEvent, Priority } from '../../../games/types';
+import { useSpokenText } from '../../../hooks/useScreenReader';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatLongDate } from '../../../utils/dateFormat';
 import { Badge, type BadgeVariant } from '../../ui/Badge';
@@ -15,12 +16,9 @@ const PRIORITY_VARIANTS: Record<Priority, BadgeVariant> = { 1: 'solid', 2: 'outl
 
 function PlanEventRow({ event: { label, time, priority } }: { event: PlanEvent }) {
   const { isLargeText } = useTheme();
+  const spokenText = useSpokenText(`${time}, ${label}, ${PRIORITY_LABELS[priority]} priority`);
   return (
-    <View
-      accessible
-      aria-label={`${time}, ${label}, ${PRIORITY_LABELS[priority]} priority`}
-      style={layoutStyles.splitRow}
-    >
+    <View accessible aria-label={spokenText} style={layoutStyles.splitRow}>
       <View style={layoutStyles.splitRow}>
         <ThemedText variant="button" color="accent" isTabular>
           {time}
@@ -38,11 +36,12 @@ function PlanEventRow({ event: { label, time, priority } }: { event: PlanEvent }
 }
 
 export function PlanEventList({ events }: { events: readonly PlanEvent[] }) {
+  const { notation } = useTheme();
   const dates = [...new Set(events.map((event) => event.date))];
   return (
     <View style={styles.days}>
       {dates.map((date) => (
-        <Section key={date} title={formatLongDate(date)}>
+        <Section key={date} title={formatLongDate(date, notation)}>
           <RowPanel>
             {events
               .filter((event) => event.date === date)
