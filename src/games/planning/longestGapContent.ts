@@ -70,7 +70,7 @@ export function buildLongestGapContent(
       `The longest gap is ${gapText}.`,
     ],
     figure: createTimeline(
-      `${day}'s gaps are bars of ${formatList(pairs.map(formatPairGap), 'and')}.`,
+      `${day}’s gaps are bars of ${formatList(pairs.map(formatPairGap), 'and')}.`,
       {
         intervals: pairs.map((pair) =>
           createGapInterval(pair, computeGapMinutes(pair) === gapMinutes),

@@ -36,7 +36,7 @@ export function createPlanStimulus(plan: Plan): Stimulus {
     instruction: 'Memorise this plan.',
     note: isReordered(plan.events, arrivals)
       ? 'It is out of order. Note days, times and priorities.'
-      : "Note each event's day, time and priority.",
+      : 'Note each event’s day, time and priority.',
     frames: createRevealFrames(announcements, (revealedCount) => ({
       kind: 'plan',
       events: events.slice(0, revealedCount),

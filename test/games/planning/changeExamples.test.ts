@@ -17,7 +17,7 @@ test('changeOffset', () => {
   const text = buildExampleText('changeOffset', { id: ID.Bank }, [30, 60, 120, 180]);
 
   expect(text).toEqual({
-    prompt: 'By how much time did Bank move?',
+    prompt: 'How far did Bank move from its old time?',
     choices: ['30 min', '1 h', '2 h', '3 h'],
     answer: '1 h',
     explanation: 'Bank moved from 12:00 to 11:00, which is 1 h earlier.',
@@ -117,8 +117,7 @@ test('gapAfterTwoChanges', () => {
   );
 
   expect(text).toEqual({
-    prompt:
-      'Bank and Gym both moved. Compared with before, how long is the gap between their starts?',
+    prompt: 'Bank and Gym both moved. How does the gap between their starts compare with before?',
     choices: ['1 h shorter', 'The same', '3 h 30 min longer', '4 h longer'],
     answer: '3 h 30 min longer',
     explanation:
@@ -126,7 +125,7 @@ test('gapAfterTwoChanges', () => {
     steps: [
       'Before: 09:30 to 12:00 is 2 h 30 min.',
       'After: 11:00 to 17:00 is 6 h.',
-      'Subtract: the gap is now 3 h 30 min longer.',
+      'From 2 h 30 min to 6 h, the gap is 3 h 30 min longer.',
     ],
     description: 'Two bars show the gap going from 2 h 30 min to 6 h.',
   });
@@ -148,7 +147,7 @@ test('longestGapAfterChange', () => {
       'The longest gap is 5 h.',
     ],
     mistake: { value: '4 h', message: 'That was the answer before the plan changed.' },
-    description: "Monday's gaps are bars of 5 h and 1 h.",
+    description: 'Monday’s gaps are bars of 5 h and 1 h.',
   });
 });
 
@@ -160,7 +159,7 @@ test('largestMove', () => {
     choices: ['Gym', 'Bank', 'Cafe'],
     answer: 'Gym',
     explanation:
-      'Gym moved furthest: Gym 7 h 30 min from 09:30, Bank 1 h from 12:00 and Cafe 1 h 30 min from 18:00.',
+      'Furthest first: Gym moved 7 h 30 min from 09:30, Cafe moved 1 h 30 min from 18:00 and Bank moved 1 h from 12:00.',
     steps: [
       'Gym: 09:30 to 17:00 is 7 h 30 min.',
       'Bank: 12:00 to 11:00 is 1 h.',

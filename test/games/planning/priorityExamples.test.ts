@@ -48,8 +48,8 @@ test('priorityExtreme', () => {
       'Yoga is High, Gym is Medium and Bank is Low.',
       'The highest is Yoga.',
     ],
-    mistake: { value: 'Bank', message: "That has the day's lowest priority, not its highest." },
-    description: "Yoga is marked as Monday's highest priority.",
+    mistake: { value: 'Bank', message: 'That has the day’s lowest priority, not its highest.' },
+    description: 'Yoga is marked as Monday’s highest priority.',
   });
 });
 
@@ -117,7 +117,7 @@ test('dropFromBusiestDay', () => {
       'Drop the lowest: Bank.',
     ],
     mistake: { value: 'Cafe', message: 'That is not on Monday, the busiest day.' },
-    description: "Bank is marked as the lowest priority of Monday's 3 events.",
+    description: 'Bank is marked as the lowest priority of Monday’s 3 events.',
   });
 });
 

@@ -104,7 +104,7 @@ test('countBetween', () => {
     choices: ['0', '1', '2', '3'],
     answer: '1',
     explanation:
-      '1 in between: Bank (12:00) and Yoga (16:00) on Monday, then Zoo (08:00) on Tuesday.',
+      'In order: Bank (12:00) and Yoga (16:00) on Monday, then Zoo (08:00) on Tuesday. That is 1 between.',
     steps: [
       'Go from Bank (Monday 12:00) to Zoo (Tuesday 08:00).',
       'You pass Yoga (Monday 16:00).',
@@ -154,9 +154,9 @@ test('longestGap', () => {
     ],
     mistake: {
       value: '6 h 30 min',
-      message: "That runs from the day's first event to its last, past the one between.",
+      message: 'That runs from the day’s first event to its last, past the one between.',
     },
-    description: "Monday's gaps are bars of 2 h 30 min and 4 h.",
+    description: 'Monday’s gaps are bars of 2 h 30 min and 4 h.',
   });
 });
 
@@ -168,13 +168,13 @@ test('compareDays', () => {
     choices: ['Monday', 'Tuesday', 'Wednesday'],
     answer: 'Wednesday',
     explanation:
-      "The first events are Gym (Monday 09:30), Zoo (Tuesday 08:00) and Vet (Wednesday 10:00), so Wednesday's is latest.",
+      'The first events are Gym (Monday 09:30), Zoo (Tuesday 08:00) and Vet (Wednesday 10:00), so Wednesday’s is latest.',
     steps: [
       'Monday starts with Gym (09:30).',
       'Tuesday starts with Zoo (08:00).',
       'Wednesday starts with Vet (10:00).',
       'The latest of those times is 10:00, on Wednesday.',
     ],
-    description: "Of each day's first event, Wednesday's is marked as the latest.",
+    description: 'Of each day’s first event, Wednesday’s is marked as the latest.',
   });
 });

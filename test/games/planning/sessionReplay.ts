@@ -1,4 +1,3 @@
-import { LEVELS } from '../../../src/constants/games';
 import { planningGame } from '../../../src/games/planning';
 import { createRandomSource, sampleElement, sampleInteger } from '../../../src/games/random';
 import { createRange } from '../../../src/utils/arrays';
@@ -74,15 +73,6 @@ export function groupByPlan(steps) {
   const groups = [];
   for (const step of steps) (groups[step.planIndex] ??= []).push(step);
   return groups;
-}
-
-/** The questions of each plan, from `seedCount` standard sessions at every level. */
-export function replayStandardPlans(seedCount) {
-  return LEVELS.flatMap((level) =>
-    createRange(1, seedCount).flatMap((seed) =>
-      groupByPlan(replaySession({ level, seed, questionCount: 20 })),
-    ),
-  );
 }
 
 /** From 1 to 20 templates of `level`, with repeats. */

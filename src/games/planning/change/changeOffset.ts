@@ -22,7 +22,7 @@ export const changeOffsetTemplate: PlanTemplate<{ id: number }> = {
     const label = formatLabel(id);
     const offsetText = `${formatPairGap(move)} ${updated.startMinutes > original.startMinutes ? 'later' : 'earlier'}`;
     return {
-      prompt: `By how much time did ${label} move?`,
+      prompt: `How far did ${label} move from its old time?`,
       answer: createAnswer(computeGapMinutes(move), presentation, formatGap),
       explanation: `${describeMove(move)}, which is ${offsetText}.`,
       steps: [`${describeMove(move)}.`, ...buildGapSteps(move)],

@@ -28,7 +28,8 @@ export const gapAfterChangeTemplate: PlanTemplate<{ ids: readonly number[] }> = 
       [event, updated],
       [computeGapMinutes([event, original])],
     );
-    const disclosure = { timeIds: [event.id] };
+    // The mistake line confirms the original gap, which gives the moved event's original start.
+    const disclosure = { timeIds: [event.id, id] };
     return { plan, ids: [event.id, id], presentation: { ...choices, disclosure } };
   },
   buildContent({ plan, ids, presentation }) {

@@ -38,13 +38,13 @@ export const gapAfterTwoChangesTemplate: PlanTemplate<{ ids: readonly number[] }
     const changeText = formatGapChange(changeMinutes).toLowerCase();
     const originalText = formatList(originalPair.map(formatEventWithTime), 'and');
     return {
-      prompt: `${formatLabels(ids)} both moved. Compared with before, how long is the gap between their starts?`,
+      prompt: `${formatLabels(ids)} both moved. How does the gap between their starts compare with before?`,
       answer: createAnswer(changeMinutes, presentation, formatGapChange),
       explanation: `${originalText} were ${formatPairGap(originalPair)} apart. Now the gap is ${formatPairGap(updatedPair)}, which is ${changeText}.`,
       steps: [
         `Before: ${describePairGap(originalPair)}.`,
         `After: ${describePairGap(updatedPair)}.`,
-        `Subtract: the gap is now ${changeText}.`,
+        `From ${formatPairGap(originalPair)} to ${formatPairGap(updatedPair)}, the gap is ${changeText}.`,
       ],
       figure: createTimeline(
         `Two bars show the gap going from ${formatPairGap(originalPair)} to ${formatPairGap(updatedPair)}.`,

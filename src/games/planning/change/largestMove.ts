@@ -60,9 +60,12 @@ export const largestMoveTemplate: PlanTemplate = {
     const moves = listMoves(plan);
     const furthestId = getFurthestId(plan);
     const conclusion = `${formatLabel(furthestId)} moved furthest`;
-    const clauses = moves.map(
+    const sortedMoves = [...moves].sort(
+      (left, right) => computeGapMinutes(right) - computeGapMinutes(left),
+    );
+    const clauses = sortedMoves.map(
       (move) =>
-        `${formatLabel(move[0].id)} ${formatPairGap(move)} from ${formatTime(move[0].startMinutes)}`,
+        `${formatLabel(move[0].id)} moved ${formatPairGap(move)} from ${formatTime(move[0].startMinutes)}`,
     );
     const intervals = moves.map((move) =>
       createMoveInterval(
@@ -74,7 +77,7 @@ export const largestMoveTemplate: PlanTemplate = {
     return {
       prompt: 'Which event moved furthest from its old time?',
       answer: createAnswer(furthestId, presentation),
-      explanation: `${conclusion}: ${formatList(clauses, 'and')}.`,
+      explanation: `Furthest first: ${formatList(clauses, 'and')}.`,
       steps: [
         ...moves.map((move) => `${formatLabel(move[0].id)}: ${describePairGap(move)}.`),
         `So ${conclusion}.`,

@@ -47,7 +47,7 @@ export const dropFromBusiestDayTemplate: PlanTemplate = {
         `Drop the lowest: ${label}.`,
       ],
       figure: createTimeline(
-        `${label} is marked as the lowest priority of ${day}'s ${events.length} events.`,
+        `${label} is marked as the lowest priority of ${day}’s ${events.length} events.`,
         { rows: createRankedRows(events, id) },
       ),
       mistake: {

@@ -49,12 +49,12 @@ export const priorityExtremeTemplate: PlanTemplate<{ dayIndex: number; extreme: 
         `${describePriorities(events)}.`,
         `The ${extreme} is ${label}.`,
       ],
-      figure: createTimeline(`${label} is marked as ${day}'s ${extreme} priority.`, {
+      figure: createTimeline(`${label} is marked as ${day}’s ${extreme} priority.`, {
         rows: createRankedRows(events, event.id),
       }),
       mistake: {
         value: formatLabel(getExtremeEvent(events, oppositeExtreme).id),
-        message: `That has the day's ${oppositeExtreme} priority, not its ${extreme}.`,
+        message: `That has the day’s ${oppositeExtreme} priority, not its ${extreme}.`,
       },
     };
   },

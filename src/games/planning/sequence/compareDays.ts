@@ -57,7 +57,7 @@ export const compareDaysTemplate: PlanTemplate<{ boundary: Boundary }> = {
     return {
       prompt: `Going by the time of its ${boundary} event, which day ${verb} ${superlative}?`,
       answer: createAnswer(decidingEvent.dayIndex, presentation, formatDay),
-      explanation: `The ${boundary} events are ${formatList(events.map(formatEventWithStart), 'and')}, so ${day}'s is ${superlative}.`,
+      explanation: `The ${boundary} events are ${formatList(events.map(formatEventWithStart), 'and')}, so ${day}’s is ${superlative}.`,
       steps: [
         ...events.map(
           (event) => `${formatDay(event.dayIndex)} ${verb} with ${formatEventWithTime(event)}.`,
@@ -65,7 +65,7 @@ export const compareDaysTemplate: PlanTemplate<{ boundary: Boundary }> = {
         `The ${superlative} of those times is ${formatTime(decidingEvent.startMinutes)}, on ${day}.`,
       ],
       figure: createTimeline(
-        `Of each day's ${boundary} event, ${day}'s is marked as the ${superlative}.`,
+        `Of each day’s ${boundary} event, ${day}’s is marked as the ${superlative}.`,
         {
           rows: events.map((event) =>
             createStartRow(event, event === decidingEvent ? 'answer' : 'reference'),

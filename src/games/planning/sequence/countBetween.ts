@@ -42,7 +42,7 @@ export const countBetweenTemplate: PlanTemplate<{ ids: readonly number[] }> = {
     return {
       prompt: `By day and time, how many events come between ${formatLabels(ids)}?`,
       answer: createAnswer(innerEvents.length, presentation, String),
-      explanation: `${innerEvents.length} in between: ${formatSchedule(sequence)}.`,
+      explanation: `In order: ${formatSchedule(sequence)}. That is ${innerEvents.length} between.`,
       steps: [
         `Go from ${formatEventWithStart(first)} to ${formatEventWithStart(last)}.`,
         ...innerEvents.map((event) => `You pass ${formatEventWithStart(event)}.`),

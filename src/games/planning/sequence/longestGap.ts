@@ -23,7 +23,7 @@ export const longestGapTemplate: PlanTemplate = {
       ...buildLongestGapContent(plan.events, presentation),
       mistake: {
         value: formatGap(computeTotalGap(plan)),
-        message: "That runs from the day's first event to its last, past the one between.",
+        message: 'That runs from the day’s first event to its last, past the one between.',
       },
     };
   },

@@ -1,13 +1,13 @@
-import { LEVELS } from '../../../src/constants/games';
-import { probabilityGame } from '../../../src/games/probability';
-import { listTemplates } from '../../../src/games/templates';
+import { LEVELS } from '../../../../src/constants/games';
+import { probabilityGame } from '../../../../src/games/probability';
+import { listTemplates } from '../../../../src/games/templates';
 import {
   computeMatchRatio,
   getGameSample,
   getLevelSample,
   getTemplateSample,
   maskNumbers,
-} from '../../support/questionSample';
+} from '../../../support/questionSample';
 
 const questions = getGameSample('probability');
 const prompts = [...new Set(questions.map(({ prompt }) => prompt))];

@@ -1,18 +1,18 @@
-import { computeTimelineLayout } from '../../../src/components/figures/timeline/timelineLayout';
-import { formatTime, WEEKDAY_NAMES } from '../../../src/utils/dateFormat';
+import { computeTimelineLayout } from '../../../../src/components/figures/timeline/timelineLayout';
+import { formatTime, WEEKDAY_NAMES } from '../../../../src/utils/dateFormat';
+import { PLANS } from '../planSample';
 import {
   formatGapChange,
   formatMinutes,
   getWeekday,
   joinLabels,
   listMaxima,
-} from './promptSolvers';
-import { replayEachTemplate, replayStandardPlans, TEMPLATES } from './sessionReplay';
+} from '../promptSolvers';
+import { replayEachTemplate, TEMPLATES } from '../sessionReplay';
 
 const PANEL_WIDTH = 324;
 const PRIORITY_NAMES = ['High', 'Medium', 'Low'];
 
-const PLANS = replayStandardPlans(25);
 // A practice of one question ends its plan, so every template also gets a whole-plan figure.
 const PRACTICE_STEPS = replayEachTemplate(5, 1);
 const STEPS = [...PLANS.flat(), ...PRACTICE_STEPS];

@@ -1,12 +1,12 @@
-import { COMBINATION_TYPE } from '../../../src/games/probability/combination';
-import { COMBINATION_LESSONS } from '../../../src/games/probability/lessons/combination';
-import { listEquations, listFalseEquations } from '../../support/equations';
-import { computeMatchRatio } from '../../support/questionSample';
-import { promptSolvers } from './checkers/combination';
-import { parseIntegers } from './checkers/outcomes';
-import { examples } from './examples/combination';
-import { figureSolvers } from './figureCheckers/combination';
-import { describeQuestionType, listDistinctQuestions } from './typeContract';
+import { COMBINATION_TYPE } from '../../../../src/games/probability/combination';
+import { COMBINATION_LESSONS } from '../../../../src/games/probability/lessons/combination';
+import { listEquations, listFalseEquations } from '../../../support/equations';
+import { computeMatchRatio } from '../../../support/questionSample';
+import { promptSolvers } from '../checkers/combination';
+import { parseIntegers } from '../checkers/outcomes';
+import { examples } from '../examples/combination';
+import { figureSolvers } from '../figureCheckers/combination';
+import { describeQuestionType, listDistinctQuestions } from '../typeContract';
 
 describeQuestionType('combination', { promptSolvers, figureSolvers, examples });
 

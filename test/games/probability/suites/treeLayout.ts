@@ -1,6 +1,6 @@
-import { computeTreeLayout } from '../../../src/components/figures/tree/treeLayout';
-import { computeSum } from '../../../src/utils/arrays';
-import { getGameSample } from '../../support/questionSample';
+import { computeTreeLayout } from '../../../../src/components/figures/tree/treeLayout';
+import { computeSum } from '../../../../src/utils/arrays';
+import { getGameSample } from '../../../support/questionSample';
 
 const PANEL_WIDTH = 324;
 const MAX_HEIGHT = 230;

@@ -1,12 +1,12 @@
 import Fraction from 'fraction.js';
 
-import { computeSum } from '../../../src/utils/arrays';
-import { describeShortcuts } from '../../support/shortcuts';
-import { promptSolvers } from './checkers/exactChance';
-import { parseIntegers } from './checkers/outcomes';
-import { examples } from './examples/exactChance';
-import { figureSolvers } from './figureCheckers/exactChance';
-import { describeQuestionType, listDistinctQuestions } from './typeContract';
+import { computeSum } from '../../../../src/utils/arrays';
+import { describeShortcuts } from '../../../support/shortcuts';
+import { promptSolvers } from '../checkers/exactChance';
+import { parseIntegers } from '../checkers/outcomes';
+import { examples } from '../examples/exactChance';
+import { figureSolvers } from '../figureCheckers/exactChance';
+import { describeQuestionType, listDistinctQuestions } from '../typeContract';
 
 describeQuestionType('exactChance', { promptSolvers, figureSolvers, examples });
 

@@ -1,10 +1,10 @@
 import Fraction from 'fraction.js';
 
-import { EXACT_CHANCE_TYPE } from '../../../src/games/probability/exactChance';
-import { PROBABILITY_FORMATS } from '../../../src/games/types';
-import { computeMatchRatio, getGameSample, getLevelSample } from '../../support/questionSample';
-import { describeSteps } from '../../support/templateContract';
-import { parseIntegers } from './checkers/outcomes';
+import { EXACT_CHANCE_TYPE } from '../../../../src/games/probability/exactChance';
+import { PROBABILITY_FORMATS } from '../../../../src/games/types';
+import { computeMatchRatio, getGameSample, getLevelSample } from '../../../support/questionSample';
+import { describeSteps } from '../../../support/templateContract';
+import { parseIntegers } from '../checkers/outcomes';
 
 describeSteps('probability', { answerFormat: 'fraction' });
 describeSteps('probability', { answerFormat: 'percent' });

@@ -1,10 +1,10 @@
-import { LIKELIHOOD_TYPE } from '../../../src/games/probability/likelihood';
-import { describeShortcuts } from '../../support/shortcuts';
-import { promptSolvers } from './checkers/likelihood';
-import { parseIntegers } from './checkers/outcomes';
-import { examples } from './examples/likelihood';
-import { figureSolvers } from './figureCheckers/likelihood';
-import { describeQuestionType, listDistinctQuestions } from './typeContract';
+import { LIKELIHOOD_TYPE } from '../../../../src/games/probability/likelihood';
+import { describeShortcuts } from '../../../support/shortcuts';
+import { promptSolvers } from '../checkers/likelihood';
+import { parseIntegers } from '../checkers/outcomes';
+import { examples } from '../examples/likelihood';
+import { figureSolvers } from '../figureCheckers/likelihood';
+import { describeQuestionType, listDistinctQuestions } from '../typeContract';
 
 const MISREAD_BOUNDARIES = {
   over: 'at least',

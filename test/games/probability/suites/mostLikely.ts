@@ -1,9 +1,9 @@
-import { describeShortcuts, selectMaxChoice } from '../../support/shortcuts';
-import { getRowValues, promptSolvers } from './checkers/mostLikely';
-import { parseIntegers } from './checkers/outcomes';
-import { examples } from './examples/mostLikely';
-import { figureSolvers } from './figureCheckers/mostLikely';
-import { describeQuestionType } from './typeContract';
+import { describeShortcuts, selectMaxChoice } from '../../../support/shortcuts';
+import { getRowValues, promptSolvers } from '../checkers/mostLikely';
+import { parseIntegers } from '../checkers/outcomes';
+import { examples } from '../examples/mostLikely';
+import { figureSolvers } from '../figureCheckers/mostLikely';
+import { describeQuestionType } from '../typeContract';
 
 /** Picks the choice whose own integers have the highest score. */
 function createChoiceStrategy(computeScore) {

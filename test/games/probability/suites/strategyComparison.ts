@@ -1,19 +1,19 @@
 import Fraction from 'fraction.js';
 
-import { STRATEGY_COMPARISON_TYPE } from '../../../src/games/probability/strategyComparison';
-import { computeMatchRatio, getTemplateSample } from '../../support/questionSample';
-import { describeShortcuts } from '../../support/shortcuts';
-import { parseIntegers } from './checkers/outcomes';
+import { STRATEGY_COMPARISON_TYPE } from '../../../../src/games/probability/strategyComparison';
+import { computeMatchRatio, getTemplateSample } from '../../../support/questionSample';
+import { describeShortcuts } from '../../../support/shortcuts';
+import { parseIntegers } from '../checkers/outcomes';
 import {
   computeStatedShare,
   createOptionSelector,
   parseAmounts,
   parseChances,
   promptSolvers,
-} from './checkers/strategyComparison';
-import { examples } from './examples/strategyComparison';
-import { figureSolvers } from './figureCheckers/strategyComparison';
-import { describeQuestionType, listDistinctQuestions } from './typeContract';
+} from '../checkers/strategyComparison';
+import { examples } from '../examples/strategyComparison';
+import { figureSolvers } from '../figureCheckers/strategyComparison';
+import { describeQuestionType, listDistinctQuestions } from '../typeContract';
 
 describeQuestionType('strategyComparison', { promptSolvers, figureSolvers, examples });
 

@@ -1,6 +1,7 @@
-import { EVENT_LABELS } from '../../../src/games/planning/eventLabels';
-import { createRange } from '../../../src/utils/arrays';
-import { groupByPlan, parseMinutes, replaySession } from './sessionReplay';
+import { EVENT_LABELS } from '../../../../src/games/planning/eventLabels';
+import { createRange } from '../../../../src/utils/arrays';
+import { PLANS } from '../planSample';
+import { parseMinutes } from '../sessionReplay';
 
 function countDistinct(elements, key) {
   return new Set(elements.map((element) => element[key])).size;
@@ -24,9 +25,7 @@ describe.each([
   { level: 3, eventCount: 5, dayCount: 2, changeCount: 2, stepMinutes: 30 },
   { level: 4, eventCount: 7, dayCount: 3, changeCount: 3, stepMinutes: 15 },
 ])('a level $level plan', ({ level, eventCount, dayCount, changeCount, stepMinutes }) => {
-  const stepGroups = createRange(1, 50).flatMap((seed) =>
-    groupByPlan(replaySession({ level, seed, questionCount: 20 })),
-  );
+  const stepGroups = PLANS.filter(([step]) => step.level === level);
   const plans = stepGroups.map((steps) => steps.at(-1));
 
   test(`has ${eventCount} events with distinct labels`, () => {

@@ -1,8 +1,8 @@
-import { computeSum, countMatches } from '../../../src/utils/arrays';
-import { getWeekday, listNamedEvents, PROMPT_SOLVERS, solveStep } from './promptSolvers';
-import { replayEachTemplate, replayStandardPlans, sortByKey, TEMPLATES } from './sessionReplay';
+import { computeSum, countMatches } from '../../../../src/utils/arrays';
+import { PLANS } from '../planSample';
+import { getWeekday, listNamedEvents, PROMPT_SOLVERS, solveStep } from '../promptSolvers';
+import { replayEachTemplate, sortByKey, TEMPLATES } from '../sessionReplay';
 
-const PLANS = replayStandardPlans(50);
 const STEPS = [...PLANS.flat(), ...replayEachTemplate(3, 20)];
 const ANTONYMS = { before: 'after', after: 'before', highest: 'lowest', lowest: 'highest' };
 
