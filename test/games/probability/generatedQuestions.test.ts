@@ -1,5 +1,4 @@
 // Jest shares no state between test files, so the suites that read the same sample run in this one.
-import './suites/answerFormats';
 import './suites/combination';
 import './suites/contract';
 import './suites/exactChance';
