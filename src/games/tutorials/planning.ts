@@ -1,8 +1,11 @@
 import { getElement } from '../../utils/arrays';
+import { formatTime } from '../../utils/dateFormat';
+import type { TimelineRow } from '../figures/timeline';
 import { boundaryAfterChangeTemplate } from '../planning/change/boundaryAfterChange';
 import { EVENT_LABELS } from '../planning/eventLabels';
-import { createStartRow, createTimeline, expandToWholePlan } from '../planning/figures';
+import { createTimeline } from '../planning/figures';
 import { createChangesStimulus, createPlanStimulus } from '../planning/stimuli';
+import { formatLabel } from '../planning/textFormat';
 import type { Plan, ScheduledEvent } from '../planning/types';
 import type { Priority, QuestionContent, Stimulus } from '../types';
 import type { StudyStep, Tutorial } from './types';
@@ -24,19 +27,27 @@ const PLAN: Plan = {
   stepMinutes: 60,
 };
 
+function createRow({ id, startMinutes }: ScheduledEvent) {
+  return { label: formatLabel(id), time: formatTime(startMinutes) };
+}
+
 export function buildPlanningExample(): QuestionContent {
   const content = boundaryAfterChangeTemplate.buildContent({
     plan: PLAN,
     boundary: 'first',
     presentation: { choices: PLAN.arrivalIds, isValid: true, disclosure: {} },
   });
-  const timeline = createTimeline(content.explanation, {
-    rows: [createStartRow(BANK, 'answer'), createStartRow(MOVED_GYM, 'reference')],
-  });
+  const previousRows = PLAN.events.map(createRow);
+  const rows = PLAN.updatedEvents.map((event, index): TimelineRow => ({
+    ...createRow(event),
+    role: index === 0 ? 'answer' : undefined,
+    previous: previousRows[index],
+  }));
   return {
     ...content,
     prompt: `Gym moves to 16:00. ${content.prompt}`,
-    figure: expandToWholePlan(timeline, PLAN, true),
+    // The template's figure names only the answer, which is too little for a new player.
+    figure: createTimeline(content.explanation, { rows }),
   };
 }
 
