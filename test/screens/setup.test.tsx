@@ -101,7 +101,7 @@ describe.each(['percentage', 'probability', 'magnitude'])('the %s guide', (gameI
   const initialUrl = `/setup/${gameId}`;
 
   test('has a reminder before the first run', async () => {
-    await launchWithHistory([{ gameId: 'percentage' }], { initialUrl });
+    await launchWithHistory([{ gameId: 'planning' }], { initialUrl });
 
     expect(screen.getByText(REMINDER_PATTERN)).toBeOnTheScreen();
   });
