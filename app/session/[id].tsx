@@ -10,7 +10,7 @@ import { ScreenFrame } from '../../src/components/ui/ScreenFrame';
 import { useSessionDetail } from '../../src/hooks/useSessionDetail';
 
 export default function SessionDetailRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
   const detail = useSessionDetail(id);
   const isLoaded = detail !== 'loading' && detail !== 'notFound';
   const deleteButton = isLoaded && <DeleteSessionButton session={detail.session} />;
@@ -21,7 +21,7 @@ export default function SessionDetailRoute() {
       {detail === 'notFound' && <SessionNotFound />}
       {isLoaded && (
         <GameTheme gameId={detail.session.gameId}>
-          <SessionReview record={detail} />
+          <SessionReview record={detail} startsAtAnswers={section === 'answers'} />
         </GameTheme>
       )}
     </ScreenFrame>

@@ -20,8 +20,8 @@ function describeNextDueDate(skills: readonly Skill[], today: string): string | 
 }
 
 /**
- * What follows for the skills of `typeId` that the session asked: when they come back or, after
- * practice, that they are solid. `skillStates` includes the session; `today` is from `getLocalDate`.
+ * When the missed skills of `typeId` come back. After practice it covers every skill that was asked,
+ * and says if they are solid. `skillStates` includes the session; `today` is from `getLocalDate`.
  */
 export function describeAskedSkills(
   { session, items }: SessionWithItems,
@@ -30,11 +30,12 @@ export function describeAskedSkills(
   today: string,
 ): string | undefined {
   if (!affectsSkills(session)) return undefined;
+  const coveredItems = items.filter((item) => session.mode === 'practice' || !item.isCorrect);
   const skills = listTypeSkills(skillStates, session, typeId).filter(({ templateId }) =>
-    items.some((item) => item.templateId === templateId),
+    coveredItems.some((item) => item.templateId === templateId),
   );
   const areMastered = skills.length > 0 && skills.every(({ status }) => status === 'mastered');
-  if (areMastered && session.mode === 'practice') {
+  if (areMastered) {
     return skills.length === 1 ? 'this skill is solid' : 'these skills are solid';
   }
   return describeNextDueDate(skills, today);

@@ -10,10 +10,11 @@ function createScheduledState(dueDate) {
   return { kind: 'scheduled', dueDate, passCount: 0 };
 }
 
-/** The type's first skills have `states`, and the session asked the first `askedCount` of them. */
-function getNote(states, { mode = 'standard', askedCount = states.length } = {}) {
+/** The type's first skills have `states`, and the session answered the first `askedCount`. */
+function getNote(states, { mode = 'practice', isCorrect = true, askedCount = states.length } = {}) {
   const entries = states.map((state, index) => [SKILLS[index].templateId, state]);
-  const record = { session: createSessionFixture({ mode }), items: SKILLS.slice(0, askedCount) };
+  const items = SKILLS.slice(0, askedCount).map(({ templateId }) => ({ templateId, isCorrect }));
+  const record = { session: createSessionFixture({ mode }), items };
   return describeAskedSkills(
     record,
     'discount',
@@ -38,11 +39,22 @@ test('gives the earliest due date', () => {
 });
 
 test('ignores a skill that the session did not ask', () => {
-  expect(getNote([MASTERED, createScheduledState(TODAY)], { askedCount: 1 })).toBeUndefined();
+  expect(getNote([MASTERED, createScheduledState(TODAY)], { askedCount: 1 })).toBe(
+    'this skill is solid',
+  );
+});
+
+test('a standard session has a note only for a miss', () => {
+  const states = [createScheduledState('2027-01-11')];
+
+  expect(getNote(states, { mode: 'standard', isCorrect: false })).toBe('comes back tomorrow');
+  expect(getNote(states, { mode: 'standard', isCorrect: true })).toBeUndefined();
 });
 
 test('a replay has no note', () => {
-  expect(getNote([createScheduledState('2027-01-11')], { mode: 'replay' })).toBeUndefined();
+  expect(
+    getNote([createScheduledState('2027-01-11')], { mode: 'replay', isCorrect: false }),
+  ).toBeUndefined();
 });
 
 test.each([
@@ -50,5 +62,5 @@ test.each([
   [[MASTERED, MASTERED], 'these skills are solid'],
   [[MASTERED, { kind: 'correctOnce' }], undefined],
 ])('after practice, %j gives %s', (states, expected) => {
-  expect(getNote(states, { mode: 'practice' })).toBe(expected);
+  expect(getNote(states)).toBe(expected);
 });

@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { createRange } from '../../../src/utils/arrays';
 import { ALL_SIZES, test } from '../fixtures';
+import { locateText } from '../locators';
 import type { Player } from '../player';
 import { answerQuestions, createCondition, createSession } from '../sessions';
 
@@ -17,6 +20,14 @@ test('Results with a new best, then practice', ALL_SIZES, async ({ player }) => 
   await player.captureScreen('results-new-best', 'New best');
   await player.pressButton(/^Practise misses/);
   await player.captureScreen('practice-question', '1/2');
+});
+
+test('The strip opens the session at its answers', async ({ page, player }) => {
+  await playToNewBest(player);
+  await player.pressButton('18 right, 2 wrong');
+  await expect(locateText(page, 'Misses only')).toBeInViewport();
+  await expect(locateText(page, 'Magnitude')).not.toBeInViewport();
+  await player.captureScreen('results-answers', 'Misses only');
 });
 
 test('Results with confetti', async ({ page, player }) => {

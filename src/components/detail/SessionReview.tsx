@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import type { Item } from '../../games/item';
 import type { FinishedSession, SessionWithItems } from '../../session/records';
 import { formatCount } from '../../utils/numberFormat';
 import { ANSWER_OVERVIEWS } from '../results/answerOverviews';
@@ -16,10 +17,21 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { ItemPanel } from './ItemPanel';
 import { SessionOverview } from './SessionOverview';
 
-export function SessionReview({ record }: { record: SessionWithItems<FinishedSession> }) {
+interface SessionReviewProps {
+  record: SessionWithItems<FinishedSession>;
+  /** Scrolls past the overview, for a player who has just seen it on Results. */
+  startsAtAnswers: boolean;
+}
+
+export function SessionReview({ record, startsAtAnswers }: SessionReviewProps) {
   const { session, items } = record;
   const [isMissesOnly, setIsMissesOnly] = useState(false);
   const unreadableCount = session.answered - items.length;
+  const listRef = useRef<FlatList<Item>>(null);
+
+  function scrollPastOverview({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    listRef.current?.scrollToOffset({ offset: layout.y + layout.height, animated: false });
+  }
 
   if (ANSWER_OVERVIEWS[session.gameId]) {
     return (
@@ -30,11 +42,14 @@ export function SessionReview({ record }: { record: SessionWithItems<FinishedSes
   }
   return (
     <FlatList
+      ref={listRef}
       data={isMissesOnly ? items.filter((item) => !item.isCorrect) : items}
       contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
-          <SessionOverview record={record} />
+          <View style={styles.overview} onLayout={startsAtAnswers ? scrollPastOverview : undefined}>
+            <SessionOverview record={record} />
+          </View>
           <Section title="Answers">
             <RowPanel>
               <SwitchRow label="Misses only" value={isMissesOnly} onChange={setIsMissesOnly} />
@@ -63,5 +78,6 @@ export function SessionReview({ record }: { record: SessionWithItems<FinishedSes
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.lg },
   header: { gap: SPACE.lg, paddingTop: SPACE.sm },
+  overview: { gap: SPACE.lg },
   item: { paddingTop: SPACE.sm },
 });

@@ -34,7 +34,7 @@ function describeRecommendation(recommendation: Recommendation, today: Date) {
         details: [name, `Level ${recommendation.level}`],
       };
     case 'nextLevel':
-      return { title: `Try Level ${recommendation.level}`, details: [name, 'a step up'] };
+      return { title: `Try Level ${recommendation.level}`, details: [name] };
     case 'unplayedGame':
       return { title: `Try ${name}`, details: ['Not played yet'] };
     case 'leastRecentGame':

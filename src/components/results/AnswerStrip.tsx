@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import type { SessionWithItems } from '../../session/records';
 import { formatNumber } from '../../utils/numberFormat';
@@ -52,6 +52,6 @@ export function AnswerStrip({ record: { session, items }, onPress }: AnswerStrip
 }
 
 const styles = StyleSheet.create({
-  strip: { alignItems: 'center' },
+  strip: { alignItems: 'center', paddingTop: SPACE.sm },
   marks: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -25,7 +25,7 @@ export function ResultsScreen({ result }: { result: SessionResult }) {
   const skillStates = useSkillStates() ?? {};
   const today = getLocalDate(useToday());
   const hasStrip = !ANSWER_OVERVIEWS[session.gameId];
-  const openAnswers = () => router.navigate(`/session/${session.id}`);
+  const openAnswers = () => router.navigate(`/session/${session.id}?section=answers`);
   useAnnouncement(isNewBest ? 'New best' : undefined);
 
   return (
