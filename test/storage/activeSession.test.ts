@@ -1,11 +1,14 @@
 import { finishSession } from '../../src/session/completion';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
+  blockCalls,
   createActiveRecord,
   isWrite,
   launchRecordStores,
   loadAllRecords,
+  matchReadOf,
   recordCalls,
+  rejectCalls,
   storeActiveRecord,
 } from './harness';
 
@@ -91,14 +94,47 @@ test('discarding removes the record and its item blocks', async () => {
   expect([...storage.entries.keys()]).toEqual(['formatVersion']);
 });
 
-test('launch drops an active record whose session is already finished', async () => {
+describe('an active record whose session is already finished', () => {
   const record = createActiveRecord('active', 3);
-  const storage = await storeActiveRecord(record);
   const finishedSession = finishSession(record.session, '2027-01-02T10:00:00.000Z');
-  storage.entries.set('session:active', JSON.stringify(finishedSession));
+  let storage;
 
-  const records = await loadAllRecords(storage);
+  beforeEach(async () => {
+    storage = await storeActiveRecord(record);
+    storage.entries.set('session:active', JSON.stringify(finishedSession));
+  });
 
-  expect(records).toMatchObject({ activeRecord: null, sessions: [finishedSession] });
-  expect(storage.entries.has('activeSession')).toBe(false);
+  test('is removed at launch', async () => {
+    const records = await loadAllRecords(storage);
+
+    expect(records).toMatchObject({ activeRecord: null, sessions: [finishedSession] });
+    expect(storage.entries.has('activeSession')).toBe(false);
+  });
+
+  test('does not restore the session if it is first read after the delete', async () => {
+    const failingStorage = rejectCalls(storage, matchReadOf('activeSession'));
+    const stores = await launchRecordStores(failingStorage);
+    await stores.getHistory().deleteSession(finishedSession);
+    await stores.flushWrites();
+
+    failingStorage.stopRejecting();
+    await stores.flushWrites();
+
+    expect(await loadAllRecords(storage)).toMatchObject({ activeRecord: null, sessions: [] });
+  });
+
+  test('does not cancel a delete that is made while it is read', async () => {
+    const slowStorage = blockCalls(storage, matchReadOf('activeSession'));
+    const failingStorage = rejectCalls(slowStorage, matchReadOf('activeSession'));
+    const stores = await launchRecordStores(failingStorage);
+    failingStorage.stopRejecting();
+    void stores.flushWrites();
+    await slowStorage.blockedCall;
+
+    await stores.getHistory().deleteSession(finishedSession);
+    slowStorage.releaseCalls();
+    await stores.flushWrites();
+
+    expect(await loadAllRecords(storage)).toMatchObject({ activeRecord: null, sessions: [] });
+  });
 });

@@ -35,10 +35,12 @@ const activeRecordSchema = v.pipe(
 
 export type ActiveSessionRepository = ReturnType<typeof createActiveSessionRepository>;
 
-/** The session in play. `writeItems` and `removeActiveKey` are steps for another write task. */
+/** The session in play. */
 export function createActiveSessionRepository(storage: RecordStorage, queue: WriteQueue) {
   // The session that `activeSession` holds: null for none, and undefined until the key is read.
   let stored: { sessionId: string; blockItemCount: number } | null | undefined;
+  // A kill can leave one of these in `activeSession`, where it must not count as unfinished.
+  const endedSessionIds = new Set<string>();
 
   /** Writes the blocks of the first `itemCount` items, except those that are already stored. */
   async function writeItems(record: SessionWithItems, itemCount: number): Promise<void> {
@@ -49,11 +51,15 @@ export function createActiveSessionRepository(storage: RecordStorage, queue: Wri
     }
   }
 
-  /** With a `sessionId`, removes `activeSession` only if it holds that session. */
-  async function removeActiveKey(sessionId?: string): Promise<void> {
-    if (sessionId !== undefined && sessionId !== stored?.sessionId) return;
+  async function removeActiveKey(): Promise<void> {
     await storage.removeKeys([ACTIVE_SESSION_KEY]);
     stored = null;
+  }
+
+  /** Removes `activeSession` if it holds that session: now, or once it has been read. */
+  async function deactivateSession(sessionId: string): Promise<void> {
+    endedSessionIds.add(sessionId);
+    if (stored?.sessionId === sessionId) await removeActiveKey();
   }
 
   async function writeActiveRecord(record: SessionWithItems): Promise<void> {
@@ -80,8 +86,9 @@ export function createActiveSessionRepository(storage: RecordStorage, queue: Wri
     const key = buildSessionKey(session.id);
     const finishedSession = await storage.readRecord(key, finishedSessionSchema);
     stored = { sessionId: session.id, blockItemCount: firstItemIndex };
-    if (finishedSession) {
-      queue.enqueueTask({ key, stage: 'remove', run: () => removeActiveKey(session.id) });
+    if (finishedSession || endedSessionIds.has(session.id)) {
+      const run = () => deactivateSession(session.id);
+      queue.enqueueTask({ key: 'stale activeSession', stage: 'remove', run });
       return null;
     }
     const earlierItems = await readItemBlocks(storage, session.id, firstItemIndex);
@@ -96,7 +103,9 @@ export function createActiveSessionRepository(storage: RecordStorage, queue: Wri
       queue.enqueueTask({ key, stage: 'update', run: () => writeActiveRecord(record) });
     },
     mayBeActive: (sessionId: string) => stored === undefined || stored?.sessionId === sessionId,
+    // Steps for the history's write tasks; they bypass the queue.
     writeItems,
+    deactivateSession,
     removeActiveKey,
   };
 }

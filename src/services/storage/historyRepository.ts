@@ -104,7 +104,7 @@ export function createHistoryRepository(
       enqueueChange(key, 'finish', async () => {
         await active.writeItems(record, session.answered);
         await storage.writeRecord(key, session);
-        await active.removeActiveKey(session.id);
+        await active.deactivateSession(session.id);
       });
     },
 
@@ -113,7 +113,7 @@ export function createHistoryRepository(
       const key = buildSessionKey(id);
       pendingChanges.set(key, null);
       enqueueChange(key, 'remove', async () => {
-        await active.removeActiveKey(id);
+        await active.deactivateSession(id);
         await storage.removeKeys([key]);
         await storage.removeKeys(listItemBlockKeys(id, answered));
       });
