@@ -12,7 +12,7 @@ interface GuardedPressOptions {
 
 /**
  * The press handling of every control. A touch that begins while the tap guard is active is ignored,
- * however late it lifts. An activation by a screen reader or keyboard has no touch, and always counts.
+ * however late it lifts. An activation without a touch, as from TalkBack, always counts.
  */
 export function useGuardedPress({ isDisabled, startsTapGuard, onPress }: GuardedPressOptions) {
   const tapGuard = useTapGuard();

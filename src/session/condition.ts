@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { GAME_IDS, LEVELS, type GameId } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import { getDefaultOptions } from '../games/options';
-import type { Condition, GameOptions, OptionField } from '../games/types';
+import type { Condition, GameOptions, OptionField, PracticeOptions } from '../games/types';
 
 /** A game's `optionFields` define its options; `hasOfferedOptions` checks their values. */
 export const conditionSchema = v.object({
@@ -38,13 +38,26 @@ export function parseConditionKey(conditionKey: string): Condition {
   return JSON.parse(conditionKey) as Condition;
 }
 
+function isOffered(field: OptionField, options: GameOptions): boolean {
+  return field.kind === 'switch'
+    ? typeof options[field.key] === 'boolean'
+    : field.choices.some(({ value }) => value === options[field.key]);
+}
+
 /** True if Setup offers the value of each option. A generator may throw or hang on any other. */
 export function hasOfferedOptions({ gameId, options }: Condition): boolean {
-  return GAME_DEFINITIONS[gameId].optionFields.every((field) =>
-    field.kind === 'switch'
-      ? typeof options[field.key] === 'boolean'
-      : field.choices.some(({ value }) => value === options[field.key]),
-  );
+  return GAME_DEFINITIONS[gameId].optionFields.every((field) => isOffered(field, options));
+}
+
+/** The default of each option whose value Setup does not offer. */
+export function getReplacementOptions({ gameId, options }: Condition): GameOptions {
+  const { optionFields } = GAME_DEFINITIONS[gameId];
+  return getDefaultOptions(optionFields.filter((field) => !isOffered(field, options)));
+}
+
+/** Null for Unlimited and for Digit Span. */
+export function getQuestionCount(options: GameOptions & PracticeOptions): number | null {
+  return options.practiceTargets?.length ?? options.questionCount ?? null;
 }
 
 export function isConditionKey(text: string): boolean {

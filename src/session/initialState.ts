@@ -1,6 +1,6 @@
 import { GAME_DEFINITIONS } from '../games/definitions';
 import type { Question } from '../games/types';
-import { buildConditionKey, extractCondition } from './condition';
+import { buildConditionKey, extractCondition, getQuestionCount } from './condition';
 import { enterStimulus } from './phases';
 import { generateNextQuestion, hasCurrentGenerator } from './questions';
 import type { Session, SessionWithItems } from './records';
@@ -34,7 +34,7 @@ function createSession(parameters: SessionParameters, startedAt: string): Sessio
     status: 'inProgress',
     startedAt,
     endedAt: null,
-    questionCount: practiceTargets?.length ?? condition.options.questionCount ?? null,
+    questionCount: getQuestionCount({ ...condition.options, practiceTargets }),
     isFullSet: false,
     answered: 0,
     correct: 0,

@@ -3,12 +3,14 @@ import * as v from 'valibot';
 
 import { GAME_IDS } from '../constants/games';
 import type { Item } from '../games/item';
-import type { Condition, GameOptions } from '../games/types';
+import type { GameOptions } from '../games/types';
 import { countSchema, finiteSchema, timestampSchema } from '../utils/valueSchemas';
 import {
   buildConditionKey,
   conditionSchema,
   getDefaultCondition,
+  getQuestionCount,
+  getReplacementOptions,
   hasOfferedOptions,
   isConditionKey,
 } from './condition';
@@ -71,22 +73,29 @@ function applyDefaultOptions<T extends Session>(session: T): T {
   return { ...session, options, conditionKey: buildConditionKey({ gameId, level, options }) };
 }
 
-function checkOptions<T extends Condition>() {
-  return v.check<T, string>(
-    hasOfferedOptions,
-    'each option must have a value that the game offers',
-  );
+const UNKNOWN_GENERATOR_VERSION = 0;
+
+/**
+ * Keeps the answers of a session with a corrupt option. Its true condition is unknown, so it becomes
+ * practice, which sets no best, and its `generatorVersion` lets it neither continue nor be replayed.
+ */
+function repairOptions(session: Session): Session {
+  const options = { ...session.options, ...getReplacementOptions(session) };
+  const questionCount = getQuestionCount(options);
+  if (hasOfferedOptions(session) && session.questionCount === questionCount) return session;
+  return {
+    ...session,
+    mode: 'practice',
+    options: { ...options, generatorVersion: UNKNOWN_GENERATOR_VERSION },
+    conditionKey: buildConditionKey({ ...session, options }),
+    questionCount,
+  };
 }
 
 export const unfinishedSessionSchema = v.pipe(
   sessionSchema,
   v.transform(applyDefaultOptions),
-  checkOptions(),
-  v.check(
-    ({ questionCount, options }) =>
-      questionCount === (options.practiceTargets?.length ?? options.questionCount ?? null),
-    'questionCount must agree with options',
-  ),
+  v.transform(repairOptions),
 );
 
 export const finishedSessionSchema = v.pipe(
@@ -104,7 +113,7 @@ export const finishedSessionSchema = v.pipe(
       playOrder: session.playOrder ?? Date.parse(session.endedAt),
     }),
   ),
-  checkOptions(),
+  v.check((session) => hasOfferedOptions(session), 'each option must have an offered value'),
 );
 export type FinishedSession = v.InferOutput<typeof finishedSessionSchema>;
 

@@ -72,6 +72,20 @@ describe('an unfinished session opens on Results', () => {
   });
 });
 
+test('an unfinished session with a corrupt option keeps its answers, as practice', async () => {
+  await launchGame('nback');
+  await answerQuestions(6);
+  const activeRecord = readStoredValue('activeSession');
+  activeRecord.session.options.stepsBack = 25;
+  getAppContext().services.storage.entries.set('activeSession', JSON.stringify(activeRecord));
+
+  await relaunchApp();
+
+  expect(listStackRoutes()).toEqual(['index', 'results']);
+  expect(readStoredValue('session:played-1')).toMatchObject({ mode: 'practice', answered: 6 });
+  expect(readStoredValue('item:played-1:0')).toHaveLength(6);
+});
+
 describe('with data from a newer Sixwit', () => {
   const NEWER_ENTRIES = { ...storedEntries, formatVersion: '99' };
 

@@ -37,6 +37,7 @@ test.each([
   { score: '7' },
   { durationMs: Infinity },
   { options: null },
+  { options: { ...SESSION.options, questionCount: 1_000_000 } },
 ])('a finished session changed to %j is invalid', (change) => {
   expect(v.is(finishedSessionSchema, { ...SESSION, ...change })).toBe(false);
 });
@@ -51,15 +52,26 @@ test.each([
 });
 
 test.each([
-  [{}, true],
-  [{ options: { stepsBack: 0 } }, false],
-  [{ options: { stepsBack: 25 } }, false],
-  [{ options: { questionCount: 1_000_000 } }, false],
-  [{ questionCount: 1_000_000 }, false],
-])('an unfinished N-back session with %j is valid: %s', (overrides, isValid) => {
+  { options: { stepsBack: 0 } },
+  { options: { stepsBack: 25 } },
+  { options: { questionCount: 1_000_000 } },
+  { questionCount: 1_000_000 },
+])('an unfinished N-back session with %j opens as practice, with the default', (overrides) => {
+  const { conditionKey, questionCount } = createSessionFixture({ gameId: 'nback' });
   const session = createSessionFixture({ gameId: 'nback', status: 'paused', ...overrides });
 
-  expect(v.is(unfinishedSessionSchema, session)).toBe(isValid);
+  expect(v.parse(unfinishedSessionSchema, session)).toMatchObject({
+    mode: 'practice',
+    conditionKey,
+    questionCount,
+  });
+});
+
+test('the repair of one option keeps the others', () => {
+  const options = { stepsBack: 3, questionCount: 1_000_000 };
+  const session = createSessionFixture({ gameId: 'nback', status: 'paused', options });
+
+  expect(v.parse(unfinishedSessionSchema, session).options.stepsBack).toBe(3);
 });
 
 // iOS moves a longer value to a file, and drops its key if one read of that file fails.
