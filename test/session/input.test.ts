@@ -1,3 +1,4 @@
+import { EMPTY_CALCULATOR, reduceCalculator } from '../../src/games/calculator';
 import {
   advanceQuestion,
   answerQuestions,
@@ -129,12 +130,12 @@ describe('calculator value', () => {
     dispatchEvent('pause');
     dispatchEvent('resume');
 
-    expect(getCalculatorStore().calculator.entry).toBe('7');
+    expect(getCalculatorStore().calculator).toEqual(reduceCalculator(EMPTY_CALCULATOR, '7'));
   });
 
   test('is cleared for the next question', () => {
     answerQuestions(1);
 
-    expect(getCalculatorStore().calculator.entry).toBe('');
+    expect(getCalculatorStore().calculator).toEqual(EMPTY_CALCULATOR);
   });
 });

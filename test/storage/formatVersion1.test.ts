@@ -1,4 +1,5 @@
 // The fixture stands for data on players' phones. Never regenerate it; migrate it on read.
+import { DEFAULT_SETTINGS } from '../../src/constants/settings';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import storedEntries from '../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -24,6 +25,7 @@ beforeAll(async () => {
 
 test('opens the settings', () => {
   expect(records.settings).toEqual({
+    ...DEFAULT_SETTINGS,
     reduceMotion: 'on',
     highContrast: true,
     digitSpeedSec: 1.5,
