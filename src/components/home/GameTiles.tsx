@@ -15,12 +15,12 @@ import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
 function GameTile({ gameId, today }: { gameId: GameId; today: Date }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, notation } = useTheme();
   const { name, category } = GAME_METADATA[gameId];
   const lastPlayedAt = useHistoryStore((state) =>
     selectLastPlayedAt(state.conditionSummaries, gameId),
   );
-  const dateText = lastPlayedAt && formatRelativeDate(lastPlayedAt, today);
+  const dateText = lastPlayedAt && formatRelativeDate(lastPlayedAt, today, notation);
 
   return (
     <Touchable

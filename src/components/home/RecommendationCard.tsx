@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import type { Recommendation } from '../../session/recommendation';
 import { createScheduledPracticeRequest } from '../../session/skillPractice';
 import { formatRelativeDate } from '../../utils/dateFormat';
+import type { Notation } from '../../utils/notation';
 import { formatCount } from '../../utils/numberFormat';
 import { GameTheme } from '../ui/GameTheme';
 import { CaretRightIcon } from '../ui/icons';
@@ -25,7 +26,7 @@ interface RecommendationButtonProps {
   today: Date;
 }
 
-function describeRecommendation(recommendation: Recommendation, today: Date) {
+function describeRecommendation(recommendation: Recommendation, today: Date, notation: Notation) {
   const { name } = GAME_METADATA[recommendation.gameId];
   switch (recommendation.kind) {
     case 'scheduledPractice':
@@ -40,17 +41,17 @@ function describeRecommendation(recommendation: Recommendation, today: Date) {
     case 'leastRecentGame':
       return {
         title: `Play ${name}`,
-        details: ['Last played', formatRelativeDate(recommendation.lastPlayedAt, today)],
+        details: ['Last played', formatRelativeDate(recommendation.lastPlayedAt, today, notation)],
       };
   }
 }
 
 function RecommendationButton({ recommendation, today }: RecommendationButtonProps) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, notation } = useTheme();
   const startSession = useStartSession();
   const { gameId } = recommendation;
   const { options } = useLastPlayedCondition(gameId);
-  const { title, details } = describeRecommendation(recommendation, today);
+  const { title, details } = describeRecommendation(recommendation, today, notation);
 
   function openRecommendation() {
     switch (recommendation.kind) {
