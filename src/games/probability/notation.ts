@@ -75,9 +75,9 @@ export function formatRange([min, max]: readonly [number, number]): string {
   return max - min > 1 ? `${min} to ${max}` : formatList(createRange(min, max), 'or');
 }
 
-/** Gives `7/9 × 6/8 × 5/7 = 5/12`. */
+/** Gives `7/9 × 6/8 × 5/7 = 210/504 = 5/12`. A tree shows the unreduced product. */
 export function formatShareProduct(factors: readonly Share[]): string {
-  return `${factors.map(formatShare).join(' × ')} = ${toChance(multiplyShares(factors)).toFraction()}`;
+  return `${factors.map(formatShare).join(' × ')} = ${formatReducedShare(multiplyShares(factors))}`;
 }
 
 /** Reduces after each factor: `7/9 × 6/8 = 42/72 = 7/12`, then `7/12 × 5/7 = 35/84 = 5/12`. */

@@ -50,8 +50,10 @@ function buildContent({ template, parameters }, plan) {
   }
 }
 
+/** A mistake line follows only one wrong choice, so it counts only where it tells an exact start. */
 function serializeFeedback(question, plan) {
-  return JSON.stringify({ ...buildContent(question, plan), mistake: undefined });
+  const { mistake, ...feedback } = buildContent(question, plan) ?? {};
+  return JSON.stringify([feedback, question.template.id === 'gapAfterChange' && mistake]);
 }
 
 /** True if another plan gives the same changes and earlier feedback, but another of the choices. */

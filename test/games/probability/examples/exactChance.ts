@@ -277,7 +277,8 @@ export const examples = {
     prompt:
       'A club lottery draws 3 different numbers from 1 to 6. Before the draw, you choose 3 of the 6. What is the chance all 3 drawn are yours?',
     answer: '1/20',
-    explanation: 'Each hit leaves one number fewer, of yours and in all: 3/6 × 2/5 × 1/4 = 1/20.',
+    explanation:
+      'Each hit leaves one number fewer, of yours and in all: 3/6 × 2/5 × 1/4 = 6/120 = 1/20.',
     steps: [
       'The first number drawn is yours with chance 3/6.',
       'Each hit leaves one fewer of yours, and one fewer in all: 2/5, then 1/4.',

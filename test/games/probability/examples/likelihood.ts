@@ -145,7 +145,8 @@ export const examples = {
       'A drawer holds 2 black socks and 4 white. You take 2 at random, without putting any back. How likely are you to get at least one black sock?',
     choices,
     answer: 'Likely (over 50%)',
-    explanation: 'For no black socks, every pick must be white: 4/6 × 3/5 = 2/5, which leaves 3/5.',
+    explanation:
+      'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30 = 2/5, which leaves 3/5.',
     steps: [
       'For no black socks, every pick must be white: 4/6 × 3/5 = 12/30 = 2/5.',
       'At least one black sock is the rest: 1 − 2/5 = 3/5.',
@@ -170,7 +171,7 @@ export const examples = {
     choices,
     answer: 'Likely (over 50%)',
     explanation:
-      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 5/18, which leaves 13/18.',
+      'For all to differ, each must miss the earlier ones: 5/6 × 4/6 × 3/6 = 60/216 = 5/18, which leaves 13/18.',
     steps: [
       'For all to differ, each must miss the earlier ones: 5/6 × 4/6 = 20/36 = 5/9.',
       'Multiply by the next chance: 5/9 × 3/6 = 15/54 = 5/18.',
