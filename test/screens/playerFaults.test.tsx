@@ -80,11 +80,12 @@ describe('answers', () => {
     expect(localeSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });
 
-  test('twenty Level 1 questions repeat no prompt and no choice', async () => {
+  test('twenty Level 1 questions repeat no question and no choice', async () => {
     await launchGame('probability', { choices: ['Questions: 20'] });
     const prompts = new Set();
     while (screen.getPathname() === '/play') {
-      prompts.add(screen.getByRole('heading').props.children);
+      const { table } = getSessionState().question;
+      prompts.add(JSON.stringify([screen.getByRole('heading').props.children, table]));
       const names = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
       expect(names).toEqual([...new Set(names)]);
       await answerQuestions(1, { isCorrect: false });
