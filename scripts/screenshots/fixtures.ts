@@ -8,6 +8,10 @@ import { Player } from './player';
 export const ALL_SIZES = { tag: '@all-sizes' };
 /** Also runs a test on the small phone at 125% and 200% text. */
 export const ALL_TEXT_SIZES = { tag: ['@all-sizes', '@all-text-sizes'] };
+/** Also runs a test on a German phone. */
+export const DECIMAL_COMMA = { tag: '@decimal-comma' };
+/** Also runs a test on an American phone. */
+export const TWELVE_HOUR_CLOCK = { tag: '@12-hour' };
 
 export const test = baseTest.extend<DeviceOptions & { player: Player }>({
   fontScale: [1, { option: true }],

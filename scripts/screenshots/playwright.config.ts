@@ -35,5 +35,7 @@ export default defineConfig<DeviceOptions>({
     { name: 'small-phone-125', grep: /@all-text-sizes/, use: { ...SMALL_PHONE, fontScale: 1.25 } },
     { name: 'small-phone-200', grep: /@all-text-sizes/, use: { ...SMALL_PHONE, fontScale: 2 } },
     { name: 'tablet', grep: /@all-sizes/, use: { viewport: { width: 820, height: 1180 } } },
+    { name: 'decimal-comma', grep: /@decimal-comma/, use: { ...PHONE, locale: 'de-DE' } },
+    { name: '12-hour', grep: /@12-hour/, use: { ...SMALL_PHONE, locale: 'en-US' } },
   ],
 });

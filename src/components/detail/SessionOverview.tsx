@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GAME_METADATA } from '../../constants/games';
 import { useIsBest } from '../../hooks/useIsBest';
 import { useHistoryStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { FinishedSession, SessionWithItems } from '../../session/records';
 import { explainScore } from '../../session/resultSentence';
@@ -20,6 +21,7 @@ export function SessionOverview({ record }: { record: SessionWithItems<FinishedS
   const isBest = useIsBest(session);
   const best = useHistoryStore(({ bests }) => bests[session.conditionKey]);
   const today = useToday();
+  const { notation } = useTheme();
 
   return (
     <>
@@ -30,7 +32,7 @@ export function SessionOverview({ record }: { record: SessionWithItems<FinishedS
       >
         {isBest && <Badge label="Best" variant="solid" icon={TrophyIcon} />}
         <ThemedText variant="caption" color="textSecondary">
-          {formatDateTime(session.endedAt, today)}
+          {formatDateTime(session.endedAt, today, notation)}
         </ThemedText>
       </SessionSummary>
       <View style={layoutStyles.stack}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { toSpokenMath } from '../../utils/speech';
+import { useSpokenText } from '../../hooks/useScreenReader';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
 
@@ -10,8 +10,9 @@ interface AnswerLineProps extends Pick<ThemedTextProps, 'variant' | 'color'> {
 }
 
 export function AnswerLine({ label, answer, ...textProps }: AnswerLineProps) {
+  const spokenAnswer = useSpokenText(answer);
   return (
-    <View accessible aria-label={`${label}: ${toSpokenMath(answer)}`} style={layoutStyles.splitRow}>
+    <View accessible aria-label={`${label}: ${spokenAnswer}`} style={layoutStyles.splitRow}>
       <ThemedText color="textSecondary">{label}</ThemedText>
       <ThemedText isTabular {...textProps}>
         {answer}

@@ -1,6 +1,7 @@
 import { useEffect, type ComponentType } from 'react';
 
 import type { GameId } from '../../../constants/games';
+import { useSpokenText } from '../../../hooks/useScreenReader';
 import { useServices, useSessionState } from '../../../hooks/useStores';
 import { isResuming, selectFrame, selectStimulus } from '../../../session/state';
 import { SpanStimulus } from '../../digitSpan/SpanStimulus';
@@ -19,12 +20,12 @@ const TIMED_LAYOUTS: Partial<Record<GameId, ComponentType<TimedStimulusProps>>> 
 function CurrentFrame({ isTimed }: { isTimed: boolean }) {
   const { accessibilityService } = useServices();
   const frame = useSessionState(selectFrame);
+  const spokenText = useSpokenText(frame?.announcement ?? '');
 
   useEffect(() => {
     // Queued speech would fall behind a timed stimulus.
-    if (frame?.announcement)
-      accessibilityService.announceText(frame.announcement, { queue: !isTimed });
-  }, [accessibilityService, frame, isTimed]);
+    if (frame?.announcement) accessibilityService.announceText(spokenText, { queue: !isTimed });
+  }, [accessibilityService, frame, spokenText, isTimed]);
 
   return frame && <FrameView content={frame.content} />;
 }
