@@ -1,8 +1,8 @@
-import { GAME_DEFINITIONS } from '../games/definitions';
 import { computeAccuracy } from '../utils/accuracy';
 import { computeSum } from '../utils/arrays';
 import { computeMedian } from '../utils/median';
 import type { Pace, Session } from './records';
+import { hasSkills } from './skillStates';
 
 const MIN_GAIN_PERCENT = 10;
 // The mean of two accuracies can exceed an equal accuracy by a rounding error.
@@ -34,7 +34,7 @@ export function findPaceGainMs(
   const isAccuracyHeld =
     computeAccuracy(session) >= computeBaseline(computeAccuracy) - ACCURACY_TOLERANCE;
   // In a memory game, a lower score means shorter questions, which are quicker to answer.
-  const isMemoryGame = GAME_DEFINITIONS[session.gameId].questionTypes.length === 0;
+  const isMemoryGame = !hasSkills(session.gameId);
   const isEasier = isMemoryGame && session.score < computeBaseline((pace) => pace.score);
   if (!isAccuracyHeld || isEasier) return undefined;
 

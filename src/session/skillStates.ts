@@ -1,6 +1,7 @@
 // A skill is one template at one level. Its state is a function of its answers, in order of play.
 import * as v from 'valibot';
 
+import type { GameId } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import type { Item } from '../games/item';
 import type { Condition } from '../games/types';
@@ -35,8 +36,13 @@ export function buildLevelKey({ gameId, level }: GameLevel): string {
   return `${gameId}:${level}`;
 }
 
+/** False for the two memory games. */
+export function hasSkills(gameId: GameId): boolean {
+  return GAME_DEFINITIONS[gameId].questionTypes.length > 0;
+}
+
 export function affectsSkills({ gameId, mode }: Session): boolean {
-  return mode !== 'replay' && GAME_DEFINITIONS[gameId].questionTypes.length > 0;
+  return mode !== 'replay' && hasSkills(gameId);
 }
 
 /**

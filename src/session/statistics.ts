@@ -1,51 +1,29 @@
 import type { Level } from '../constants/games';
 import { computeAccuracy } from '../utils/accuracy';
-import { computeSum, createRange } from '../utils/arrays';
-import type { FinishedSession, Session, TypeTotals } from './records';
+import { parseConditionKey } from './condition';
+import type { Best, BestsByCondition, FinishedSession, Session } from './records';
+import type { GameLevel } from './skillStates';
 import { addTypeTotals } from './typeTotals';
 
-const MAX_TREND_POINTS = 50;
 const RECENT_SESSION_COUNT = 20;
 const MIN_WEAKEST_TYPE_ANSWERS = 10;
 
-type AnswerCounts = Pick<TypeTotals, 'answered' | 'correct'>;
-
 export interface ConditionGroup {
   conditionKey: string;
+  level: Level;
   sessions: FinishedSession[];
-}
-
-export function sumAnswerCounts(sessions: readonly AnswerCounts[]): AnswerCounts {
-  return {
-    answered: computeSum(sessions.map(({ answered }) => answered)),
-    correct: computeSum(sessions.map(({ correct }) => correct)),
-  };
 }
 
 /** Groups by condition. The groups, and the sessions in each, keep the order of `sessions`. */
 export function groupStandardSessions(sessions: readonly FinishedSession[]): ConditionGroup[] {
   const groups = new Map<string, ConditionGroup>();
   for (const session of sessions.filter(({ mode }) => mode === 'standard')) {
-    const { conditionKey } = session;
+    const { conditionKey, level } = session;
     const group = groups.get(conditionKey);
     if (group) group.sessions.push(session);
-    else groups.set(conditionKey, { conditionKey, sessions: [session] });
+    else groups.set(conditionKey, { conditionKey, level, sessions: [session] });
   }
   return [...groups.values()];
-}
-
-/**
- * Accuracies from 0 to 1, oldest first, for `sessions` ordered newest first. More than 50 points
- * overlap at a phone's width, so beyond that each point pools a run of consecutive sessions.
- */
-export function computeAccuracyTrend(sessions: readonly AnswerCounts[]): number[] {
-  const pointCount = Math.min(sessions.length, MAX_TREND_POINTS);
-  const getStartIndex = (pointIndex: number) =>
-    Math.floor((pointIndex * sessions.length) / pointCount);
-  return createRange(0, pointCount - 1)
-    .map((pointIndex) => sessions.slice(getStartIndex(pointIndex), getStartIndex(pointIndex + 1)))
-    .map((pooledSessions) => computeAccuracy(sumAnswerCounts(pooledSessions)))
-    .reverse();
 }
 
 /** The latest 20 standard sessions at `level`. `gameSessions` must be ordered newest first. */
@@ -69,13 +47,39 @@ export function sumTotalsByType(sessions: readonly Session[]): Session['totalsBy
 }
 
 /**
- * The type with the lowest accuracy; on a tie, the one with more answers. Undefined until that type
- * has 10 answers, and if it has no miss.
+ * The types among `typeIds` that share the lowest accuracy. Empty until one of them has 10 answers,
+ * and if no answered type has a higher accuracy.
  */
-export function findWeakestType(totalsByType: Session['totalsByType']): string | undefined {
-  const [weakest] = Object.entries(totalsByType)
-    .map(([type, totals]) => ({ type, accuracy: computeAccuracy(totals), ...totals }))
-    .sort((first, second) => first.accuracy - second.accuracy || second.answered - first.answered);
-  if (!weakest || weakest.accuracy === 1) return undefined;
-  return weakest.answered >= MIN_WEAKEST_TYPE_ANSWERS ? weakest.type : undefined;
+export function listWeakestTypes(
+  totalsByType: Session['totalsByType'],
+  typeIds: readonly string[],
+): string[] {
+  const entries = Object.entries(totalsByType).filter(([typeId]) => typeIds.includes(typeId));
+  const minAccuracy = Math.min(...entries.map(([, totals]) => computeAccuracy(totals)));
+  const weakestEntries = entries.filter(([, totals]) => computeAccuracy(totals) === minAccuracy);
+  const hasEnoughAnswers = weakestEntries.some(
+    ([, { answered }]) => answered >= MIN_WEAKEST_TYPE_ANSWERS,
+  );
+  if (!hasEnoughAnswers || weakestEntries.length === entries.length) return [];
+  return weakestEntries.map(([typeId]) => typeId);
+}
+
+/**
+ * The best among a level's conditions. In N-back a greater N comes before a higher score, because it
+ * is the harder task.
+ */
+export function findLevelBest(
+  bests: BestsByCondition,
+  { gameId, level }: GameLevel,
+): Best | undefined {
+  const getStepsBack = ({ conditionKey }: Best) =>
+    parseConditionKey(conditionKey).options.stepsBack ?? 0;
+  return Object.values(bests)
+    .filter(
+      (best) => best.gameId === gameId && parseConditionKey(best.conditionKey).level === level,
+    )
+    .sort(
+      (first, second) =>
+        getStepsBack(second) - getStepsBack(first) || second.bestScore - first.bestScore,
+    )[0];
 }

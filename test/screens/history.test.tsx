@@ -1,10 +1,14 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, FlatList } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { advanceClock, pressButton, pressControl, relaunchApp } from '../support/app';
-import { setSystemPreferences, SMALL_WINDOW_WITH_LARGE_TEXT } from '../support/device';
+import {
+  listFocusedNames,
+  setSystemPreferences,
+  SMALL_WINDOW_WITH_LARGE_TEXT,
+} from '../support/device';
 import { launchWithHistory } from '../support/scenarios';
 
 const HISTORY_LINK = { initialUrl: '/history' };
@@ -53,13 +57,16 @@ describe('without rows', () => {
     expect(screen.queryByRole('button', { name: 'Clear all' })).toBeNull();
   });
 
-  test('a game that has no sessions leads to its Setup', async () => {
+  test.each([
+    ['Planning', 'Play Level 1', '/setup/planning'],
+    ['N-back', 'Play N-back', '/setup/nback'],
+  ])('%s without sessions leads to its Setup', async (gameName, buttonName, expectedPathname) => {
     await openHistory([{ gameId: 'percentage' }]);
-    await pressControl('radio', 'Game: Planning');
+    await pressControl('radio', `Game: ${gameName}`);
 
-    await pressButton('Play Planning');
+    await pressButton(buttonName);
 
-    expect(screen).toHavePathname('/setup/planning');
+    expect(screen).toHavePathname(expectedPathname);
   });
 });
 
@@ -137,6 +144,20 @@ describe('the game filter', () => {
     await pressControl('radio', 'Game: All');
 
     expect(listScores()).toHaveLength(4);
+  });
+
+  test("has a button that scrolls past the game's progress and focuses the list", async () => {
+    const scrollSpy = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await openHistory(MIXED_SESSIONS);
+    await pressControl('radio', 'Game: Magnitude');
+    fireEvent(screen.getByText('Solid skills by level'), 'layout', {
+      nativeEvent: { layout: { height: 900 } },
+    });
+
+    await pressButton('See sessions');
+
+    expect(scrollSpy).toHaveBeenCalledWith({ offset: 900, animated: true });
+    expect(listFocusedNames().at(-1)).toBe('3 sessions');
   });
 
   test('stays selected after a visit to a detail', async () => {

@@ -101,6 +101,6 @@ describe('a replay', () => {
     await relaunchApp({ initialUrl: '/history' });
     await pressControl('radio', 'Game: Percentage');
 
-    expect(screen.getByLabelText(/^Accuracy trend over 1 session: 30%/)).toBeOnTheScreen();
+    expect(screen.getByText('Accuracy was 30% in 1 full session.')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,8 @@
+import { addToBests } from '../../src/session/bests';
 import {
-  computeAccuracyTrend,
-  findWeakestType,
+  findLevelBest,
   groupStandardSessions,
+  listWeakestTypes,
   selectRecentSessions,
   sumTotalsByType,
 } from '../../src/session/statistics';
@@ -20,8 +21,8 @@ describe('groupStandardSessions', () => {
     const [first, second, third] = [2, 1, 2].map((level) => createSessionFixture({ level }));
 
     expect(groupStandardSessions([first, second, third])).toEqual([
-      { conditionKey: first.conditionKey, sessions: [first, third] },
-      { conditionKey: second.conditionKey, sessions: [second] },
+      { conditionKey: first.conditionKey, level: 2, sessions: [first, third] },
+      { conditionKey: second.conditionKey, level: 1, sessions: [second] },
     ]);
   });
 
@@ -31,27 +32,6 @@ describe('groupStandardSessions', () => {
 
   test('includes a session that ended early', () => {
     expect(groupStandardSessions(createSessions(1, { status: 'abandoned' }))).toHaveLength(1);
-  });
-});
-
-describe('computeAccuracyTrend', () => {
-  test('gives one point per session, oldest first', () => {
-    const sessions = [9, 5, 2].map((score) => createSessionFixture({ score }));
-
-    expect(computeAccuracyTrend(sessions)).toEqual([0.2, 0.5, 0.9]);
-  });
-
-  test.each([50, 51, 2000])('gives 50 points for %i sessions', (sessionCount) => {
-    expect(computeAccuracyTrend(createSessions(sessionCount))).toEqual(Array(50).fill(0.7));
-  });
-
-  test('counts every session in exactly one point', () => {
-    const sessions = createSessions(123, { score: 10 });
-
-    for (const index of sessions.keys()) {
-      const trend = computeAccuracyTrend(sessions.with(index, createSessionFixture({ score: 0 })));
-      expect(trend.filter((accuracy) => accuracy < 1)).toHaveLength(1);
-    }
   });
 });
 
@@ -83,24 +63,51 @@ test('sumTotalsByType adds each type separately', () => {
   });
 });
 
-describe('findWeakestType', () => {
-  test('gives the type with the lowest accuracy at 10 answers', () => {
-    expect(findWeakestType({ change: createTotals(12, 20), rate: createTotals(5, 10) })).toBe(
-      'rate',
+describe('listWeakestTypes', () => {
+  test.each([
+    ['the lowest accuracy at 10 answers', { change: [12, 20], rate: [5, 10] }, ['rate']],
+    ['no type while the lowest has 9 answers', { change: [12, 20], rate: [1, 9] }, []],
+    [
+      'every type of a tie',
+      { change: [4, 8], rate: [5, 10], discount: [1, 1] },
+      ['change', 'rate'],
+    ],
+    ['no type when all are equal', { change: [10, 20], rate: [5, 10] }, []],
+    ['no type when only one is answered', { rate: [5, 10] }, []],
+    ['only a type that is offered', { retired: [0, 10], rate: [5, 10], change: [1, 1] }, ['rate']],
+  ])('gives %s', (_description, countsByType, expectedTypeIds) => {
+    const totalsByType = Object.fromEntries(
+      Object.entries(countsByType).map(([typeId, counts]) => [typeId, createTotals(...counts)]),
     );
-  });
 
-  test('gives no type while the lowest has 9 answers', () => {
+    expect(listWeakestTypes(totalsByType, ['change', 'rate', 'discount'])).toEqual(expectedTypeIds);
+  });
+});
+
+describe('findLevelBest', () => {
+  function findBestScore(gameId, overridesList) {
+    const sessions = overridesList.map((overrides) =>
+      createSessionFixture({ gameId, ...overrides }),
+    );
+    return findLevelBest(addToBests({}, sessions), { gameId, level: 1 })?.bestScore;
+  }
+
+  test("gives the highest of the level's conditions", () => {
     expect(
-      findWeakestType({ change: createTotals(12, 20), rate: createTotals(1, 9) }),
-    ).toBeUndefined();
+      findBestScore('digitSpan', [{ score: 5 }, { score: 8, options: { startLength: 5 } }]),
+    ).toBe(8);
   });
 
-  test('breaks a tie by the answer count', () => {
-    expect(findWeakestType({ change: createTotals(4, 8), rate: createTotals(5, 10) })).toBe('rate');
+  test('ignores other levels and games', () => {
+    expect(findBestScore('digitSpan', [{ level: 2 }, { gameId: 'nback' }])).toBeUndefined();
   });
 
-  test('gives no type when every answer is correct', () => {
-    expect(findWeakestType({ rate: createTotals(10, 10) })).toBeUndefined();
+  test('prefers a greater N to a higher score', () => {
+    expect(
+      findBestScore('nback', [
+        { score: 6, options: { stepsBack: 1 } },
+        { score: 2, options: { stepsBack: 3 } },
+      ]),
+    ).toBe(2);
   });
 });

@@ -10,7 +10,6 @@ import { ActionButton } from '../ui/ActionButton';
 import { Dialog } from '../ui/Dialog';
 import { CaretDownIcon, CheckIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
-import { Overline } from '../ui/Overline';
 import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
@@ -38,7 +37,7 @@ function ConditionOption({ group, isSelected, onPress }: ConditionOptionProps) {
       role="radio"
       aria-label={`${conditionText}, ${countText}`}
       aria-checked={isSelected}
-      style={[layoutStyles.row, styles.field, colorStyle]}
+      style={[layoutStyles.row, styles.option, colorStyle]}
       onPress={onPress}
     >
       <View style={layoutStyles.fill}>
@@ -59,7 +58,6 @@ interface ConditionPickerProps {
 }
 
 export function ConditionPicker({ groups, selectedKey, onChange }: ConditionPickerProps) {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
   const conditionText = describeConditionKey(selectedKey);
@@ -68,17 +66,12 @@ export function ConditionPicker({ groups, selectedKey, onChange }: ConditionPick
     <>
       <Touchable
         aria-label={`Condition: ${conditionText}`}
-        style={[
-          layoutStyles.row,
-          styles.field,
-          { backgroundColor: colors.surface, borderColor: colors.controlBorder },
-        ]}
+        style={layoutStyles.row}
         onPress={() => setIsOpen(true)}
       >
-        <View style={layoutStyles.fill}>
-          <Overline>Condition</Overline>
-          <ThemedText variant="label">{conditionText}</ThemedText>
-        </View>
+        <ThemedText variant="label" style={layoutStyles.fill}>
+          {conditionText}
+        </ThemedText>
         <ThemedIcon icon={CaretDownIcon} />
       </Touchable>
       {isOpen && (
@@ -104,7 +97,7 @@ export function ConditionPicker({ groups, selectedKey, onChange }: ConditionPick
 }
 
 const styles = StyleSheet.create({
-  field: {
+  option: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderWidth: BORDER_WIDTH.hairline,

@@ -20,6 +20,7 @@ export function EmptyHistory() {
   );
 }
 
+/** For a game without skills, which has nothing to practise before its first session. */
 export function EmptyGameHistory({ gameId }: { gameId: GameId }) {
   const { name, tagline } = GAME_METADATA[gameId];
   return (

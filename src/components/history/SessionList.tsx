@@ -1,63 +1,52 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
-import type { GameId } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
+import { useTheme } from '../../hooks/useTheme';
 import type { FinishedSession } from '../../session/records';
-import { formatCount } from '../../utils/numberFormat';
 import { BottomInset } from '../ui/BottomInset';
 import { layoutStyles } from '../ui/layoutStyles';
-import { Overline } from '../ui/Overline';
-import { ThemedText } from '../ui/ThemedText';
 import { DeleteSessionDialog } from './DeleteSessionDialog';
-import { GameStatistics } from './GameStatistics';
+import { SessionListHeader, type SummaryProps } from './SessionListHeader';
 import { SessionRow } from './SessionRow';
 
 // In screen heights. Each mounted row has two gesture handlers, so this is below the default of 21.
 const RENDER_WINDOW_SIZE = 7;
 
-interface SessionListProps {
-  /** The game that `sessions` is filtered to, if any. */
-  gameId: GameId | undefined;
+interface SessionListProps extends SummaryProps {
   sessions: readonly FinishedSession[];
-  initialConditionKey: string | undefined;
+  today: Date;
+  isGameShown: boolean;
 }
 
-export function SessionList({ gameId, sessions, initialConditionKey }: SessionListProps) {
-  const today = useToday();
+export function SessionList({ sessions, today, isGameShown, ...summaryProps }: SessionListProps) {
+  const { isReducedMotion } = useTheme();
+  const listRef = useRef<FlatList<FinishedSession>>(null);
   const [sessionToDelete, setSessionToDelete] = useState<FinishedSession>();
   const closeDialog = () => setSessionToDelete(undefined);
 
   return (
     <>
       <FlatList
+        ref={listRef}
         data={sessions}
         windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
         ListHeaderComponent={
-          <View style={styles.header}>
-            {gameId && (
-              <GameStatistics
-                gameSessions={sessions}
-                today={today}
-                initialConditionKey={initialConditionKey}
-              />
-            )}
-            <View style={layoutStyles.splitRow}>
-              <Overline role="heading">{formatCount(sessions.length, 'session')}</Overline>
-              <ThemedText aria-hidden variant="caption" color="textSecondary">
-                Swipe left to delete
-              </ThemedText>
-            </View>
-          </View>
+          <SessionListHeader
+            sessionCount={sessions.length}
+            onRequestScroll={(offset) =>
+              listRef.current?.scrollToOffset({ offset, animated: !isReducedMotion })
+            }
+            {...summaryProps}
+          />
         }
         ListFooterComponent={BottomInset}
         renderItem={({ item: session, index }) => (
           <SessionRow
             session={session}
             today={today}
-            isGameShown={!gameId}
+            isGameShown={isGameShown}
             isFirst={index === 0}
             isLast={index === sessions.length - 1}
             onRequestDelete={setSessionToDelete}
@@ -77,5 +66,4 @@ export function SessionList({ gameId, sessions, initialConditionKey }: SessionLi
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.lg },
-  header: { gap: SPACE.lg, paddingVertical: SPACE.sm },
 });

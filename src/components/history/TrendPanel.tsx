@@ -1,51 +1,99 @@
-import { View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../constants/theme';
+import { isFullSession } from '../../session/completion';
 import type { FinishedSession } from '../../session/records';
-import { computeAccuracyTrend, sumAnswerCounts } from '../../session/statistics';
+import type { ConditionGroup } from '../../session/statistics';
+import {
+  computeAxisMax,
+  computeTrendPoints,
+  getTrendValue,
+  TREND_METRICS,
+  type TrendMetric,
+} from '../../session/trend';
+import { describeTrend } from '../../session/trendText';
 import { getElement } from '../../utils/arrays';
-import { formatShortDate } from '../../utils/dateFormat';
-import { formatAccuracy, formatCount } from '../../utils/numberFormat';
+import { formatRelativeDate } from '../../utils/dateFormat';
+import { toSpokenScore } from '../../utils/speech';
+import { IconNote } from '../ui/IconNote';
+import { InfoIcon } from '../ui/icons';
 import { layoutStyles } from '../ui/layoutStyles';
-import { Overline } from '../ui/Overline';
 import { Panel } from '../ui/Panel';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { ThemedText } from '../ui/ThemedText';
 import { TrendChart } from './TrendChart';
 
-interface TrendPanelProps {
-  /** At least one session, newest first. */
+const METRIC_TEXTS: Record<TrendMetric, { label: string; tickSuffix: string }> = {
+  accuracy: { label: 'Accuracy', tickSuffix: '%' },
+  score: { label: 'Score', tickSuffix: '' },
+  time: { label: 'Time', tickSuffix: ' s' },
+};
+const SEGMENTS = TREND_METRICS.map((value) => ({ value, label: METRIC_TEXTS[value].label }));
+
+interface TrendViewProps {
+  /** At least one session of one condition, newest first. */
   sessions: readonly FinishedSession[];
   today: Date;
 }
 
-export function TrendPanel({ sessions, today }: TrendPanelProps) {
-  const accuracies = computeAccuracyTrend(sessions);
-  const averageText = formatAccuracy(sumAnswerCounts(sessions));
-  const countText = formatCount(sessions.length, 'session');
-  const endpointIndexes = sessions.length === 1 ? [0] : [sessions.length - 1, 0];
-  const endpoints = endpointIndexes.map((index) => getElement(sessions, index));
-  const formatDate = ({ endedAt }: FinishedSession) => formatShortDate(endedAt, today);
-  const rangeText = endpoints
-    .map((session) => `${formatAccuracy(session)} on ${formatDate(session)}`)
-    .join(' to ');
+function TrendView({ sessions, today }: TrendViewProps) {
+  const [metric, setMetric] = useState<TrendMetric>('accuracy');
+  const points = useMemo(() => computeTrendPoints(sessions), [sessions]);
+  const { label, tickSuffix } = METRIC_TEXTS[metric];
+  const sessionCount = sessions.length;
+  const sentence = describeTrend(
+    { condition: getElement(sessions, 0), points, sessionCount },
+    metric,
+  );
+  const dateLabels = (sessionCount === 1 ? [0] : [sessionCount - 1, 0]).map((index) =>
+    formatRelativeDate(getElement(sessions, index).endedAt, today),
+  );
 
   return (
-    <Panel
-      accessible
-      role="img"
-      aria-label={`Accuracy trend over ${countText}: ${rangeText}. Average ${averageText}.`}
-    >
-      <View style={layoutStyles.splitRow}>
-        <Overline>Accuracy trend</Overline>
-        <ThemedText variant="caption" color="textSecondary">
-          Average <ThemedText variant="label">{averageText}</ThemedText>
-        </ThemedText>
+    <>
+      <SegmentedControl label="Trend" segments={SEGMENTS} value={metric} onChange={setMetric} />
+      <View
+        accessible
+        role="img"
+        aria-label={`${label} trend, ${dateLabels.join(' to ')}. ${toSpokenScore(sentence)}`}
+        style={layoutStyles.stack}
+      >
+        <TrendChart
+          values={points.map((point) => getTrendValue(point, metric))}
+          axisMax={computeAxisMax(points, metric)}
+          tickSuffix={tickSuffix}
+          dateLabels={dateLabels}
+        />
+        <ThemedText variant="caption">{sentence}</ThemedText>
       </View>
-      {accuracies.length < sessions.length && (
-        <ThemedText variant="caption" color="textSecondary">
-          {`${countText}, averaged into ${accuracies.length} points`}
-        </ThemedText>
+    </>
+  );
+}
+
+interface TrendPanelProps {
+  group: ConditionGroup;
+  today: Date;
+  /** The panel's title row. */
+  children: ReactNode;
+}
+
+export function TrendPanel({ group, today, children }: TrendPanelProps) {
+  const fullSessions = useMemo(() => group.sessions.filter(isFullSession), [group]);
+  return (
+    <Panel style={styles.panel}>
+      {children}
+      {fullSessions.length > 0 ? (
+        <TrendView sessions={fullSessions} today={today} />
+      ) : (
+        <IconNote icon={InfoIcon}>
+          No trend yet. Sessions that ended early are not plotted.
+        </IconNote>
       )}
-      <TrendChart accuracies={accuracies} dateLabels={endpoints.map(formatDate)} />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.xs, paddingTop: SPACE.xs },
+});

@@ -41,7 +41,6 @@ function TypeRow({ label, totals, note }: TypeRowProps) {
 }
 
 interface TypeBreakdownProps {
-  title?: string;
   gameId: GameId;
   totalsByType: Session['totalsByType'];
   /** A type's note is shown instead of its accuracy and mean time. */
@@ -49,12 +48,7 @@ interface TypeBreakdownProps {
 }
 
 /** Accuracy and mean time by question type. Renders nothing for a game without types. */
-export function TypeBreakdown({
-  title = 'By question type',
-  gameId,
-  totalsByType,
-  getNote,
-}: TypeBreakdownProps) {
+export function TypeBreakdown({ gameId, totalsByType, getNote }: TypeBreakdownProps) {
   const rows = GAME_DEFINITIONS[gameId].questionTypes.flatMap(({ id, label }) => {
     const totals = totalsByType[id];
     return totals ? <TypeRow key={id} label={label} totals={totals} note={getNote?.(id)} /> : [];
@@ -62,7 +56,7 @@ export function TypeBreakdown({
   if (rows.length === 0) return null;
 
   return (
-    <Section title={title}>
+    <Section title="By question type">
       <Panel style={styles.panel}>{rows}</Panel>
     </Section>
   );
