@@ -5,12 +5,13 @@ import { useHistoryStore } from './useStores';
 
 /** Every finished session, newest first; null while they load. */
 export function useSessions(): readonly FinishedSession[] | null {
+  const sessions = useHistoryStore((state) => state.sessions);
   const loadSessions = useHistoryStore((state) => state.loadSessions);
 
   useEffect(() => {
     void loadSessions();
   }, [loadSessions]);
 
-  // A store update renders in one block. A deferred render of the list yields to the event loop.
-  return useDeferredValue(useHistoryStore((state) => state.sessions));
+  // A mount or a store update renders in one block. A deferred render yields to the event loop.
+  return useDeferredValue(sessions, null);
 }
