@@ -22,7 +22,9 @@ describe("a type's accuracy and time", () => {
       ...Array(20).fill(createRateSession(1, 2)),
     ]);
 
-    expect(screen.getByLabelText(/Rate, .*50% right, 4\.0.s per question/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/Rate, .*50 percent right, 4 point 0 seconds per question/),
+    ).toBeOnTheScreen();
   });
 
   test('cover every condition at the selected level, and no other level', async () => {
@@ -32,7 +34,7 @@ describe("a type's accuracy and time", () => {
       createRateSession(2, 2),
     ]);
 
-    expect(screen.getByLabelText(/^Rate, .*75% right/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Rate, .*75 percent right/)).toBeOnTheScreen();
   });
 
   test('read no items', async () => {
@@ -168,6 +170,6 @@ test('a failed read of the answers leaves out only the skill states', async () =
   await pressControl('radio', 'Game: Percentage');
 
   expect(screen.getByLabelText('Level 1')).toBeChecked();
-  expect(screen.getByLabelText(/^Rate, 50% right/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Rate, 50 percent right/)).toBeOnTheScreen();
   expect(screen.getByText('Accuracy was 70% in 1 full session.')).toBeOnTheScreen();
 });

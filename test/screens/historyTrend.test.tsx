@@ -35,7 +35,7 @@ describe('the condition picker', () => {
   test('changes the trend', async () => {
     await selectCondition('L2 · Unlimited · Calculator on, 1 session');
 
-    expect(getChart()).toHaveAccessibleName(/30% in 1 full session/);
+    expect(getChart()).toHaveAccessibleName(/30 percent in 1 full session/);
   });
 
   test('falls back when the selected condition loses its last session', async () => {
@@ -43,7 +43,7 @@ describe('the condition picker', () => {
 
     for (const name of [/3 out of 10/, 'Delete session', 'Delete']) await pressButton(name);
 
-    expect(getChart()).toHaveAccessibleName(/90% in 1 full session/);
+    expect(getChart()).toHaveAccessibleName(/90 percent in 1 full session/);
   });
 });
 
@@ -83,13 +83,13 @@ describe('the trend', () => {
     await openGameHistory('percentage', DATED_SESSIONS);
 
     expect(getChart()).toHaveAccessibleName(
-      'Accuracy trend, 5 Jan 2020 to 9 Feb 2020. Accuracy went from 50% to 100% over 3 full sessions.',
+      'Accuracy trend, 5 Jan 2020 to 9 Feb 2020. Accuracy went from 50 percent to 100 percent over 3 full sessions.',
     );
   });
 
   test.each([
     ['Score', '10', 'Your score went from 5 out of 10 to 9 out of 10'],
-    ['Time', '20 s', 'Time per question went from 18.0 s to 9.0 s'],
+    ['Time', '20 s', 'Time per question went from 18 point 0 seconds to 9 point 0 seconds'],
   ])('switches to %s', async (label, expectedTick, expectedText) => {
     const createTotals = (totalResponseMs) => ({
       rate: { answered: 10, correct: 5, totalResponseMs },
@@ -108,7 +108,7 @@ describe('the trend', () => {
   test('keeps the order of play after the clock is set back', async () => {
     await openGameHistory('percentage', [DATED_SESSIONS[2], DATED_SESSIONS[0]]);
 
-    expect(getChart()).toHaveAccessibleName(/went from 100% to 50%/);
+    expect(getChart()).toHaveAccessibleName(/went from 100 percent to 50 percent/);
   });
 
   test('says when its points are averages', async () => {
@@ -120,7 +120,7 @@ describe('the trend', () => {
   test('omits a session that ended early, and keeps a full one that scored 0', async () => {
     await openGameHistory('percentage', [{ score: 0 }, { score: 9 }, ENDED_EARLY]);
 
-    expect(getChart()).toHaveAccessibleName(/from 0% to 90% over 2 full sessions/);
+    expect(getChart()).toHaveAccessibleName(/from 0 percent to 90 percent over 2 full sessions/);
   });
 
   test('gives way to a note when every session of the condition ended early', async () => {

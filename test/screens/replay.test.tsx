@@ -70,7 +70,7 @@ describe('a replay', () => {
 
     await pressButton('Home');
 
-    expect(screen.getByLabelText(/^Percentage, .*, 3 out of 10$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^High score: Percentage, .*, 3 out of 10$/)).toBeOnTheScreen();
   });
 
   test('continues at the same question after a kill', async () => {

@@ -33,7 +33,7 @@ test('shows accuracy and mean time by question type', async () => {
     totalsByType: { rate: { answered: 4, correct: 3, totalResponseMs: 10_000 } },
   });
 
-  expect(screen.getByLabelText(/^Rate: 3 out of 4, 75%, 2\.5.s/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Rate: 3 out of 4, 75%, 2 point 5 seconds/)).toBeOnTheScreen();
 });
 
 describe('a question', () => {
@@ -48,8 +48,8 @@ describe('a question', () => {
   test('shows the given and the correct answer', async () => {
     await openDetail({ answered: 1, score: 0 });
 
-    expect(screen.getByLabelText('Your answer: $20')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Correct answer: $60')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your answer: 20 dollars')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Correct answer: 60 dollars')).toBeOnTheScreen();
   });
 });
 

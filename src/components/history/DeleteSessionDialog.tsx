@@ -1,6 +1,7 @@
 import { GAME_METADATA } from '../../constants/games';
 import { useIsBest } from '../../hooks/useIsBest';
 import { useHistoryStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { FinishedSession } from '../../session/records';
 import { formatDateTime } from '../../utils/dateFormat';
@@ -14,8 +15,9 @@ interface DeleteSessionDialogProps {
 }
 
 export function DeleteSessionDialog({ session, onDelete, onCancel }: DeleteSessionDialogProps) {
+  const { notation } = useTheme();
   const deleteSession = useHistoryStore((state) => state.deleteSession);
-  const dateText = formatDateTime(session.endedAt, useToday());
+  const dateText = formatDateTime(session.endedAt, useToday(), notation);
   const bestWarning = useIsBest(session) ? 'It holds a best score. ' : '';
 
   return (

@@ -50,11 +50,11 @@ export function SessionButton({
   isGameShown,
   onRequestDelete,
 }: SessionButtonProps) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, notation } = useTheme();
   const isBest = useIsBest(session);
   const missedBestText = useMissedBestText(session);
   const gameName = GAME_METADATA[session.gameId].name;
-  const dateText = formatDateTime(session.endedAt, today);
+  const dateText = formatDateTime(session.endedAt, today, notation);
   const conditionText = describeSessionCondition(session);
   const scoreText = formatScore(session);
   const accuracyText = formatAccuracy(session);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useSpokenText } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
 import type { TypeTotals } from '../../session/records';
 import type { SkillCounts } from '../../session/skills';
@@ -45,14 +46,11 @@ export function SkillRow({
     counts && describeSkillCounts(counts),
     totals && `${formatAccuracy(totals)} right, ${formatMeanTime(totals)} per question`,
   ];
+  const spokenText = useSpokenText(spokenParts.filter(Boolean).join(', '));
 
   return (
     <View style={!isLargeText && layoutStyles.row}>
-      <View
-        accessible
-        aria-label={spokenParts.filter(Boolean).join(', ')}
-        style={!isLargeText && layoutStyles.fill}
-      >
+      <View accessible aria-label={spokenText} style={!isLargeText && layoutStyles.fill}>
         {overline && <Overline color="accent">{overline}</Overline>}
         <ThemedText variant="label">{label}</ThemedText>
         <View style={styles.details}>

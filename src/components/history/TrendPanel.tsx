@@ -2,6 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useSpokenText } from '../../hooks/useScreenReader';
+import { useTheme } from '../../hooks/useTheme';
 import { isFullSession } from '../../session/completion';
 import type { FinishedSession } from '../../session/records';
 import type { ConditionGroup } from '../../session/statistics';
@@ -38,6 +40,7 @@ interface TrendViewProps {
 }
 
 function TrendView({ sessions, today }: TrendViewProps) {
+  const { notation } = useTheme();
   const [metric, setMetric] = useState<TrendMetric>('accuracy');
   const points = useMemo(() => computeTrendPoints(sessions), [sessions]);
   const { label, tickSuffix } = METRIC_TEXTS[metric];
@@ -46,8 +49,9 @@ function TrendView({ sessions, today }: TrendViewProps) {
     { condition: getElement(sessions, 0), points, sessionCount },
     metric,
   );
+  const spokenSentence = useSpokenText(toSpokenScore(sentence));
   const dateLabels = (sessionCount === 1 ? [0] : [sessionCount - 1, 0]).map((index) =>
-    formatRelativeDate(getElement(sessions, index).endedAt, today),
+    formatRelativeDate(getElement(sessions, index).endedAt, today, notation),
   );
 
   return (
@@ -56,7 +60,7 @@ function TrendView({ sessions, today }: TrendViewProps) {
       <View
         accessible
         role="img"
-        aria-label={`${label} trend, ${dateLabels.join(' to ')}. ${toSpokenScore(sentence)}`}
+        aria-label={`${label} trend, ${dateLabels.join(' to ')}. ${spokenSentence}`}
         style={layoutStyles.stack}
       >
         <TrendChart

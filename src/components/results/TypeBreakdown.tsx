@@ -6,6 +6,7 @@ import { GAME_DEFINITIONS } from '../../games/definitions';
 import type { Session, TypeTotals } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
 import { formatAccuracy, NO_BREAK_SPACE } from '../../utils/numberFormat';
+import { toSpokenMath } from '../../utils/speech';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Panel } from '../ui/Panel';
 import { Section } from '../ui/Section';
@@ -24,7 +25,7 @@ function TypeRow({ label, totals, note }: TypeRowProps) {
     ' ',
     NO_BREAK_SPACE,
   );
-  const spokenText = `${label}: ${correct} out of ${answered}, ${accuracyText}, ${meanTimeText}`;
+  const spokenText = `${label}: ${correct} out of ${answered}, ${accuracyText}, ${toSpokenMath(meanTimeText)}`;
 
   return (
     <View
