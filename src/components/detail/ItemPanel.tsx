@@ -1,11 +1,11 @@
-import { memo, type ComponentType } from 'react';
+import { memo, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAME_METADATA, type GameId } from '../../constants/games';
-import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { findTypeLabel } from '../../games/definitions';
 import type { Item } from '../../games/item';
-import { useContentWidth } from '../../hooks/useContentWidth';
+import { usePanelContentWidth } from '../../hooks/useContentWidth';
 import { regenerateQuestion } from '../../session/questions';
 import type { Session, SessionWithItems } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
@@ -21,8 +21,6 @@ import { RowPanel } from '../ui/Panel';
 import { ThemedText } from '../ui/ThemedText';
 import { Verdict } from '../ui/Verdict';
 import { StimulusSections } from './StimulusSections';
-
-const PANEL_INSET = SPACE.lg + BORDER_WIDTH.hairline;
 
 function formatItemTitle({ gameId }: Session, { index, type }: Item): string {
   return [`${GAME_METADATA[gameId].questionNoun} ${index + 1}`, findTypeLabel(gameId, type)]
@@ -58,7 +56,8 @@ interface ItemPanelProps {
 
 export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: ItemPanelProps) {
   const { session } = record;
-  const figureWidth = useContentWidth() - 2 * PANEL_INSET;
+  const figureWidth = usePanelContentWidth();
+  const [areStepsShown, setAreStepsShown] = useState(false);
   const {
     stimuli = [],
     restoreStimuli = stimuli,
@@ -91,7 +90,12 @@ export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: I
           </View>
           <AnswerComparison item={item} width={figureWidth} />
         </View>
-        <Explanation reason={item.explanation} steps={steps} />
+        <Explanation
+          reason={item.explanation}
+          steps={steps}
+          isExpanded={areStepsShown}
+          onExpandedChange={setAreStepsShown}
+        />
       </RowPanel>
     </>
   );

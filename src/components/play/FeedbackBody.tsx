@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { MOTION } from '../../constants/theme';
+import { MOTION, SPACE } from '../../constants/theme';
 import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useDispatchEvent } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
@@ -51,5 +51,5 @@ export function FeedbackBody({ heading, figure, panel }: FeedbackBodyProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, justifyContent: 'center' },
+  figure: { flexGrow: 1, justifyContent: 'center', marginVertical: -SPACE.sm },
 });

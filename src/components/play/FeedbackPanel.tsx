@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import type { Item } from '../../games/item';
-import { useSessionState } from '../../hooks/useStores';
 import { AnswerLine } from '../ui/AnswerLine';
-import { Explanation } from '../ui/Explanation';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MathText } from '../ui/MathText';
 import { RowPanel } from '../ui/Panel';
@@ -14,15 +12,15 @@ import { Verdict } from '../ui/Verdict';
 interface FeedbackPanelProps {
   item: Item;
   mistakeMessage: string | undefined;
-  lessonButton: ReactNode;
+  /** The last row. */
+  children: ReactNode;
 }
 
-export function FeedbackPanel({ item, mistakeMessage, lessonButton }: FeedbackPanelProps) {
-  const { isCorrect, givenAnswer, correctAnswer, explanation } = item;
-  const steps = useSessionState(({ question }) => question.steps);
+export function FeedbackPanel({ item, mistakeMessage, children }: FeedbackPanelProps) {
+  const { isCorrect, givenAnswer, correctAnswer } = item;
 
   return (
-    <RowPanel>
+    <RowPanel isDense>
       <View style={styles.group}>
         <View style={layoutStyles.splitRow}>
           <Verdict isCorrect={isCorrect} isLarge />
@@ -35,7 +33,7 @@ export function FeedbackPanel({ item, mistakeMessage, lessonButton }: FeedbackPa
         {mistakeMessage !== undefined && <MathText>{mistakeMessage}</MathText>}
       </View>
       <AnswerLine label="Correct answer" answer={correctAnswer} variant="heading" color="success" />
-      <Explanation reason={explanation} steps={steps} action={lessonButton} />
+      {children}
     </RowPanel>
   );
 }

@@ -8,6 +8,7 @@ import { useVerdictSignals } from '../../hooks/useVerdictSignals';
 import { getElement } from '../../utils/arrays';
 import { FigureView } from '../figures/FigureView';
 import { LessonSheet } from '../guide/LessonSheet';
+import { Explanation } from '../ui/Explanation';
 import { ScrollBody } from '../ui/ScrollBody';
 import { TextButton } from '../ui/TextButton';
 import { FeedbackBody } from './FeedbackBody';
@@ -16,11 +17,13 @@ import { Prompt } from './Prompt';
 
 export function FeedbackView() {
   const contentWidth = useContentWidth();
-  const { figure, lessonId } = useSessionState(({ question }) => question);
+  const { figure, steps, lessonId } = useSessionState(({ question }) => question);
   const item = useSessionState(({ items }) => getElement(items, items.length - 1));
   const mistakeMessage = useSessionState(({ question, input }) => describeMistake(question, input));
   const lesson = useSessionState(({ session }) => findLesson(session.gameId, lessonId));
   const [isLessonOpen, setIsLessonOpen] = useState(false);
+  // The steps take the space of the table and the mistake line, as well as the reason's.
+  const [areStepsShown, setAreStepsShown] = useState(false);
 
   useVerdictSignals(item.isCorrect, item.correctAnswer, [mistakeMessage, item.explanation]);
 
@@ -36,16 +39,18 @@ export function FeedbackView() {
   }
   return (
     <FeedbackBody
-      heading={<Prompt isAnswered />}
+      heading={<Prompt isAnswered isTableHidden={areStepsShown} />}
       figure={figure && <FigureView figure={figure} width={contentWidth} />}
       panel={
-        <FeedbackPanel
-          item={item}
-          mistakeMessage={mistakeMessage}
-          lessonButton={
-            lesson && <TextButton label="Lesson" onPress={() => setIsLessonOpen(true)} />
-          }
-        />
+        <FeedbackPanel item={item} mistakeMessage={areStepsShown ? undefined : mistakeMessage}>
+          <Explanation
+            reason={item.explanation}
+            steps={steps}
+            isExpanded={areStepsShown}
+            onExpandedChange={setAreStepsShown}
+            action={lesson && <TextButton label="Lesson" onPress={() => setIsLessonOpen(true)} />}
+          />
+        </FeedbackPanel>
       }
     />
   );

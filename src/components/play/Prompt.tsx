@@ -19,30 +19,31 @@ interface PromptProps {
   takesFocus?: boolean;
   /** Uses the smallest text, so that the figure and the feedback fit. */
   isAnswered?: boolean;
+  isTableHidden?: boolean;
 }
 
-export function Prompt({ takesFocus = false, isAnswered = false }: PromptProps) {
+export function Prompt({ takesFocus = false, isAnswered, isTableHidden }: PromptProps) {
   const textRef = useInitialFocus<Text>(takesFocus);
   const { isCompact } = useTheme();
   const { prompt, table } = useSessionState(({ question }) => question);
-  const isLong = prompt.length > LONG_PROMPT_LENGTH || table !== undefined;
+  const isLong = prompt.length > LONG_PROMPT_LENGTH;
 
   return (
-    <View style={[styles.prompt, !isAnswered && styles.unanswered]}>
+    <View style={[styles.prompt, !isAnswered && !table && styles.spaced]}>
       <SessionOverline />
       <MathText
         ref={textRef}
         role="heading"
-        variant={isAnswered ? 'button' : selectVariant(isLong, isCompact)}
+        variant={isAnswered || table ? 'button' : selectVariant(isLong, isCompact)}
       >
         {isCompact || isAnswered ? prompt : prompt.replaceAll('\n', '\n\n')}
       </MathText>
-      {table && <DataTable table={table} />}
+      {table && !isTableHidden && <DataTable table={table} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACE.sm },
-  unanswered: { paddingTop: SPACE.sm },
+  spaced: { paddingTop: SPACE.sm },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
@@ -11,13 +11,15 @@ import { TextButton } from './TextButton';
 interface ExplanationProps {
   reason: string;
   steps: readonly string[] | undefined;
+  isExpanded: boolean;
+  onExpandedChange(isExpanded: boolean): void;
   /** Shown beside "Show steps". */
   action?: ReactNode;
 }
 
 /** The last row of a `RowPanel`: the one-line reason, which "Show steps" replaces with `steps`. */
-export function Explanation({ reason, steps, action }: ExplanationProps) {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function Explanation(props: ExplanationProps) {
+  const { reason, steps, isExpanded, onExpandedChange, action } = props;
   // The steps appear before the focused button, where a screen reader would not reach them next.
   useAnnouncement(isExpanded ? steps?.join(' ') : undefined);
 
@@ -29,7 +31,7 @@ export function Explanation({ reason, steps, action }: ExplanationProps) {
         <TextButton
           label={isExpanded ? 'Hide steps' : 'Show steps'}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onExpandedChange(!isExpanded)}
         />
         {action}
       </View>
@@ -39,5 +41,5 @@ export function Explanation({ reason, steps, action }: ExplanationProps) {
 
 const styles = StyleSheet.create({
   // The buttons' own height replaces the row's bottom padding.
-  actions: { marginBottom: -SPACE.md },
+  actions: { marginBottom: -SPACE.sm },
 });

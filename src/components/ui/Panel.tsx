@@ -13,14 +13,19 @@ export function Panel({ isTinted, style, ...viewProps }: ViewProps & { isTinted?
 }
 
 /** A panel with one row per child, and a divider between rows. */
-export function RowPanel({ children }: { children: ReactNode }) {
+export function RowPanel({ isDense, children }: { isDense?: boolean; children: ReactNode }) {
   const { colors } = useTheme();
   return (
     <Panel style={styles.rowPanel}>
       {Children.toArray(children).map((child, index) => (
         <View
           key={index}
-          style={[styles.row, index > 0 && styles.divider, { borderColor: colors.border }]}
+          style={[
+            styles.row,
+            isDense && styles.denseRow,
+            index > 0 && styles.divider,
+            { borderColor: colors.border },
+          ]}
         >
           {child}
         </View>
@@ -33,5 +38,6 @@ const styles = StyleSheet.create({
   panel: { borderWidth: BORDER_WIDTH.hairline, borderRadius: RADIUS.panel, padding: SPACE.lg },
   rowPanel: { paddingVertical: 0 },
   row: { paddingVertical: SPACE.md },
+  denseRow: { paddingVertical: SPACE.sm },
   divider: { borderTopWidth: BORDER_WIDTH.hairline },
 });

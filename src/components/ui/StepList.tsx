@@ -7,7 +7,7 @@ import { ThemedText } from './ThemedText';
 
 export function StepList({ steps }: { steps: readonly string[] }) {
   return (
-    <View style={layoutStyles.stack}>
+    <View style={styles.list}>
       {steps.map((step, index) => (
         <View key={index} style={styles.step}>
           <ThemedText aria-hidden variant="label" color="accent" isTabular>
@@ -21,5 +21,6 @@ export function StepList({ steps }: { steps: readonly string[] }) {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: SPACE.xs },
   step: { flexDirection: 'row', gap: SPACE.md },
 });

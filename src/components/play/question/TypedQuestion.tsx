@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { SPACE } from '../../../constants/theme';
 import type { TypedAnswerSpec } from '../../../games/types';
-import { useStores } from '../../../hooks/useStores';
+import { useSessionState, useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { ToolButtons, type Tool } from '../../tools/ToolButtons';
 import { ToolSheet } from '../../tools/ToolSheet';
@@ -31,6 +31,7 @@ function useScrollOnInput() {
 
 export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
   const { isCompact, canPinTallFooter } = useTheme();
+  const hasTable = useSessionState(({ question }) => question.table !== undefined);
   const [openTool, setOpenTool] = useState<Tool | null>(null);
   const scrollRef = useScrollOnInput();
   const closeTool = () => setOpenTool(null);
@@ -62,7 +63,7 @@ export function TypedQuestion({ answer }: { answer: TypedAnswerSpec }) {
       <Prompt takesFocus />
       <View style={styles.answer}>
         <View style={styles.labelRow}>
-          {!isCompact && <Overline aria-hidden>Your answer</Overline>}
+          {!isCompact && !hasTable && <Overline aria-hidden>Your answer</Overline>}
           <ToolButtons onOpen={setOpenTool} />
         </View>
         <AnswerField isActive />
