@@ -96,6 +96,8 @@ test.describe('A double tap', ALL_SIZES, () => {
     await player.pressElement(rows.first());
     const { left, right, top, bottom } = await measureBox(replayButton);
     await player.pressButton('Back');
+    // Before a scroll, the last seven days are at that point.
+    await rows.last().scrollIntoViewIfNeeded();
     await player.doubleTapPoint({ x: (left + right) / 2, y: (top + bottom) / 2 });
 
     await expect(replayButton).toBeVisible();
