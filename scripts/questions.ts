@@ -70,7 +70,7 @@ function formatQuestionLine(question: Question, index: number): string {
     index,
     type,
     templateId,
-    signature: question.signature ?? `${templateId}:${index}`,
+    signature: question.signature,
     prompt,
     table: question.table,
     answer,

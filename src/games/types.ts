@@ -121,7 +121,7 @@ export interface Question extends QuestionContent {
   type: string;
   templateId: string;
   /** From `buildSignature`. */
-  signature?: string;
+  signature: string;
   trialDigits?: Item['trialDigits'];
   lessonId?: string;
   /** Shown before the prompt. */
