@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getElement } from './arrays';
-import { CANONICAL_NOTATION, localizeClockTimes, type Notation } from './notation';
+import { localizeClockTimes, type Notation } from './notation';
 import { formatRegionalDate } from './regionalDates';
 
 // Generators use these names, because a seed must give the same question on every phone.
@@ -26,27 +26,19 @@ export function formatWeekday(isoDate: string): string {
 }
 
 /** `2027-01-11` gives `Monday 11 January` or `Monday, January 11`, in every time zone. */
-export function formatLongDate(isoDate: string, notation: Notation = CANONICAL_NOTATION): string {
+export function formatLongDate(isoDate: string, notation: Notation): string {
   return formatRegionalDate(parseISO(isoDate), 'long', notation.regionCode);
 }
 
 /** Gives `5 Jan` or `Jan 5`, with the year outside that of `now`. */
-export function formatShortDate(
-  isoTime: string,
-  now: Date,
-  notation: Notation = CANONICAL_NOTATION,
-): string {
+export function formatShortDate(isoTime: string, now: Date, notation: Notation): string {
   const date = new Date(isoTime);
   const style = date.getFullYear() === now.getFullYear() ? 'short' : 'shortWithYear';
   return formatRegionalDate(date, style, notation.regionCode);
 }
 
 /** Gives `Today`, `Yesterday` or the short date. */
-export function formatRelativeDate(
-  isoTime: string,
-  now: Date,
-  notation: Notation = CANONICAL_NOTATION,
-): string {
+export function formatRelativeDate(isoTime: string, now: Date, notation: Notation): string {
   const dayCount = differenceInCalendarDays(now, isoTime);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
@@ -60,11 +52,7 @@ export function formatTime(minutesAfterMidnight: number): string {
 }
 
 /** Gives `Today, 09:32` or `Jan 5, 6:47 PM`. */
-export function formatDateTime(
-  isoTime: string,
-  now: Date,
-  notation: Notation = CANONICAL_NOTATION,
-): string {
+export function formatDateTime(isoTime: string, now: Date, notation: Notation): string {
   const date = new Date(isoTime);
   // Hermes's Intl gives `0:30 PM` or `24:30` when `hour12` differs from the region's own clock.
   const timeText = localizeClockTimes(formatTime(date.getHours() * 60 + date.getMinutes()), {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatCorrectAnswer } from '../../src/games/answerFormat';
 import { gradeAnswer } from '../../src/games/grading';

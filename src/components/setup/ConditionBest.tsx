@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useHistoryStore } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { formatBestAccuracy, formatBestScore } from '../../session/sessionText';
 import { formatRelativeDate } from '../../utils/dateFormat';
@@ -13,6 +14,7 @@ import { ThemedText } from '../ui/ThemedText';
 
 export function ConditionBest({ conditionKey }: { conditionKey: string }) {
   const today = useToday();
+  const { notation } = useTheme();
   const best = useHistoryStore((state) => state.bests[conditionKey]);
 
   return (
@@ -22,7 +24,7 @@ export function ConditionBest({ conditionKey }: { conditionKey: string }) {
           <ThemedText variant="label">Best for this setup</ThemedText>
           <ThemedText variant="caption" color="textSecondary">
             {best
-              ? `${formatBestAccuracy(best)} accuracy · ${formatRelativeDate(best.achievedAt, today)}`
+              ? `${formatBestAccuracy(best)} accuracy · ${formatRelativeDate(best.achievedAt, today, notation)}`
               : 'No best yet'}
           </ThemedText>
         </View>
