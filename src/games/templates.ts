@@ -25,6 +25,7 @@ export interface QuestionTemplate<
   /**
    * All of the randomness. The result is JSON data without display text. Whatever does not decide
    * the answer, such as a setting's index or the order of choices, goes under the key `presentation`.
+   * The other keys are hashed into the signature, so renaming one needs a new `generatorVersion`.
    */
   sampleParameters(context: Context): TemplateParameters;
   /** No randomness. */

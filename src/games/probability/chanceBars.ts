@@ -1,12 +1,12 @@
 import { computeSum } from '../../utils/arrays';
 import type { BarSegment } from '../figures/bar';
-import type { Share } from './parameters';
+import type { Proportion } from './parameters';
 
 const MAX_BLOCK_COUNT = 30;
 
 /** A bar of length 1, with one block per outcome unless the blocks would be too narrow. */
-export function buildShareSegments(
-  { count, totalCount }: Share,
+export function buildProportionSegments(
+  { count, totalCount }: Proportion,
   variant: BarSegment['variant'] = 'solid',
 ): BarSegment[] {
   const buildSegment = (outcomeCount: number) => ({

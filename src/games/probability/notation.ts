@@ -4,9 +4,9 @@ import { computeSum, createRange } from '../../utils/arrays';
 import { formatList } from '../../utils/listFormat';
 import { formatPower } from '../../utils/numberFormat';
 import { roundToPercent } from '../grading';
-import { multiplyShares, reduceShare, toChance } from './chances';
+import { multiplyProportions, reduceProportion, toChance } from './chances';
 import { computeFactorial, countCombinations, listFallingFactors } from './counting';
-import type { Share } from './parameters';
+import type { Proportion } from './parameters';
 
 /** Joins `terms` with equals signs, omitting a term that repeats an earlier one. */
 export function formatEquation(...terms: string[]): string {
@@ -42,7 +42,7 @@ export function formatFractionPower(base: Fraction, exponent: number): string {
   return formatPower(`(${base.toFraction()})`, exponent);
 }
 
-export function formatShare({ count, totalCount }: Share): string {
+export function formatProportion({ count, totalCount }: Proportion): string {
   return `${count}/${totalCount}`;
 }
 
@@ -61,13 +61,13 @@ export function formatPercentRelation(chance: Fraction): string {
 }
 
 /** Gives `2/6 = 1/3`, or `3/8` when the fraction is already reduced. */
-export function formatReducedShare(share: Share): string {
-  return formatEquation(formatShare(share), toChance(share).toFraction());
+export function formatReducedProportion(proportion: Proportion): string {
+  return formatEquation(formatProportion(proportion), toChance(proportion).toFraction());
 }
 
 /** Gives `6/15 = 2/5 = 40%`. */
-export function formatShareEquation(share: Share): string {
-  return formatReducedShare(share) + formatPercentRelation(toChance(share));
+export function formatProportionEquation(proportion: Proportion): string {
+  return formatReducedProportion(proportion) + formatPercentRelation(toChance(proportion));
 }
 
 /** Gives `4`, `4 or 5` or `4 to 6`. */
@@ -76,19 +76,19 @@ export function formatRange([min, max]: readonly [number, number]): string {
 }
 
 /** Gives `7/9 × 6/8 × 5/7 = 210/504 = 5/12`. A tree shows the unreduced product. */
-export function formatShareProduct(factors: readonly Share[]): string {
-  return `${factors.map(formatShare).join(' × ')} = ${formatReducedShare(multiplyShares(factors))}`;
+export function formatProportionProduct(factors: readonly Proportion[]): string {
+  return `${factors.map(formatProportion).join(' × ')} = ${formatReducedProportion(multiplyProportions(factors))}`;
 }
 
 /** Reduces after each factor: `7/9 × 6/8 = 42/72 = 7/12`, then `7/12 × 5/7 = 35/84 = 5/12`. */
 export function buildMultiplicationSteps(
   introduction: string,
-  factors: readonly Share[],
+  factors: readonly Proportion[],
 ): string[] {
   return factors.slice(1).map((factor, index) => {
-    const product = multiplyShares(factors.slice(0, index + 1));
-    const terms = [index === 0 ? product : reduceShare(product), factor];
-    const equation = `${terms.map(formatShare).join(' × ')} = ${formatReducedShare(multiplyShares(terms))}`;
+    const product = multiplyProportions(factors.slice(0, index + 1));
+    const terms = [index === 0 ? product : reduceProportion(product), factor];
+    const equation = `${terms.map(formatProportion).join(' × ')} = ${formatReducedProportion(multiplyProportions(terms))}`;
     return `${index === 0 ? introduction : 'Multiply by the next chance'}: ${equation}.`;
   });
 }

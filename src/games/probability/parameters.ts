@@ -10,13 +10,13 @@ export function sampleDistinctPair<T>(sampleValue: () => T): [T, T] {
 }
 
 /** An unreduced fraction. */
-export interface Share {
+export interface Proportion {
   count: number;
   totalCount: number;
 }
 
 /** Ascending, so that neighbours are close. Each has a percentage that is easy to recall. */
-export const SIMPLE_SHARES: readonly Share[] = [
+export const SIMPLE_PROPORTIONS: readonly Proportion[] = [
   { count: 1, totalCount: 5 },
   { count: 1, totalCount: 4 },
   { count: 3, totalCount: 10 },
@@ -30,15 +30,15 @@ export const SIMPLE_SHARES: readonly Share[] = [
 ];
 
 /** Multiplies both terms by `factor`: 2 of 3 and a factor of 2 give 4 of 6. */
-export function scaleShare({ count, totalCount }: Share, factor: number): Share {
+export function scaleProportion({ count, totalCount }: Proportion, factor: number): Proportion {
   return { count: count * factor, totalCount: totalCount * factor };
 }
 
 /** Draws uniformly from the reduced proper fractions that have one of `denominators`. */
-export function sampleReducedShare(
+export function sampleReducedProportion(
   randomSource: RandomSource,
   denominators: readonly number[],
-): Share {
+): Proportion {
   const maxCount = Math.max(...denominators) - 1;
   return sampleUntil(
     () => ({

@@ -1,6 +1,6 @@
 import { computeSum, countMatches, getElement } from '../../utils/arrays';
 import type { TreeBranch } from '../figures/tree';
-import type { Share } from './parameters';
+import type { Proportion } from './parameters';
 import type { DrawSetting, TrialSetting } from './settings';
 import { capitalizeText } from './wording';
 
@@ -52,7 +52,7 @@ export const FAILURE_INDEX = 1;
 
 export function buildTrialBranches(
   { successLabel, failureLabel }: Pick<TrialSetting, 'successLabel' | 'failureLabel'>,
-  { count, totalCount }: Share,
+  { count, totalCount }: Proportion,
   rules: PathRules,
 ): TreeBranch[] {
   const outcomes = [

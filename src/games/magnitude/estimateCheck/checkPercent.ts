@@ -19,16 +19,18 @@ const SETTINGS: Settings<(rate: string, base: string) => string> = [
   (rate, base) => `Refunds cost ${rate} of sales of $${base}.`,
 ];
 
-interface Share {
+interface PercentOperands {
   ratePercent: number;
   base: number;
 }
 
-function computePart({ ratePercent, base }: Share): number {
+function computePart({ ratePercent, base }: PercentOperands): number {
   return shiftDigits(ratePercent * base, -2);
 }
 
-export const checkPercentTemplate: QuestionTemplate<StoryParameters & ClaimParameters<Share>> = {
+export const checkPercentTemplate: QuestionTemplate<
+  StoryParameters & ClaimParameters<PercentOperands>
+> = {
   id: 'checkPercent',
   levels: [2, 3],
   lessonId: 'sharesAndRates',

@@ -18,7 +18,7 @@ interface Division {
   count: number;
 }
 
-function computeShare({ fund, count }: Division): number {
+function computeQuotient({ fund, count }: Division): number {
   return fund / count;
 }
 
@@ -41,7 +41,7 @@ export const checkQuotientTemplate: QuestionTemplate<StoryParameters & ClaimPara
         ...sampleClaim(randomSource, {
           minExponent: 2,
           sampleOperands,
-          computeValue: computeShare,
+          computeValue: computeQuotient,
         }),
         presentation: sampleSetting(randomSource),
       };
@@ -57,7 +57,7 @@ export const checkQuotientTemplate: QuestionTemplate<StoryParameters & ClaimPara
           formatProse(fund),
         ),
         describeClaim: (claimText) => `each gets about $${claimText}.`,
-        trueValue: computeShare(operands),
+        trueValue: computeQuotient(operands),
         estimatedValue: fund / roundedCount,
         steps: [
           buildRoundingStep([count]),

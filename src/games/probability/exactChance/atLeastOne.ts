@@ -1,8 +1,8 @@
 import { getElement } from '../../../utils/arrays';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
 import { computeComplement, toChance } from '../chances';
-import { formatFractionPower, formatShare } from '../notation';
-import { sampleReducedShare, type Share } from '../parameters';
+import { formatFractionPower, formatProportion } from '../notation';
+import { sampleReducedProportion, type Proportion } from '../parameters';
 import { TRIAL_SETTINGS } from '../settings';
 import { buildTrialBranches, SUCCESS_INDEX } from '../trees';
 import { capitalizeText, describeTrials } from '../wording';
@@ -15,7 +15,7 @@ import {
 
 interface Numbers {
   trialCount: number;
-  success: Share;
+  success: Proportion;
 }
 
 function computeChances({ trialCount, success: { count, totalCount } }: Numbers): Chances {
@@ -28,8 +28,8 @@ function computeChances({ trialCount, success: { count, totalCount } }: Numbers)
 
 function sampleNumbers({ randomSource, level }: TemplateContext): Numbers {
   return level === 3
-    ? { trialCount: 2, success: sampleReducedShare(randomSource, [3, 4, 5, 6, 7, 8, 10]) }
-    : { trialCount: 3, success: sampleReducedShare(randomSource, [2, 3, 4, 5, 6]) };
+    ? { trialCount: 2, success: sampleReducedProportion(randomSource, [3, 4, 5, 6, 7, 8, 10]) }
+    : { trialCount: 3, success: sampleReducedProportion(randomSource, [2, 3, 4, 5, 6]) };
 }
 
 export const atLeastOneTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
@@ -43,16 +43,16 @@ export const atLeastOneTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
     const chances = computeChances(numbers);
     const failureChance = computeComplement(toChance(success));
-    const failureShare = failureChance.toFraction();
-    const noneShare = failureChance.pow(trialCount).toFraction();
+    const failureText = failureChance.toFraction();
+    const noneText = failureChance.pow(trialCount).toFraction();
     const allFail = `${trialCount === 2 ? 'both' : `all ${trialCount}`} ${setting.pluralFailureVerb}`;
-    const subtraction = `1 − ${noneShare} = ${formatShare(chances.correct)}`;
+    const subtraction = `1 − ${noneText} = ${formatProportion(chances.correct)}`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeTrials(setting, trialCount, toChance(success))} What is the chance at least one ${setting.successVerb}?`,
-      explanation: `Take away the chance that ${allFail}: 1 − ${formatFractionPower(failureChance, trialCount)} = ${formatShare(chances.correct)}.`,
+      explanation: `Take away the chance that ${allFail}: 1 − ${formatFractionPower(failureChance, trialCount)} = ${formatProportion(chances.correct)}.`,
       steps: [
-        `One ${setting.noun} ${setting.failureVerb} with chance 1 − ${formatShare(success)} = ${failureShare}.`,
-        `${capitalizeText(allFail)}: ${new Array<string>(trialCount).fill(failureShare).join(' × ')} = ${noneShare}.`,
+        `One ${setting.noun} ${setting.failureVerb} with chance 1 − ${formatProportion(success)} = ${failureText}.`,
+        `${capitalizeText(allFail)}: ${new Array<string>(trialCount).fill(failureText).join(' × ')} = ${noneText}.`,
         `Otherwise at least one ${setting.successVerb}: ${subtraction}.`,
       ],
       figure: {
@@ -62,7 +62,7 @@ export const atLeastOneTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
           isMarked: (path) => path.includes(SUCCESS_INDEX),
         }),
         caption: `Every path but the last: ${subtraction}`,
-        description: `A tree of ${trialCount} ${setting.pluralNoun}, with every path marked except the one where ${allFail}, which has chance ${noneShare}.`,
+        description: `A tree of ${trialCount} ${setting.pluralNoun}, with every path marked except the one where ${allFail}, which has chance ${noneText}.`,
       },
       mistakeMessage: `That adds the chances, which overcounts the times when more than one ${setting.successVerb}.`,
     });

@@ -2,7 +2,7 @@ import { getElement } from '../../../utils/arrays';
 import type { TreeBranch } from '../../figures/tree';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare, formatSum } from '../notation';
+import { formatReducedProportion, formatSum } from '../notation';
 import {
   buildChanceContent,
   sampleChanceParameters,
@@ -72,7 +72,7 @@ export const baseRateTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
     const { count: truePositiveCount, totalCount: flaggedCount } = chances.correct;
     const falsePositiveCount = flaggedCount - truePositiveCount;
     const flaggedSum = formatSum([truePositiveCount, falsePositiveCount]);
-    const result = `${truePositiveCount} of those are ${condition}: ${formatReducedShare(chances.correct)}.`;
+    const result = `${truePositiveCount} of those are ${condition}: ${formatReducedProportion(chances.correct)}.`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `Of ${populationSize} ${noun}s, ${affectedCount} are ${condition}. ${detector} flags ${truePositivePercent}% of the ${condition} ${noun}s, and ${falsePositivePercent}% of the rest. What is the chance that a flagged ${noun} is ${condition}?`,
       explanation: `${flaggedSum} ${noun}s are flagged, and ${result}`,

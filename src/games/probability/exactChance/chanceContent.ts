@@ -2,7 +2,7 @@ import { sampleIndex, sampleUntil } from '../../random';
 import type { TemplateContent, TemplateContext } from '../../templates';
 import type { ProbabilityFormat } from '../../types';
 import { toChance } from '../chances';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { buildPercentStep, hasFriendlyPercent } from './percentSteps';
 
 export type ChanceParameters<Numbers> = Numbers & {
@@ -10,9 +10,9 @@ export type ChanceParameters<Numbers> = Numbers & {
 };
 
 export interface Chances {
-  correct: Share;
+  correct: Proportion;
   /** The result of the template's classic mistake. */
-  mistaken: Share;
+  mistaken: Proportion;
 }
 
 /**

@@ -2,7 +2,7 @@ import { computeSum, getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
-import { formatReducedShare, formatShare } from '../notation';
+import { formatReducedProportion, formatProportion } from '../notation';
 import { samplePartition } from '../parameters';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
@@ -48,13 +48,13 @@ export const complementDrawTemplate: QuestionTemplate<ChanceParameters<Numbers>>
     const chances = computeChances(numbers);
     const { correct, mistaken: excluded } = chances;
     const allItems = formatCount(correct.totalCount, setting.noun);
-    const subtraction = `1 − ${formatShare(excluded)} = ${formatReducedShare(correct)}`;
+    const subtraction = `1 − ${formatProportion(excluded)} = ${formatReducedProportion(correct)}`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, 1)} What is the chance it is not ${kind}?`,
       explanation: `${capitalizeText(kind)} is ${excluded.count} of the ${allItems}, so not ${kind} is ${subtraction}.`,
       steps: [
         `Count them all: ${counts.join(' + ')} = ${allItems}.`,
-        `The chance of ${kind} is ${formatShare(excluded)}.`,
+        `The chance of ${kind} is ${formatProportion(excluded)}.`,
         `Not ${kind} is all the rest: ${subtraction}.`,
       ],
       figure: {

@@ -4,7 +4,7 @@ import type { OutcomeState } from '../../figures/itemArray';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { listRollCounts } from '../counting';
-import { formatRange, formatReducedShare, formatSum } from '../notation';
+import { formatRange, formatReducedProportion, formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
@@ -54,7 +54,7 @@ export const conditionalDiceTemplate: QuestionTemplate<ChanceParameters<Numbers>
     const chances = computeChances(numbers);
     const { count, totalCount } = chances.correct;
     const event = isDouble ? 'both show the same number' : `at least one shows ${sideCount}`;
-    const reduction = formatReducedShare(chances.correct);
+    const reduction = formatReducedProportion(chances.correct);
 
     function getState(first: number, second: number): OutcomeState {
       if (first + second < minTotal) return 'excluded';

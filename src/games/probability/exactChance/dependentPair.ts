@@ -1,6 +1,6 @@
 import { getElement } from '../../../utils/arrays';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { DRAW_SETTINGS } from '../settings';
 import { describeCollection, describePicks } from '../wording';
 import {
@@ -33,20 +33,20 @@ export const dependentPairTemplate: QuestionTemplate<ChanceParameters<KindCounts
     const setting = getElement(DRAW_SETTINGS, presentation.settingIndex);
     const [kind] = setting.kinds;
     const chances = computeChances(numbers);
-    const firstShare = `${targetCount}/${itemCount}`;
-    const secondShare = `${targetCount - 1}/${itemCount - 1}`;
-    const product = `${firstShare} × ${secondShare} = ${formatReducedShare(chances.correct)}`;
+    const firstChanceText = `${targetCount}/${itemCount}`;
+    const secondChanceText = `${targetCount - 1}/${itemCount - 1}`;
+    const product = `${firstChanceText} × ${secondChanceText} = ${formatReducedProportion(chances.correct)}`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeCollection(setting, [targetCount, otherCount])} ${describePicks(setting, 2)} What is the chance both are ${kind}?`,
       explanation: `The first ${kind} ${setting.noun} leaves one fewer, so multiply: ${product}.`,
       steps: [
-        `The first ${setting.noun} is ${kind} with chance ${firstShare}.`,
-        `That leaves ${targetCount - 1} ${kind} among ${itemCount - 1}: ${secondShare}.`,
+        `The first ${setting.noun} is ${kind} with chance ${firstChanceText}.`,
+        `That leaves ${targetCount - 1} ${kind} among ${itemCount - 1}: ${secondChanceText}.`,
         `Multiply along the path: ${product}.`,
       ],
       figure: {
         ...buildPairTree(setting, numbers, { markedTargetCount: 2, isReplaced: false }),
-        description: `A tree of two picks, with the path of ${kind} at ${firstShare}, then ${kind} at ${secondShare}, marked.`,
+        description: `A tree of two picks, with the path of ${kind} at ${firstChanceText}, then ${kind} at ${secondChanceText}, marked.`,
       },
       mistakeMessage: `That is the chance if the same ${setting.noun} could come up twice.`,
     });

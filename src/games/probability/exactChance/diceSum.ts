@@ -2,7 +2,7 @@ import { computeSum, getElement } from '../../../utils/arrays';
 import { sampleElement, sampleInteger } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
 import { listRollCounts } from '../counting';
-import { formatRange, formatReducedShare, formatSum } from '../notation';
+import { formatRange, formatReducedProportion, formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
@@ -66,7 +66,7 @@ export const diceSumTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
     const { count, totalCount } = chances.correct;
     const event = `total ${isLowerBound ? 'at least ' : ''}${total}`;
     const isMarked = (sum: number) => (isLowerBound ? sum >= total : sum === total);
-    const reduction = formatReducedShare(chances.correct);
+    const reduction = formatReducedProportion(chances.correct);
     return buildChanceContent(chances, presentation.format, {
       prompt: `${setting.describePicks(sideCount)} What is the chance they ${event}?`,
       explanation: `${count} of the ${totalCount} equally likely pairs ${event}, which is ${reduction}.`,

@@ -2,7 +2,7 @@ import { createRange, getElement } from '../../../utils/arrays';
 import type { OutcomeItem } from '../../figures/itemArray';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { NUMBER_SETTINGS } from '../settings';
 import { capitalizeText } from '../wording';
 import {
@@ -50,7 +50,7 @@ export const dieThresholdTemplate: QuestionTemplate<ChanceParameters<Numbers>> =
     const { count } = chances.correct;
     const relation = isLowerBound ? 'at least' : 'at most';
     const [min, max] = isLowerBound ? [limit, maxNumber] : [1, limit];
-    const result = `${count} of the ${maxNumber} numbers: ${formatReducedShare(chances.correct)}.`;
+    const result = `${count} of the ${maxNumber} numbers: ${formatReducedProportion(chances.correct)}.`;
     const items = createRange(1, maxNumber).map((value): OutcomeItem => ({
       state: value >= min && value <= max ? 'marked' : 'unmarked',
       label: String(value),

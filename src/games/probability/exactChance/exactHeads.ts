@@ -5,7 +5,7 @@ import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
 import { buildSequenceArray, EVEN_TRIAL_SETTINGS } from '../evenTrials';
-import { formatCombinationEquation, formatReducedShare, formatSum } from '../notation';
+import { formatCombinationEquation, formatReducedProportion, formatSum } from '../notation';
 import {
   buildChanceContent,
   sampleChanceParameters,
@@ -68,7 +68,7 @@ export const exactHeadsTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
     const event = `${isLowerBound ? 'at least' : 'exactly'} ${successes}`;
     const chances = computeChances(numbers);
     const { count, totalCount } = chances.correct;
-    const reduction = formatReducedShare(chances.correct);
+    const reduction = formatReducedProportion(chances.correct);
     const sumStep = `Add the ways to get ${formatList(listSuccessCounts(numbers), 'and')}: ${formatSum(listOrderCounts(numbers))}.`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${setting.describeTrials(trialCount)} What is the chance of ${event}?`,

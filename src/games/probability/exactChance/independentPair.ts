@@ -1,6 +1,6 @@
 import { getElement } from '../../../utils/arrays';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { DRAW_SETTINGS } from '../settings';
 import { describeCollection, describePicks } from '../wording';
 import {
@@ -32,19 +32,19 @@ export const independentPairTemplate: QuestionTemplate<ChanceParameters<KindCoun
     const setting = getElement(DRAW_SETTINGS, presentation.settingIndex);
     const [kind] = setting.kinds;
     const chances = computeChances(numbers);
-    const share = `${targetCount}/${targetCount + otherCount}`;
-    const product = `${share} × ${share} = ${formatReducedShare(chances.correct)}`;
+    const chanceText = `${targetCount}/${targetCount + otherCount}`;
+    const product = `${chanceText} × ${chanceText} = ${formatReducedProportion(chances.correct)}`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeCollection(setting, [targetCount, otherCount])} ${describePicks(setting, 2, { isReplaced: true })} What is the chance both are ${kind}?`,
       explanation: `The chance of ${kind} is the same both times, so multiply: ${product}.`,
       steps: [
-        `The first ${setting.noun} is ${kind} with chance ${share}.`,
-        `Nothing has changed for the second ${setting.noun}: ${share} again.`,
+        `The first ${setting.noun} is ${kind} with chance ${chanceText}.`,
+        `Nothing has changed for the second ${setting.noun}: ${chanceText} again.`,
         `Multiply along the path: ${product}.`,
       ],
       figure: {
         ...buildPairTree(setting, numbers, { markedTargetCount: 2, isReplaced: true }),
-        description: `A tree of two picks, with the path of ${kind} at ${share}, then ${kind} at ${share}, marked.`,
+        description: `A tree of two picks, with the path of ${kind} at ${chanceText}, then ${kind} at ${chanceText}, marked.`,
       },
       mistakeMessage: 'That adds the two chances instead of multiplying them.',
     });

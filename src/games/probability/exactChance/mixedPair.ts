@@ -1,6 +1,6 @@
 import { getElement } from '../../../utils/arrays';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare, formatShare } from '../notation';
+import { formatReducedProportion, formatProportion } from '../notation';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
 import {
@@ -34,19 +34,19 @@ export const mixedPairTemplate: QuestionTemplate<ChanceParameters<KindCounts>> =
     const setting = getElement(DRAW_SETTINGS, presentation.settingIndex);
     const [kind, otherKind] = setting.kinds;
     const chances = computeChances(numbers);
-    const pathShare = formatShare(chances.mistaken);
-    const sum = `${pathShare} + ${pathShare} = ${formatReducedShare(chances.correct)}`;
+    const pathChanceText = formatProportion(chances.mistaken);
+    const sum = `${pathChanceText} + ${pathChanceText} = ${formatReducedProportion(chances.correct)}`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeCollection(setting, [targetCount, otherCount])} ${describePicks(setting, 2)} What is the chance of one of each?`,
       explanation: `Either kind can come first, so add both paths: ${sum}.`,
       steps: [
-        `${capitalizeText(kind)}, then ${otherKind}: ${targetCount}/${itemCount} × ${otherCount}/${itemCount - 1} = ${pathShare}.`,
-        `${capitalizeText(otherKind)}, then ${kind}: ${otherCount}/${itemCount} × ${targetCount}/${itemCount - 1} = ${pathShare}.`,
+        `${capitalizeText(kind)}, then ${otherKind}: ${targetCount}/${itemCount} × ${otherCount}/${itemCount - 1} = ${pathChanceText}.`,
+        `${capitalizeText(otherKind)}, then ${kind}: ${otherCount}/${itemCount} × ${targetCount}/${itemCount - 1} = ${pathChanceText}.`,
         `Add the two paths: ${sum}.`,
       ],
       figure: {
         ...buildPairTree(setting, numbers, { markedTargetCount: 1, isReplaced: false }),
-        description: `A tree of two picks, with the two mixed paths marked, each with chance ${pathShare}.`,
+        description: `A tree of two picks, with the two mixed paths marked, each with chance ${pathChanceText}.`,
       },
       mistakeMessage: `That counts one order only. Either ${kind} or ${otherKind} can come first.`,
     });

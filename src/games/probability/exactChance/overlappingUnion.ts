@@ -4,7 +4,7 @@ import type { ItemGroup } from '../../figures/itemArray';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { computeLeastCommonMultiple, countMultiples } from '../counting';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { NUMBER_SETTINGS } from '../settings';
 import {
   buildChanceContent,
@@ -90,7 +90,7 @@ export const overlappingUnionTemplate: QuestionTemplate<ChanceParameters<Numbers
     const { commonMultiple, firstCount, secondCount, overlapCount } = countSets(numbers);
     const chances = computeChances(numbers);
     const union = `${firstCount} + ${secondCount} − ${overlapCount} = ${chances.correct.count}`;
-    const conclusion = `The chance is ${formatReducedShare(chances.correct)}.`;
+    const conclusion = `The chance is ${formatReducedProportion(chances.correct)}.`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${setting.describePick(maxNumber)} What is the chance of a multiple of ${first}, of ${second} or of both?`,
       explanation: `Add the two sets of multiples, then take off the overlap: ${union}. ${conclusion}`,

@@ -2,13 +2,13 @@ import Fraction from 'fraction.js';
 
 import { roundToPercent } from '../../grading';
 import { formatPercent, formatPercentRelation } from '../notation';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 
 // A reduced denominator that divides one of these is at most 12, or gives a short decimal.
 const FRIENDLY_DENOMINATORS = [7, 9, 11, 12, 16, 1000];
 
-/** True if `share` can be turned into a percentage mentally. */
-export function hasFriendlyPercent({ count, totalCount }: Share): boolean {
+/** True if `proportion` can be turned into a percentage mentally. */
+export function hasFriendlyPercent({ count, totalCount }: Proportion): boolean {
   return FRIENDLY_DENOMINATORS.some((denominator) => (count * denominator) % totalCount === 0);
 }
 

@@ -3,7 +3,7 @@ import { formatCount } from '../../../utils/numberFormat';
 import { createItems, type OutcomeState } from '../../figures/itemArray';
 import { sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { sampleDistinctPair } from '../parameters';
 import { capitalizeText } from '../wording';
 import {
@@ -54,7 +54,7 @@ export const reverseConditionalTemplate: QuestionTemplate<ChanceParameters<Numbe
     const { container, containers, noun, kind } = getElement(SETTINGS, presentation.settingIndex);
     const chances = computeChances(numbers);
     const givenItems = formatCount(countA + countB, `${kind} ${noun}`);
-    const conclusion = `A has ${countA} of them: ${formatReducedShare(chances.correct)}.`;
+    const conclusion = `A has ${countA} of them: ${formatReducedProportion(chances.correct)}.`;
     const buildGroup = (name: string, count: number, state: OutcomeState) => ({
       title: `${capitalizeText(container)} ${name}`,
       items: [

@@ -2,7 +2,7 @@ import { getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare } from '../notation';
+import { formatReducedProportion } from '../notation';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
 import {
@@ -36,7 +36,7 @@ export const singleDrawTemplate: QuestionTemplate<ChanceParameters<KindCounts>> 
     const [kind, otherKind] = setting.kinds;
     const chances = computeChances(numbers);
     const allItems = formatCount(chances.correct.totalCount, setting.noun);
-    const conclusion = `${capitalizeText(kind)} is ${targetCount} of the ${allItems}: ${formatReducedShare(chances.correct)}.`;
+    const conclusion = `${capitalizeText(kind)} is ${targetCount} of the ${allItems}: ${formatReducedProportion(chances.correct)}.`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `${describeCollection(setting, [targetCount, otherCount])} ${describePicks(setting, 1)} What is the chance it is ${kind}?`,
       explanation: conclusion,

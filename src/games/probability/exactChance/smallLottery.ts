@@ -3,7 +3,7 @@ import { formatList } from '../../../utils/listFormat';
 import { sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countPermutations } from '../counting';
-import { buildMultiplicationSteps, formatShare, formatShareProduct } from '../notation';
+import { buildMultiplicationSteps, formatProportion, formatProportionProduct } from '../notation';
 import { buildBranches, FAILURE_INDEX } from '../trees';
 import {
   buildChanceContent,
@@ -53,17 +53,17 @@ export const smallLotteryTemplate: QuestionTemplate<ChanceParameters<Numbers>> =
       count: chosenCount - index,
       totalCount: maxNumber - index,
     }));
-    const shares = factors.map(formatShare);
+    const factorTexts = factors.map(formatProportion);
     const listOutcomes = (path: readonly number[]) => [
       { label: 'Hit', count: chosenCount - path.length },
       { label: 'Miss', count: maxNumber - chosenCount },
     ];
     return buildChanceContent(chances, presentation.format, {
       prompt: `${getElement(ORGANIZERS, presentation.settingIndex)} draws ${DRAW_COUNT} different numbers from 1 to ${maxNumber}. Before the draw, you choose ${chosenCount} of the ${maxNumber}. What is the chance all ${DRAW_COUNT} drawn are yours?`,
-      explanation: `Each hit leaves one number fewer, of yours and in all: ${formatShareProduct(factors)}.`,
+      explanation: `Each hit leaves one number fewer, of yours and in all: ${formatProportionProduct(factors)}.`,
       steps: [
-        `The first number drawn is yours with chance ${getElement(shares, 0)}.`,
-        `Each hit leaves one fewer of yours, and one fewer in all: ${shares.slice(1).join(', then ')}.`,
+        `The first number drawn is yours with chance ${getElement(factorTexts, 0)}.`,
+        `Each hit leaves one fewer of yours, and one fewer in all: ${factorTexts.slice(1).join(', then ')}.`,
         ...buildMultiplicationSteps('Multiply along the path', factors),
       ],
       figure: {
@@ -72,7 +72,7 @@ export const smallLotteryTemplate: QuestionTemplate<ChanceParameters<Numbers>> =
           isLeaf: (path) => path.includes(FAILURE_INDEX) || path.length === DRAW_COUNT,
           isMarked: (path) => !path.includes(FAILURE_INDEX),
         }),
-        description: `A tree of ${DRAW_COUNT} draws, with the path of hits at ${formatList(shares, 'and')} marked.`,
+        description: `A tree of ${DRAW_COUNT} draws, with the path of hits at ${formatList(factorTexts, 'and')} marked.`,
       },
       mistakeMessage: 'That is the chance if a number could be drawn twice.',
     });

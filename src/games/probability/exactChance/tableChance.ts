@@ -1,7 +1,7 @@
 import { computeSum, getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
-import { formatReducedShare, formatSum } from '../notation';
+import { formatReducedProportion, formatSum } from '../notation';
 import { capitalizeText } from '../wording';
 import {
   buildChanceContent,
@@ -63,7 +63,7 @@ export const tableChanceTemplate: QuestionTemplate<ChanceParameters<Numbers>> = 
     const chances = computeChances(numbers);
     const { count, totalCount } = chances.correct;
     const allItems = formatCount(totalCount, setting.noun);
-    const conclusion = `${capitalizeText(target)}s are ${count} of the ${allItems}: ${formatReducedShare(chances.correct)}.`;
+    const conclusion = `${capitalizeText(target)}s are ${count} of the ${allItems}: ${formatReducedProportion(chances.correct)}.`;
     return buildChanceContent(chances, presentation.format, {
       prompt: `The table counts ${setting.subject}. What is the chance that a random one is a ${target}?`,
       table: buildPromptTable(setting, numbers),

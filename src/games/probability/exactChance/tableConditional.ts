@@ -3,7 +3,7 @@ import { formatCount } from '../../../utils/numberFormat';
 import type { OutcomeState } from '../../figures/itemArray';
 import { sampleElement } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatReducedShare, formatSum } from '../notation';
+import { formatReducedProportion, formatSum } from '../notation';
 import {
   buildChanceContent,
   sampleChanceParameters,
@@ -26,11 +26,11 @@ interface Numbers extends TableNumbers {
 
 function computeChances(numbers: Numbers): Chances {
   const { cellCount, rowCounts, columnCounts } = selectCounts(numbers);
-  const rowShare = { count: cellCount, totalCount: computeSum(rowCounts) };
-  const columnShare = { count: cellCount, totalCount: computeSum(columnCounts) };
+  const rowProportion = { count: cellCount, totalCount: computeSum(rowCounts) };
+  const columnProportion = { count: cellCount, totalCount: computeSum(columnCounts) };
   return numbers.isRowGiven
-    ? { correct: rowShare, mistaken: columnShare }
-    : { correct: columnShare, mistaken: rowShare };
+    ? { correct: rowProportion, mistaken: columnProportion }
+    : { correct: columnProportion, mistaken: rowProportion };
 }
 
 export const tableConditionalTemplate: QuestionTemplate<ChanceParameters<Numbers>> = {
@@ -54,7 +54,7 @@ export const tableConditionalTemplate: QuestionTemplate<ChanceParameters<Numbers
     const chances = computeChances(numbers);
     const givenItems = formatCount(chances.correct.totalCount, given.noun);
     const cellItems = formatCount(cellCount, `${adjective} ${columnNoun}`);
-    const reduction = formatReducedShare(chances.correct);
+    const reduction = formatReducedProportion(chances.correct);
 
     function getState(cellRowIndex: number, cellColumnIndex: number): OutcomeState {
       const isInRow = cellRowIndex === rowIndex;

@@ -9,7 +9,7 @@ import {
 } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countPermutations } from '../counting';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { DRAW_SETTINGS } from '../settings';
 import { buildDrawBranches } from '../trees';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
@@ -18,7 +18,7 @@ import { solveProduct } from './products';
 
 type Counts = readonly [target: number, other: number];
 
-function computeNoTargetChance([targetCount, otherCount]: Counts, pickCount: number): Share {
+function computeNoTargetChance([targetCount, otherCount]: Counts, pickCount: number): Proportion {
   return {
     count: countPermutations(otherCount, pickCount),
     totalCount: countPermutations(targetCount + otherCount, pickCount),

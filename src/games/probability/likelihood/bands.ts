@@ -1,7 +1,7 @@
 import { sampleElement, sampleInteger, sampleUntil, type RandomSource } from '../../random';
 import type { TemplateContent } from '../../templates';
-import { formatShare } from '../notation';
-import type { Share } from '../parameters';
+import { formatProportion } from '../notation';
+import type { Proportion } from '../parameters';
 
 export const BANDS = ['impossible', 'unlikely', 'even', 'likely', 'certain'] as const;
 export type Band = (typeof BANDS)[number];
@@ -14,7 +14,7 @@ const BAND_TEXTS: Record<Band, { label: string; extent: string; verdict: string 
   certain: { label: 'Certain (100%)', extent: 'Every outcome works', verdict: 'it is certain' },
 };
 
-export function classifyChance({ count, totalCount }: Share): Band {
+export function classifyChance({ count, totalCount }: Proportion): Band {
   if (count <= 0) return 'impossible';
   if (count >= totalCount) return 'certain';
   if (2 * count === totalCount) return 'even';
@@ -25,9 +25,9 @@ interface BandSampler<Candidate> {
   /** A band that is listed twice is drawn twice as often. */
   bands: readonly Band[];
   sampleCandidate(band: Band): Candidate;
-  computeChance(candidate: Candidate): Share;
+  computeChance(candidate: Candidate): Proportion;
   /** The chance according to the template's misconception. */
-  computeMistakenChance(candidate: Candidate): Share;
+  computeMistakenChance(candidate: Candidate): Proportion;
 }
 
 /** Draws the band first. The misconception gives that band at most 1 time in 6, less than a guess. */
@@ -47,7 +47,7 @@ export function sampleForBand<Candidate>(
 
 interface BandContent extends Omit<TemplateContent, 'answer' | 'mistake'> {
   /** `steps` derive it; a last step that classifies it is appended. */
-  chance: Share;
+  chance: Proportion;
   mistake?: { band: Band; message: string };
 }
 
@@ -60,7 +60,9 @@ export function buildBandContent({
   const band = classifyChance(chance);
   const { label, extent, verdict } = BAND_TEXTS[band];
   const reason =
-    band === 'impossible' || band === 'certain' ? extent : `${formatShare(chance)} is ${extent}`;
+    band === 'impossible' || band === 'certain'
+      ? extent
+      : `${formatProportion(chance)} is ${extent}`;
   return {
     ...content,
     answer: {
@@ -77,15 +79,15 @@ export function buildBandContent({
 }
 
 /** Gives `5 of the 8 socks, over half`, `none of the 8 socks` or `all 8 socks`. */
-export function describeShare(share: Share, pluralNoun: string): string {
-  const band = classifyChance(share);
-  const totalText = `${share.totalCount} ${pluralNoun}`;
+export function describeProportion(proportion: Proportion, pluralNoun: string): string {
+  const band = classifyChance(proportion);
+  const totalText = `${proportion.totalCount} ${pluralNoun}`;
   if (band === 'impossible') return `none of the ${totalText}`;
   if (band === 'certain') return `all ${totalText}`;
-  return `${share.count} of the ${totalText}, ${BAND_TEXTS[band].extent}`;
+  return `${proportion.count} of the ${totalText}, ${BAND_TEXTS[band].extent}`;
 }
 
 /** Gives `5 for, 3 against.` */
-export function describeBalance({ count, totalCount }: Share): string {
+export function describeBalance({ count, totalCount }: Proportion): string {
   return `${count} for, ${totalCount - count} against.`;
 }

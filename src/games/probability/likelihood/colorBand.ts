@@ -6,7 +6,7 @@ import { formatSum } from '../notation';
 import { sampleDistinctPair } from '../parameters';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
-import { BANDS, buildBandContent, describeBalance, describeShare } from './bands';
+import { BANDS, buildBandContent, describeBalance, describeProportion } from './bands';
 
 const ABSENT_KIND_INDEX = 2;
 
@@ -43,18 +43,18 @@ export const colorBandTemplate: QuestionTemplate<{
       count: computeSum(counts.filter((_count, index) => isMarked(index))),
       totalCount: computeSum(counts),
     };
-    const shareText = describeShare(chance, `${setting.noun}s`);
+    const proportionText = describeProportion(chance, `${setting.noun}s`);
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} ${describePicks(setting, 1)} How likely is it that the ${setting.noun} is ${goal}?`,
       chance,
-      explanation: `“${capitalizeText(goal)}” fits ${shareText}.`,
+      explanation: `“${capitalizeText(goal)}” fits ${proportionText}.`,
       steps: [
         `Count all the ${setting.noun}s: ${formatSum(counts)}.`,
         `Count those that are ${goal}: ${chance.count}.`,
       ],
       figure: {
         kind: 'itemArray',
-        description: `The picture marks ${shareText}.`,
+        description: `The picture marks ${proportionText}.`,
         shape: 'circle',
         arrangement: 'rows',
         groups: counts.map((count, index) => ({

@@ -4,13 +4,13 @@ import type { OutcomeState } from '../../figures/itemArray';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { countMultiples } from '../counting';
-import { sampleDistinctPair, type Share } from '../parameters';
+import { sampleDistinctPair, type Proportion } from '../parameters';
 import { NUMBER_SETTINGS } from '../settings';
 import {
   buildBandContent,
   classifyChance,
   describeBalance,
-  describeShare,
+  describeProportion,
   sampleForBand,
 } from './bands';
 
@@ -28,12 +28,12 @@ function listMultiples({ maxNumber, givenDivisor, askedDivisor }: Divisors) {
   };
 }
 
-function computeChance(divisors: Divisors): Share {
+function computeChance(divisors: Divisors): Proportion {
   const { possibleNumbers, markedNumbers } = listMultiples(divisors);
   return { count: markedNumbers.length, totalCount: possibleNumbers.length };
 }
 
-function computeMistakenChance({ maxNumber, askedDivisor }: Divisors): Share {
+function computeMistakenChance({ maxNumber, askedDivisor }: Divisors): Proportion {
   return { count: countMultiples(maxNumber, askedDivisor), totalCount: maxNumber };
 }
 
@@ -72,7 +72,7 @@ export const conditionalBandTemplate: QuestionTemplate<
     const setting = getElement(NUMBER_SETTINGS, presentation.settingIndex);
     const { possibleNumbers, markedNumbers } = listMultiples(divisors);
     const chance = computeChance(divisors);
-    const shareText = describeShare(chance, `multiples of ${givenDivisor}`);
+    const proportionText = describeProportion(chance, `multiples of ${givenDivisor}`);
 
     function getState(value: number): OutcomeState {
       if (markedNumbers.includes(value)) return 'marked';
@@ -82,14 +82,14 @@ export const conditionalBandTemplate: QuestionTemplate<
     return buildBandContent({
       prompt: `${setting.describePick(maxNumber)} Given that the number is a multiple of ${givenDivisor}, how likely is it to be a multiple of ${askedDivisor} too?`,
       chance,
-      explanation: `“Multiple of ${askedDivisor}” fits ${shareText}.`,
+      explanation: `“Multiple of ${askedDivisor}” fits ${proportionText}.`,
       steps: [
         `The number is ${formatList(possibleNumbers, 'or')}.`,
         `Multiples of ${askedDivisor} among them: ${formatList(markedNumbers, 'and') || 'none'}.`,
       ],
       figure: {
         kind: 'itemArray',
-        description: `The picture rules out the other numbers, and marks ${shareText}.`,
+        description: `The picture rules out the other numbers, and marks ${proportionText}.`,
         shape: 'square',
         groups: [
           {

@@ -6,13 +6,13 @@ import type { QuestionTemplate } from '../../templates';
 import { countCombinations } from '../counting';
 import { buildSequenceArray, EVEN_TRIAL_SETTINGS } from '../evenTrials';
 import { formatCombinationEquation, formatSum } from '../notation';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { meetsThreshold, sampleThreshold, type Threshold } from '../thresholds';
 import {
   buildBandContent,
   classifyChance,
   describeBalance,
-  describeShare,
+  describeProportion,
   sampleForBand,
 } from './bands';
 
@@ -29,12 +29,12 @@ function listOrderCounts(trials: Trials): number[] {
   return listSuccessCounts(trials).map((count) => countCombinations(trials.trialCount, count));
 }
 
-function computeChance(trials: Trials): Share {
+function computeChance(trials: Trials): Proportion {
   return { count: computeSum(listOrderCounts(trials)), totalCount: 2 ** trials.trialCount };
 }
 
 /** Reads "2 heads in 4 flips" as a chance of 2/4. */
-function computeMistakenChance({ trialCount, threshold }: Trials): Share {
+function computeMistakenChance({ trialCount, threshold }: Trials): Proportion {
   return { count: threshold.limit, totalCount: trialCount };
 }
 
@@ -75,11 +75,11 @@ export const headCountBandTemplate: QuestionTemplate<
     const orderCounts = createRange(0, trialCount).map((successCount) =>
       countCombinations(trialCount, successCount),
     );
-    const shareText = describeShare(chance, 'possible results');
+    const proportionText = describeProportion(chance, 'possible results');
     return buildBandContent({
       prompt: `${setting.describeTrials(trialCount)} How likely are you to get ${goal}?`,
       chance,
-      explanation: `You get ${goal} in ${shareText}.`,
+      explanation: `You get ${goal} in ${proportionText}.`,
       steps: [
         `There are ${formatPower(2, trialCount)} = ${chance.totalCount} equally likely results.`,
         `There is 1 way to get no ${noun}s, ${trialCount} to get one, and ${formatCombinationEquation(trialCount, 2)} to get two.`,
@@ -88,7 +88,7 @@ export const headCountBandTemplate: QuestionTemplate<
       ],
       figure: {
         ...buildSequenceArray(setting, trialCount, listSuccessCounts(trials)),
-        description: `Stacks for 0 to ${trialCount} ${noun}s mark ${shareText}.`,
+        description: `Stacks for 0 to ${trialCount} ${noun}s mark ${proportionText}.`,
         caption: `Results by number of ${noun}s: ${describeBalance(chance)}`,
       },
       mistake: {

@@ -1,6 +1,6 @@
-import { computeComplementShare, multiplyShares, reduceShare } from '../chances';
-import { buildMultiplicationSteps, formatShare, formatShareProduct } from '../notation';
-import type { Share } from '../parameters';
+import { computeComplementProportion, multiplyProportions, reduceProportion } from '../chances';
+import { buildMultiplicationSteps, formatProportion, formatProportionProduct } from '../notation';
+import type { Proportion } from '../parameters';
 
 interface ProductTexts {
   /** Introduces the multiplication. */
@@ -13,22 +13,22 @@ interface ProductTexts {
 
 /** The chance, reason and steps of a question about the product of `factors`, or its complement. */
 export function solveProduct(
-  factors: readonly Share[],
+  factors: readonly Proportion[],
   { productText, complementText, zeroReason }: ProductTexts,
 ) {
-  const product = reduceShare(multiplyShares(factors));
-  const chance = complementText ? computeComplementShare(product) : product;
+  const product = reduceProportion(multiplyProportions(factors));
+  const chance = complementText ? computeComplementProportion(product) : product;
   if (product.count === 0) return { chance, explanation: zeroReason, steps: [zeroReason] };
 
-  const reason = `${productText}: ${formatShareProduct(factors)}`;
+  const reason = `${productText}: ${formatProportionProduct(factors)}`;
   const steps = buildMultiplicationSteps(productText, factors);
   if (!complementText) return { chance, explanation: `${reason}.`, steps };
   return {
     chance,
-    explanation: `${reason}, which leaves ${formatShare(chance)}.`,
+    explanation: `${reason}, which leaves ${formatProportion(chance)}.`,
     steps: [
       ...steps,
-      `${complementText} is the rest: 1 − ${formatShare(product)} = ${formatShare(chance)}.`,
+      `${complementText} is the rest: 1 − ${formatProportion(product)} = ${formatProportion(chance)}.`,
     ],
   };
 }

@@ -2,7 +2,7 @@ import { computeSum, getElement } from '../../../utils/arrays';
 import { createItems } from '../../figures/itemArray';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection } from '../wording';
 import {
@@ -10,7 +10,7 @@ import {
   buildBandContent,
   classifyChance,
   describeBalance,
-  describeShare,
+  describeProportion,
   sampleForBand,
 } from './bands';
 
@@ -21,14 +21,14 @@ interface Removal {
   removedCount: number;
 }
 
-function computeChance({ counts, removedKindIndex, removedCount }: Removal): Share {
+function computeChance({ counts, removedKindIndex, removedCount }: Removal): Proportion {
   return {
     count: counts[0] - (removedKindIndex === 0 ? removedCount : 0),
     totalCount: computeSum(counts) - removedCount,
   };
 }
 
-function computeMistakenChance(removal: Removal): Share {
+function computeMistakenChance(removal: Removal): Proportion {
   return computeChance({ ...removal, removedCount: 0 });
 }
 
@@ -64,18 +64,18 @@ export const removalBandTemplate: QuestionTemplate<
     const removedText = `${removedCount} ${removedKind}`;
     const countBefore = getElement(counts, removedKindIndex);
     const chance = computeChance(removal);
-    const shareText = describeShare(chance, `${setting.noun}s left`);
+    const proportionText = describeProportion(chance, `${setting.noun}s left`);
     return buildBandContent({
       prompt: `${describeCollection(setting, counts)} You remove ${removedText}, then ${setting.verb} one of the rest at random. How likely is it to be ${kind}?`,
       chance,
-      explanation: `With ${removedText} gone, “${kind}” fits ${shareText}.`,
+      explanation: `With ${removedText} gone, “${kind}” fits ${proportionText}.`,
       steps: [
         `${capitalizeText(removedKind)} left: ${countBefore} − ${removedCount} = ${countBefore - removedCount}.`,
         `${capitalizeText(kind)} is now ${chance.count} of the ${chance.totalCount} ${setting.noun}s.`,
       ],
       figure: {
         kind: 'itemArray',
-        description: `The picture marks ${shareText}.`,
+        description: `The picture marks ${proportionText}.`,
         shape: 'circle',
         arrangement: 'rows',
         groups: counts.map((count, index) => {

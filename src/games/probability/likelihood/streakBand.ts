@@ -2,36 +2,36 @@ import { getElement } from '../../../utils/arrays';
 import { createItems } from '../../figures/itemArray';
 import { sampleElement, sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { capitalizeText } from '../wording';
-import { buildBandContent, describeBalance, describeShare } from './bands';
+import { buildBandContent, describeBalance, describeProportion } from './bands';
 
 const SETTINGS = [
   {
     outcomes: 'sectors',
     trial: 'spin',
     result: 'gold',
-    describeChance: ({ count, totalCount }: Share) =>
+    describeChance: ({ count, totalCount }: Proportion) =>
       `A fair wheel has ${totalCount} equal sectors, and ${count} are gold.`,
   },
   {
     outcomes: 'songs',
     trial: 'pick',
     result: 'jazz',
-    describeChance: ({ count, totalCount }: Share) =>
+    describeChance: ({ count, totalCount }: Proportion) =>
       `A jukebox picks at random from all ${totalCount} songs each time, and ${count} are jazz.`,
   },
   {
     outcomes: 'cards',
     trial: 'draw',
     result: 'red',
-    describeChance: ({ count, totalCount }: Share) =>
+    describeChance: ({ count, totalCount }: Proportion) =>
       `All ${totalCount} cards are shuffled back in before each draw, and ${count} are red.`,
   },
 ];
 
 export const streakBandTemplate: QuestionTemplate<{
-  chance: Share;
+  chance: Proportion;
   presentation: { settingIndex: number; streakLength: number; isSuccessStreak: boolean };
 }> = {
   id: 'streakBand',
@@ -55,19 +55,19 @@ export const streakBandTemplate: QuestionTemplate<{
   },
   buildContent({ chance, presentation: { settingIndex, streakLength, isSuccessStreak } }) {
     const { outcomes, trial, result, describeChance } = getElement(SETTINGS, settingIndex);
-    const shareText = describeShare(chance, outcomes);
+    const proportionText = describeProportion(chance, outcomes);
     const resultLabel = capitalizeText(result);
     return buildBandContent({
       prompt: `${describeChance(chance)} ${isSuccessStreak ? 'All' : 'None'} of the last ${streakLength} ${trial}s were ${result}. How likely is ${result} next?`,
       chance,
-      explanation: `Earlier ${trial}s change nothing. ${resultLabel} is still ${shareText}.`,
+      explanation: `Earlier ${trial}s change nothing. ${resultLabel} is still ${proportionText}.`,
       steps: [
         `Every ${trial} starts afresh, so ignore the last ${streakLength}.`,
         `${resultLabel} is still ${chance.count} of the ${chance.totalCount} ${outcomes}.`,
       ],
       figure: {
         kind: 'itemArray',
-        description: `The picture marks ${shareText}.`,
+        description: `The picture marks ${proportionText}.`,
         shape: 'circle',
         arrangement: 'rows',
         groups: [

@@ -4,7 +4,7 @@ import { sampleElement, sampleIndex, sampleUntil, type RandomSource } from '../.
 import type { QuestionTemplate } from '../../templates';
 import { formatSum } from '../notation';
 import { buildNumberPairGrid } from '../numberPairGrid';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { NUMBER_PAIR_SETTINGS } from '../settings';
 import {
   countInThreshold,
@@ -18,7 +18,7 @@ import {
   buildBandContent,
   classifyChance,
   describeBalance,
-  describeShare,
+  describeProportion,
   sampleForBand,
 } from './bands';
 
@@ -37,12 +37,12 @@ function listRowCounts({ sideCount, minFirst, maxFirst, threshold }: NumberPair)
   );
 }
 
-function computeChance(pair: NumberPair): Share {
+function computeChance(pair: NumberPair): Proportion {
   const rowCounts = listRowCounts(pair);
   return { count: computeSum(rowCounts), totalCount: rowCounts.length * pair.sideCount };
 }
 
-function computeUnconditionalChance(pair: NumberPair): Share {
+function computeUnconditionalChance(pair: NumberPair): Proportion {
   return computeChance({ ...pair, minFirst: 1, maxFirst: pair.sideCount });
 }
 
@@ -123,11 +123,11 @@ export const sumBandTemplate: QuestionTemplate<
     const isConditional = chance.totalCount < sideCount ** 2;
     const fact = `first ${setting.noun} shows ${formatList(createRange(minFirst, maxFirst), 'or')}`;
     const goal = formatThreshold(threshold);
-    const shareText = describeShare(chance, 'possible pairs');
+    const proportionText = describeProportion(chance, 'possible pairs');
     return buildBandContent({
       prompt: `${setting.describePicks(sideCount)} ${isConditional ? `The ${fact}. ` : ''}How likely is the total to be ${goal}?`,
       chance,
-      explanation: `The total is ${goal} for ${shareText}.`,
+      explanation: `The total is ${goal} for ${proportionText}.`,
       steps: buildSteps(pair),
       figure: {
         ...buildNumberPairGrid(setting, sideCount, (first, second) => {
@@ -137,7 +137,7 @@ export const sumBandTemplate: QuestionTemplate<
             label: String(first + second),
           };
         }),
-        description: `A grid of totals marks ${shareText}.`,
+        description: `A grid of totals marks ${proportionText}.`,
         caption: describeBalance(chance),
       },
       mistake: isConditional

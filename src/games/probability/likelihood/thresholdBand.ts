@@ -1,7 +1,7 @@
 import { createRange, getElement } from '../../../utils/arrays';
 import { sampleElement, sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import type { Share } from '../parameters';
+import type { Proportion } from '../parameters';
 import { NUMBER_SETTINGS } from '../settings';
 import {
   countInThreshold,
@@ -17,7 +17,7 @@ import {
   buildBandContent,
   classifyChance,
   describeBalance,
-  describeShare,
+  describeProportion,
   sampleForBand,
 } from './bands';
 
@@ -26,11 +26,11 @@ interface NumberRange {
   threshold: Threshold;
 }
 
-function computeChance({ maxNumber, threshold }: NumberRange): Share {
+function computeChance({ maxNumber, threshold }: NumberRange): Proportion {
   return { count: countInThreshold(1, maxNumber, threshold), totalCount: maxNumber };
 }
 
-function computeMistakenChance({ maxNumber, threshold }: NumberRange): Share {
+function computeMistakenChance({ maxNumber, threshold }: NumberRange): Proportion {
   return computeChance({
     maxNumber,
     threshold: { ...threshold, isInclusive: !threshold.isInclusive },
@@ -65,18 +65,18 @@ export const thresholdBandTemplate: QuestionTemplate<
     const setting = getElement(NUMBER_SETTINGS, presentation.settingIndex);
     const chance = computeChance(range);
     const goal = formatThreshold(threshold);
-    const shareText = describeShare(chance, 'numbers');
+    const proportionText = describeProportion(chance, 'numbers');
     return buildBandContent({
       prompt: `${setting.describePick(maxNumber)} How likely is the number to be ${goal}?`,
       chance,
-      explanation: `“${capitalizeText(goal)}” fits ${shareText}.`,
+      explanation: `“${capitalizeText(goal)}” fits ${proportionText}.`,
       steps: [
         describeBoundary(threshold),
         `Count the numbers that fit: ${chance.count} of the ${maxNumber}.`,
       ],
       figure: {
         kind: 'itemArray',
-        description: `The picture marks ${shareText}.`,
+        description: `The picture marks ${proportionText}.`,
         shape: 'square',
         // Two equal rows show where half is.
         columnCount: Math.min(maxNumber / 2, 10),

@@ -2,9 +2,9 @@ import { getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
 import { sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatShareEquation } from '../notation';
-import type { Share } from '../parameters';
-import { buildShareRanking, sampleCloseShares } from './shares';
+import { formatProportionEquation } from '../notation';
+import type { Proportion } from '../parameters';
+import { buildProportionRanking, sampleCloseProportions } from './proportions';
 
 const SETTINGS = [
   {
@@ -34,26 +34,29 @@ const SETTINGS = [
 ];
 
 export const bestShareTemplate: QuestionTemplate<{
-  shares: readonly Share[];
+  shares: readonly Proportion[];
   presentation: { settingIndex: number };
 }> = {
   id: 'bestShare',
   levels: [2],
   lessonId: 'comparingShares',
   sampleParameters: ({ randomSource }) => ({
-    shares: sampleCloseShares(randomSource),
+    shares: sampleCloseProportions(randomSource),
     presentation: { settingIndex: sampleIndex(randomSource, SETTINGS) },
   }),
   buildContent({ shares, presentation }) {
     const { container, items, fact, goal } = getElement(SETTINGS, presentation.settingIndex);
     const choices = shares.map(({ count, totalCount }) => `${count} of ${totalCount}`);
-    const { answer, figure, bestShare, largestCountChoice } = buildShareRanking(choices, shares);
+    const { answer, figure, bestProportion, largestCountChoice } = buildProportionRanking(
+      choices,
+      shares,
+    );
     return {
       prompt: `In three ${container}s, ${formatList(choices, 'and')} ${fact}. In which ${container} is ${goal}?`,
       answer,
-      explanation: `Compare shares, not counts. The largest is ${formatShareEquation(bestShare)}.`,
+      explanation: `Compare shares, not counts. The largest is ${formatProportionEquation(bestProportion)}.`,
       steps: [
-        ...shares.map((share) => `${formatShareEquation(share)}.`),
+        ...shares.map((proportion) => `${formatProportionEquation(proportion)}.`),
         `The largest share is ${answer.value}.`,
       ],
       figure,

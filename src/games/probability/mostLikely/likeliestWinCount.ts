@@ -2,15 +2,15 @@ import { createRange, getElement } from '../../../utils/arrays';
 import type { Bar } from '../../figures/bar';
 import { sampleElement, sampleIndex, sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeComplementShare, toChance } from '../chances';
+import { computeComplementProportion, toChance } from '../chances';
 import { countCombinations } from '../counting';
-import { formatPercent, formatReducedShare, formatShare } from '../notation';
-import type { Share } from '../parameters';
+import { formatPercent, formatReducedProportion, formatProportion } from '../notation';
+import type { Proportion } from '../parameters';
 import { TRIAL_SETTINGS } from '../settings';
 import { describeTrials } from '../wording';
 import { buildComparison } from './ranking';
 
-const CHANCES_UNDER_HALF: readonly Share[] = [
+const CHANCES_UNDER_HALF: readonly Proportion[] = [
   { count: 1, totalCount: 8 },
   { count: 1, totalCount: 6 },
   { count: 1, totalCount: 5 },
@@ -23,10 +23,10 @@ const CHANCES_UNDER_HALF: readonly Share[] = [
 
 interface Trials {
   trialCount: number;
-  chance: Share;
+  chance: Proportion;
 }
 
-function computeExactShare({ trialCount, chance }: Trials, successCount: number): Share {
+function computeExactProportion({ trialCount, chance }: Trials, successCount: number): Proportion {
   const failureWeight = (chance.totalCount - chance.count) ** (trialCount - successCount);
   return {
     count:
@@ -55,13 +55,15 @@ function buildBars(trials: Trials, lowerCount: number, maxWeight: number): Bar[]
     Math.min(trialCount, lowerCount + 2),
   );
   return successCounts.map((successCount) => {
-    const share = computeExactShare(trials, successCount);
-    const isMode = share.count === maxWeight;
+    const proportion = computeExactProportion(trials, successCount);
+    const isMode = proportion.count === maxWeight;
     return {
       label: `Exactly ${successCount} of ${trialCount}`,
-      valueLabel: `about ${formatPercent(toChance(share))}`,
+      valueLabel: `about ${formatPercent(toChance(proportion))}`,
       isEmphasized: isMode,
-      segments: [{ value: share.count / share.totalCount, variant: isMode ? 'solid' : 'tinted' }],
+      segments: [
+        { value: proportion.count / proportion.totalCount, variant: isMode ? 'solid' : 'tinted' },
+      ],
     };
   });
 }
@@ -85,7 +87,7 @@ export const likeliestWinCountTemplate: QuestionTemplate<
     );
     return {
       trialCount,
-      chance: sampleElement(randomSource, [chance, computeComplementShare(chance)]),
+      chance: sampleElement(randomSource, [chance, computeComplementProportion(chance)]),
       presentation: { settingIndex: sampleIndex(randomSource, TRIAL_SETTINGS) },
     };
   },
@@ -94,13 +96,13 @@ export const likeliestWinCountTemplate: QuestionTemplate<
     const setting = getElement(TRIAL_SETTINGS, presentation.settingIndex);
     const lowerCount = Math.floor((trialCount * chance.count) / chance.totalCount);
     const successCounts = [lowerCount, lowerCount + 1];
-    const weights = successCounts.map((count) => computeExactShare(trials, count).count);
+    const weights = successCounts.map((count) => computeExactProportion(trials, count).count);
     const { answer, conclusion } = buildComparison(
       successCounts.map((count) => `Exactly ${count}`),
       weights,
     );
     const product = { ...chance, count: (trialCount + 1) * chance.count };
-    const equation = `${trialCount + 1} × ${formatShare(chance)} = ${formatReducedShare(product)}`;
+    const equation = `${trialCount + 1} × ${formatProportion(chance)} = ${formatReducedProportion(product)}`;
     const mode = Math.floor(product.count / product.totalCount);
     const isTied = product.count % product.totalCount === 0;
     const peakText = isTied ? `${lowerCount} and ${mode}` : String(mode);
@@ -123,7 +125,7 @@ export const likeliestWinCountTemplate: QuestionTemplate<
       },
       mistake: {
         value: `Exactly ${Math.round((trialCount * chance.count) / chance.totalCount)}`,
-        message: `That is nearer the average, ${trialCount} × ${formatShare(chance)}, but nearer is not always likelier.`,
+        message: `That is nearer the average, ${trialCount} × ${formatProportion(chance)}, but nearer is not always likelier.`,
       },
     };
   },

@@ -1,9 +1,9 @@
 import { getElement } from '../../../utils/arrays';
 import { sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { formatShareEquation, formatSum } from '../notation';
-import type { Share } from '../parameters';
-import { buildShareRanking, sampleCloseShares } from './shares';
+import { formatProportionEquation, formatSum } from '../notation';
+import type { Proportion } from '../parameters';
+import { buildProportionRanking, sampleCloseProportions } from './proportions';
 
 const SETTINGS = [
   {
@@ -30,14 +30,14 @@ const SETTINGS = [
 ];
 
 export const observedRateTemplate: QuestionTemplate<{
-  shares: readonly Share[];
+  shares: readonly Proportion[];
   presentation: { settingIndex: number };
 }> = {
   id: 'observedRate',
   levels: [3],
   lessonId: 'observedFrequencies',
   sampleParameters: ({ randomSource }) => ({
-    shares: sampleCloseShares(randomSource),
+    shares: sampleCloseProportions(randomSource),
     presentation: { settingIndex: sampleIndex(randomSource, SETTINGS) },
   }),
   buildContent({ shares, presentation }) {
@@ -45,11 +45,14 @@ export const observedRateTemplate: QuestionTemplate<{
       SETTINGS,
       presentation.settingIndex,
     );
-    const { answer, figure, bestShare, largestCountChoice } = buildShareRanking(names, shares);
-    const records = shares.map((share, index) => ({
+    const { answer, figure, bestProportion, largestCountChoice } = buildProportionRanking(
+      names,
+      shares,
+    );
+    const records = shares.map((proportion, index) => ({
       name: getElement(names, index),
-      share,
-      counts: [share.count, share.totalCount - share.count],
+      proportion,
+      counts: [proportion.count, proportion.totalCount - proportion.count],
     }));
     const conclusion = `${answer.value} has the largest share of ${events}`;
     return {
@@ -58,11 +61,11 @@ export const observedRateTemplate: QuestionTemplate<{
         rows: [headings, ...records.map(({ name, counts }) => [name, ...counts.map(String)])],
       },
       answer,
-      explanation: `${conclusion}: ${formatShareEquation(bestShare)}.`,
+      explanation: `${conclusion}: ${formatProportionEquation(bestProportion)}.`,
       steps: [
         ...records.map(
-          ({ name, share, counts }) =>
-            `${name}: ${formatSum(counts)} in all, and ${formatShareEquation(share)}.`,
+          ({ name, proportion, counts }) =>
+            `${name}: ${formatSum(counts)} in all, and ${formatProportionEquation(proportion)}.`,
         ),
         `${conclusion}.`,
       ],

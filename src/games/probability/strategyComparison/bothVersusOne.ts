@@ -5,8 +5,8 @@ import { formatList } from '../../../utils/listFormat';
 import { sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
 import { padSegments } from '../chanceBars';
-import { formatShare } from '../notation';
-import { sampleReducedShare, type Share } from '../parameters';
+import { formatProportion } from '../notation';
+import { sampleReducedProportion, type Proportion } from '../parameters';
 import { TRIAL_SETTINGS, type TrialSetting } from '../settings';
 import { buildSingleTrialStrategy } from './singleTrial';
 import { buildStrategyContent, type Strategy } from './strategyContent';
@@ -22,7 +22,7 @@ const MIN_PRODUCT_PERCENT = 8;
 
 interface Stages {
   firstPercent: number;
-  laterShares: readonly Share[];
+  laterShares: readonly Proportion[];
 }
 
 interface Numbers extends Stages {
@@ -63,7 +63,7 @@ function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Com
     () => ({
       firstPercent: sampleInteger(randomSource, 30, 90, 10),
       laterShares: createRange(2, stageCount).map(() =>
-        sampleReducedShare(randomSource, [2, 3, 4, 5]),
+        sampleReducedProportion(randomSource, [2, 3, 4, 5]),
       ),
     }),
     hasRoundProduct,
@@ -80,9 +80,9 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
   const { firstPercent, laterShares } = stages;
   const percents = listRunningPercents(stages);
   const product = Math.min(...percents);
-  const chanceTexts = [`${firstPercent}%`, ...laterShares.map(formatShare)];
-  const laterStages = laterShares.map((share, index) => ({
-    share,
+  const chanceTexts = [`${firstPercent}%`, ...laterShares.map(formatProportion)];
+  const laterStages = laterShares.map((proportion, index) => ({
+    proportion,
     ordinal: getElement(ORDINALS, index + 1),
     percentBefore: getElement(percents, index),
     percentAfter: getElement(percents, index + 1),
@@ -95,8 +95,8 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
     steps: [
       `the first ${setting.noun} ${setting.successVerb} ${firstPercent}% of the time.`,
       ...laterStages.map(
-        ({ share, ordinal, percentBefore, percentAfter }) =>
-          `the ${ordinal} follows in ${formatShare(share)} of those, and ${percentBefore}% × ${formatShare(share)} = ${percentAfter}%.`,
+        ({ proportion, ordinal, percentBefore, percentAfter }) =>
+          `the ${ordinal} follows in ${formatProportion(proportion)} of those, and ${percentBefore}% × ${formatProportion(proportion)} = ${percentAfter}%.`,
       ),
     ],
     bars: [
@@ -105,19 +105,19 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
         valueLabel: `${firstPercent}%`,
         segments: padSegments([{ value: firstPercent / 100, variant: 'tinted' }]),
       },
-      ...laterStages.map(({ share, ordinal, percentBefore, percentAfter }) => ({
-        label: `the ${ordinal} too, in ${formatShare(share)} of those`,
+      ...laterStages.map(({ proportion, ordinal, percentBefore, percentAfter }) => ({
+        label: `the ${ordinal} too, in ${formatProportion(proportion)} of those`,
         valueLabel: `${percentAfter}%`,
         segments: padSegments([
           {
             value: percentAfter / 100,
             variant: percentAfter === product ? 'solid' : 'tinted',
-            blockCount: share.count,
+            blockCount: proportion.count,
           },
           {
             value: (percentBefore - percentAfter) / 100,
             variant: 'dashed',
-            blockCount: share.totalCount - share.count,
+            blockCount: proportion.totalCount - proportion.count,
           },
         ]),
       })),

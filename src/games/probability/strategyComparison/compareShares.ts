@@ -2,8 +2,12 @@ import { getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleUntil } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import type { Share } from '../parameters';
-import { buildShareStrategy, sampleSharePair, type SharePair } from './shareStrategy';
+import type { Proportion } from '../parameters';
+import {
+  buildProportionStrategy,
+  sampleProportionPair,
+  type ProportionPair,
+} from './proportionStrategy';
 import { buildStrategyContent } from './strategyContent';
 import { sampleStrategyParameters, type StrategyParameters } from './strategyParameters';
 
@@ -23,27 +27,27 @@ const SETTINGS = [
 ];
 
 /** The first has more winners and more losers, so neither count decides the answer alone. */
-function hasConflictingCounts({ first, second }: SharePair): boolean {
-  const countLosers = ({ count, totalCount }: Share) => totalCount - count;
+function hasConflictingCounts({ first, second }: ProportionPair): boolean {
+  const countLosers = ({ count, totalCount }: Proportion) => totalCount - count;
   return (
     second.totalCount > 3 && first.count > second.count && countLosers(first) > countLosers(second)
   );
 }
 
-export const compareSharesTemplate: QuestionTemplate<StrategyParameters<SharePair>> = {
+export const compareSharesTemplate: QuestionTemplate<StrategyParameters<ProportionPair>> = {
   id: 'compareShares',
   levels: [1],
   lessonId: 'comparingShares',
   sampleParameters: ({ randomSource }) =>
     sampleStrategyParameters(randomSource, SETTINGS, (comparison) =>
-      sampleUntil(() => sampleSharePair(randomSource, comparison, 5), hasConflictingCounts),
+      sampleUntil(() => sampleProportionPair(randomSource, comparison, 5), hasConflictingCounts),
     ),
   buildContent({ first, second, presentation }) {
     const { question, noun } = getElement(SETTINGS, presentation.settingIndex);
-    const buildStrategy = (share: Share) =>
-      buildShareStrategy(share, {
-        description: `${formatCount(share.count, noun)} out of ${share.totalCount}`,
-        label: `${share.count} out of ${share.totalCount}`,
+    const buildStrategy = (proportion: Proportion) =>
+      buildProportionStrategy(proportion, {
+        description: `${formatCount(proportion.count, noun)} out of ${proportion.totalCount}`,
+        label: `${proportion.count} out of ${proportion.totalCount}`,
       });
     return buildStrategyContent(
       [buildStrategy(first), buildStrategy(second)],

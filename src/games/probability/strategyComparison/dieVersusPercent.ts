@@ -4,7 +4,7 @@ import type { QuestionTemplate, TemplateContext } from '../../templates';
 import { formatRange } from '../notation';
 import { describeBoundary, formatThreshold } from '../thresholds';
 import { capitalizeText } from '../wording';
-import { buildShareStrategy } from './shareStrategy';
+import { buildProportionStrategy } from './proportionStrategy';
 import { buildSingleTrialStrategy } from './singleTrial';
 import { buildStrategyContent, type Strategy } from './strategyContent';
 import {
@@ -60,7 +60,7 @@ export const dieVersusPercentTemplate: QuestionTemplate<StrategyParameters<Numbe
     const count = max - min + 1;
     const unitPercent = 100 / maxNumber;
     const first: Strategy = {
-      ...buildShareStrategy(
+      ...buildProportionStrategy(
         { count, totalCount: maxNumber },
         {
           description: `${getElement(SUBJECTS, presentation.settingIndex)} numbered 1 to ${maxNumber} is ${event}`,

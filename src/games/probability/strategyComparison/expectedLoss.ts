@@ -5,9 +5,9 @@ import { formatNumber } from '../../../utils/numberFormat';
 import type { BarSegment } from '../../figures/bar';
 import { sampleInteger, sampleUntil, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeComplementShare } from '../chances';
-import { formatShare } from '../notation';
-import { sampleReducedShare, type Share } from '../parameters';
+import { computeComplementProportion } from '../chances';
+import { formatProportion } from '../notation';
+import { sampleReducedProportion, type Proportion } from '../parameters';
 import { buildStrategyContent, type Strategy } from './strategyContent';
 import {
   sampleSecondValue,
@@ -24,7 +24,7 @@ const SETTINGS = [
 
 /** Amounts are in units of the setting's `scale`. */
 interface Numbers {
-  success: Share;
+  success: Proportion;
   gain: number;
   loss: number;
   /** Negative for a loss. */
@@ -32,7 +32,7 @@ interface Numbers {
 }
 
 function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Numbers {
-  const success = sampleReducedShare(randomSource, [2, 3, 4, 5]);
+  const success = sampleReducedProportion(randomSource, [2, 3, 4, 5]);
   const { count, totalCount } = success;
   const { gainBlock, lossBlock, average } = sampleUntil(
     () => {
@@ -79,15 +79,15 @@ function buildAmountBar(
   return { label, valueLabel: describeResult(amount), segments };
 }
 
-function buildRiskyStrategy(success: Share, gain: number, loss: number): Strategy {
-  const failure = computeComplementShare(success);
+function buildRiskyStrategy(success: Proportion, gain: number, loss: number): Strategy {
+  const failure = computeComplementProportion(success);
   const gainPart = (gain * success.count) / success.totalCount;
   const lossPart = (loss * failure.count) / failure.totalCount;
   const average = gainPart - lossPart;
-  const gainProduct = `${formatShare(success)} × ${formatNumber(gain)}`;
-  const lossProduct = `${formatShare(failure)} × ${formatNumber(loss)}`;
+  const gainProduct = `${formatProportion(success)} × ${formatNumber(gain)}`;
+  const lossProduct = `${formatProportion(failure)} × ${formatNumber(loss)}`;
   return {
-    description: `a ${formatShare(success)} chance to gain ${formatDollars(gain)}, or else lose ${formatDollars(loss)}`,
+    description: `a ${formatProportion(success)} chance to gain ${formatDollars(gain)}, or else lose ${formatDollars(loss)}`,
     value: new Fraction(average),
     valueText: describeResult(average),
     calculation: `${gainProduct} − ${lossProduct} = ${formatSignedNumber(average)}`,
@@ -97,8 +97,8 @@ function buildRiskyStrategy(success: Share, gain: number, loss: number): Strateg
       `${formatNumber(gainPart)} − ${formatNumber(lossPart)} = ${formatSignedNumber(average)}, which leaves you ${describeResult(average)}.`,
     ],
     bars: [
-      buildAmountBar(`${formatShare(success)} of ${formatDollars(gain)}`, gainPart, 'tinted'),
-      buildAmountBar(`${formatShare(failure)} of ${formatDollars(loss)}`, -lossPart),
+      buildAmountBar(`${formatProportion(success)} of ${formatDollars(gain)}`, gainPart, 'tinted'),
+      buildAmountBar(`${formatProportion(failure)} of ${formatDollars(loss)}`, -lossPart),
       buildAmountBar('on average', average),
     ],
   };

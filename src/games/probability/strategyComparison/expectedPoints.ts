@@ -3,9 +3,9 @@ import Fraction from 'fraction.js';
 import { getElement } from '../../../utils/arrays';
 import { sampleElement, sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
-import { computeComplementShare } from '../chances';
-import { formatShare, formatSum } from '../notation';
-import type { Share } from '../parameters';
+import { computeComplementProportion } from '../chances';
+import { formatProportion, formatSum } from '../notation';
+import type { Proportion } from '../parameters';
 import { buildStrategyContent, type Strategy } from './strategyContent';
 import {
   sampleStrategyParameters,
@@ -16,7 +16,7 @@ import {
 const OPTION_NOUNS = ['quiz question', 'arcade shot', 'prize wheel', 'board game move'];
 
 interface Gamble {
-  success: Share;
+  success: Proportion;
   prize: number;
   consolationPrize: number;
 }
@@ -51,16 +51,16 @@ function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Com
 
 function buildGambleStrategy({ success, prize, consolationPrize }: Gamble): Strategy {
   const { count, totalCount } = success;
-  const failure = computeComplementShare(success);
+  const failure = computeComplementProportion(success);
   const prizePart = (prize * count) / totalCount;
   const consolationPart = (consolationPrize * failure.count) / totalCount;
   const average = prizePart + consolationPart;
-  const prizeProduct = `${formatShare(success)} × ${prize}`;
-  const consolationProduct = `${formatShare(failure)} × ${consolationPrize}`;
+  const prizeProduct = `${formatProportion(success)} × ${prize}`;
+  const consolationProduct = `${formatProportion(failure)} × ${consolationPrize}`;
   const expression =
     consolationPrize === 0 ? prizeProduct : `${prizeProduct} + ${consolationProduct}`;
   return {
-    description: `a ${formatShare(success)} chance of ${prize} points, or else ${consolationPrize}`,
+    description: `a ${formatProportion(success)} chance of ${prize} points, or else ${consolationPrize}`,
     value: new Fraction(average),
     valueText: String(average),
     calculation: `${expression} = ${average}`,

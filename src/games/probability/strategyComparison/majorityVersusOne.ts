@@ -4,9 +4,9 @@ import { createRange, getElement } from '../../../utils/arrays';
 import type { RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { padSegments } from '../chanceBars';
-import { computeComplementShare, toChance } from '../chances';
-import { formatFractionPower, formatShare } from '../notation';
-import { sampleReducedShare, type Share } from '../parameters';
+import { computeComplementProportion, toChance } from '../chances';
+import { formatFractionPower, formatProportion } from '../notation';
+import { sampleReducedProportion, type Proportion } from '../parameters';
 import { TRIAL_SETTINGS, type TrialSetting } from '../settings';
 import { buildStrategyContent, type Strategy } from './strategyContent';
 import {
@@ -17,13 +17,13 @@ import {
 } from './strategyParameters';
 
 interface Numbers {
-  success: Share;
+  success: Proportion;
   /** The raffle's chance, out of the cube of `success.totalCount`. */
   secondCount: number;
 }
 
 /** Counts among the equally likely outcomes of three trials. */
-function countOutcomes({ count, totalCount }: Share) {
+function countOutcomes({ count, totalCount }: Proportion) {
   const oneOrderCount = count ** 2 * (totalCount - count);
   return {
     oneOrderCount,
@@ -36,7 +36,7 @@ function countOutcomes({ count, totalCount }: Share) {
 
 function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Numbers {
   // At 1/2 the majority is as likely as one trial, so the classic mistake would always be right.
-  const success = sampleReducedShare(randomSource, [3, 4, 5]);
+  const success = sampleReducedProportion(randomSource, [3, 4, 5]);
   const { majorityCount, firstTrialCount, outcomeCount } = countOutcomes(success);
   const secondCount = sampleSecondValue(randomSource, comparison, {
     firstValue: majorityCount,
@@ -46,11 +46,11 @@ function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Numb
   return { success, secondCount };
 }
 
-function buildMajorityStrategy(setting: TrialSetting, success: Share): Strategy {
+function buildMajorityStrategy(setting: TrialSetting, success: Proportion): Strategy {
   const { oneOrderCount, allThreeCount, majorityCount, outcomeCount } = countOutcomes(success);
   const formatOutcomes = (count: number) => `${count}/${outcomeCount}`;
-  const successText = formatShare(success);
-  const failureText = formatShare(computeComplementShare(success));
+  const successText = formatProportion(success);
+  const failureText = formatProportion(computeComplementProportion(success));
   const sum = `${formatOutcomes(3 * oneOrderCount)} + ${formatOutcomes(allThreeCount)} = ${formatOutcomes(majorityCount)}`;
   return {
     description: `at least 2 of 3 ${setting.pluralNoun} ${setting.pluralSuccessVerb}, each with an independent chance of ${successText}`,
@@ -82,17 +82,19 @@ function buildMajorityStrategy(setting: TrialSetting, success: Share): Strategy 
   };
 }
 
-function buildRaffleStrategy(share: Share): Strategy {
+function buildRaffleStrategy(proportion: Proportion): Strategy {
   return {
-    description: `you win a single draw, holding ${share.count} of the ${share.totalCount} tickets`,
-    value: toChance(share),
-    valueText: formatShare(share),
-    calculation: formatShare(share),
+    description: `you win a single draw, holding ${proportion.count} of the ${proportion.totalCount} tickets`,
+    value: toChance(proportion),
+    valueText: formatProportion(proportion),
+    calculation: formatProportion(proportion),
     steps: [],
     bars: [
       {
         label: 'your tickets',
-        segments: padSegments([{ value: share.count / share.totalCount, variant: 'solid' }]),
+        segments: padSegments([
+          { value: proportion.count / proportion.totalCount, variant: 'solid' },
+        ]),
       },
     ],
   };
@@ -118,7 +120,7 @@ export const majorityVersusOneTemplate: QuestionTemplate<StrategyParameters<Numb
         principle: 'Add the chances of exactly 2 and of all 3.',
         mistake: {
           difference: firstTrialCount - secondCount,
-          message: `${formatShare(success)} is the chance for one ${setting.noun}, not for at least 2 of 3.`,
+          message: `${formatProportion(success)} is the chance for one ${setting.noun}, not for at least 2 of 3.`,
         },
       },
     );

@@ -2,10 +2,10 @@ import { getElement } from '../../../utils/arrays';
 import { formatCount } from '../../../utils/numberFormat';
 import { sampleElement, sampleInteger, type RandomSource } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { buildShareSegments } from '../chanceBars';
+import { buildProportionSegments } from '../chanceBars';
 import { formatSum } from '../notation';
-import type { Share } from '../parameters';
-import { buildShareStrategy, type SharePair } from './shareStrategy';
+import type { Proportion } from '../parameters';
+import { buildProportionStrategy, type ProportionPair } from './proportionStrategy';
 import { buildStrategyContent } from './strategyContent';
 import {
   sampleStrategyParameters,
@@ -29,7 +29,7 @@ const ODDS = [
   [7, 2],
 ] as const;
 
-function sampleNumbers(randomSource: RandomSource, comparison: Comparison): SharePair {
+function sampleNumbers(randomSource: RandomSource, comparison: Comparison): ProportionPair {
   const [lossCount, count] = sampleElement(randomSource, ODDS);
   const totalCount = lossCount + count;
   const factor = sampleInteger(randomSource, 1, 3);
@@ -40,7 +40,7 @@ function sampleNumbers(randomSource: RandomSource, comparison: Comparison): Shar
   };
 }
 
-export const oddsVersusChanceTemplate: QuestionTemplate<StrategyParameters<SharePair>> = {
+export const oddsVersusChanceTemplate: QuestionTemplate<StrategyParameters<ProportionPair>> = {
   id: 'oddsVersusChance',
   levels: [2],
   lessonId: 'odds',
@@ -51,9 +51,9 @@ export const oddsVersusChanceTemplate: QuestionTemplate<StrategyParameters<Share
   buildContent({ first, second, presentation }) {
     const lossCount = first.totalCount - first.count;
     const odds = `${lossCount} to ${first.count} against`;
-    const describeChance = ({ count, totalCount }: Share) =>
+    const describeChance = ({ count, totalCount }: Proportion) =>
       `${formatCount(count, 'chance')} in ${totalCount}`;
-    const oddsStrategy = buildShareStrategy(first, {
+    const oddsStrategy = buildProportionStrategy(first, {
       description: `odds of ${odds}`,
       label: describeChance(first),
     });
@@ -63,9 +63,9 @@ export const oddsVersusChanceTemplate: QuestionTemplate<StrategyParameters<Share
         {
           ...oddsStrategy,
           steps: [oddsStep, ...oddsStrategy.steps],
-          bars: [{ label: odds, segments: buildShareSegments(first) }],
+          bars: [{ label: odds, segments: buildProportionSegments(first) }],
         },
-        buildShareStrategy(second, {
+        buildProportionStrategy(second, {
           description: describeChance(second),
           label: describeChance(second),
         }),

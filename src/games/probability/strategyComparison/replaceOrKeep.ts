@@ -3,8 +3,12 @@ import { formatCount } from '../../../utils/numberFormat';
 import type { BarSegment } from '../../figures/bar';
 import { sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate, TemplateContext } from '../../templates';
-import type { Share } from '../parameters';
-import { buildShareStrategy, sampleSharePair, type SharePair } from './shareStrategy';
+import type { Proportion } from '../parameters';
+import {
+  buildProportionStrategy,
+  sampleProportionPair,
+  type ProportionPair,
+} from './proportionStrategy';
 import { buildStrategyContent } from './strategyContent';
 import {
   sampleStrategyParameters,
@@ -20,12 +24,16 @@ const SETTINGS = [
 ];
 
 /** `first` is after the drawn items go back, and `second` is after they stay out. */
-interface Numbers extends SharePair {
+interface Numbers extends ProportionPair {
   drawnTargetCount: number;
   drawnOtherCount: number;
 }
 
-function computeShareBeforeDraw({ second, drawnTargetCount, drawnOtherCount }: Numbers): Share {
+function computeProportionBeforeDraw({
+  second,
+  drawnTargetCount,
+  drawnOtherCount,
+}: Numbers): Proportion {
   return {
     count: second.count + drawnTargetCount,
     totalCount: second.totalCount + drawnTargetCount + drawnOtherCount,
@@ -33,7 +41,7 @@ function computeShareBeforeDraw({ second, drawnTargetCount, drawnOtherCount }: N
 }
 
 function computeMistakenDifference(numbers: Numbers): number {
-  const { count, totalCount } = computeShareBeforeDraw(numbers);
+  const { count, totalCount } = computeProportionBeforeDraw(numbers);
   return numbers.first.count * totalCount - count * numbers.first.totalCount;
 }
 
@@ -48,7 +56,7 @@ function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Com
 
   return sampleUntil(
     () => ({
-      ...sampleSharePair(randomSource, comparison, level === 3 ? 2 : 3),
+      ...sampleProportionPair(randomSource, comparison, level === 3 ? 2 : 3),
       drawnTargetCount:
         level === 3 ? sampleInteger(randomSource, 1, 2) : sampleInteger(randomSource, 3, 4),
       drawnOtherCount: level === 3 ? 0 : 1,
@@ -60,7 +68,7 @@ function sampleNumbers({ randomSource, level }: TemplateContext, comparison: Com
 /** The second container before the draw, with the drawn items hollow. */
 function buildRemovalSegments(numbers: Numbers): BarSegment[] {
   const { second, drawnTargetCount, drawnOtherCount } = numbers;
-  const { totalCount } = computeShareBeforeDraw(numbers);
+  const { totalCount } = computeProportionBeforeDraw(numbers);
   const buildSegment = (blockCount: number, variant: BarSegment['variant']) => ({
     value: blockCount / totalCount,
     variant,
@@ -85,19 +93,20 @@ export const replaceOrKeepTemplate: QuestionTemplate<StrategyParameters<Numbers>
   buildContent({ presentation, ...numbers }) {
     const { first, second, drawnTargetCount, drawnOtherCount } = numbers;
     const { container, noun, kind, otherKind } = getElement(SETTINGS, presentation.settingIndex);
-    const before = computeShareBeforeDraw(numbers);
-    const describeShare = ({ count, totalCount }: Share) => `${count} ${kind} of ${totalCount}`;
-    const replacing = buildShareStrategy(first, {
-      description: `had ${describeShare(first)}; you put yours back`,
-      label: `still ${describeShare(first)}`,
+    const before = computeProportionBeforeDraw(numbers);
+    const describeProportion = ({ count, totalCount }: Proportion) =>
+      `${count} ${kind} of ${totalCount}`;
+    const replacing = buildProportionStrategy(first, {
+      description: `had ${describeProportion(first)}; you put yours back`,
+      label: `still ${describeProportion(first)}`,
     });
-    const keeping = buildShareStrategy(second, {
-      description: `had ${describeShare(before)}; you kept yours`,
-      label: `now ${describeShare(second)}`,
+    const keeping = buildProportionStrategy(second, {
+      description: `had ${describeProportion(before)}; you kept yours`,
+      label: `now ${describeProportion(second)}`,
     });
     const removalStep = `${before.count} − ${drawnTargetCount} = ${second.count} ${kind} left, among ${before.totalCount} − ${drawnTargetCount + drawnOtherCount} = ${second.totalCount}.`;
     const removalBar = {
-      label: `had ${describeShare(before)}, less yours`,
+      label: `had ${describeProportion(before)}, less yours`,
       segments: buildRemovalSegments(numbers),
     };
     const drawn =

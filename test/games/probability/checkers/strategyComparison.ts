@@ -26,7 +26,7 @@ export function createOptionSelector(computeValue) {
   };
 }
 
-export function computeStatedShare(option) {
+export function computeStatedProportion(option) {
   const [count, totalCount] = parseIntegers(option);
   return computeChance(listTickets(count, totalCount), Boolean);
 }
@@ -57,14 +57,14 @@ function computeMeanResult(option, [successResult, failureResult]) {
 }
 
 export const promptSolvers = {
-  compareShares: createOptionSelector(computeStatedShare),
+  compareShares: createOptionSelector(computeStatedProportion),
   dieVersusPercent: createOptionSelector((option) =>
     option.includes('numbered')
       ? computeChance(parseRange(option), parseCondition(option))
       : computeTrialsChance(option),
   ),
   oddsVersusChance: createOptionSelector((option) => {
-    if (!option.endsWith('against')) return computeStatedShare(option);
+    if (!option.endsWith('against')) return computeStatedProportion(option);
     const [lossCount, winCount] = parseIntegers(option);
     return new Fraction(winCount, winCount + lossCount);
   }),

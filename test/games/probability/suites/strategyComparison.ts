@@ -5,7 +5,7 @@ import { computeMatchRatio, getTemplateSample } from '../../../support/questionS
 import { describeShortcuts } from '../../../support/shortcuts';
 import { parseIntegers } from '../checkers/outcomes';
 import {
-  computeStatedShare,
+  computeStatedProportion,
   createOptionSelector,
   parseAmounts,
   parseChances,
@@ -44,7 +44,7 @@ const MISCONCEPTIONS = {
   },
   oddsVersusChance: {
     'odds read as a chance': createOptionSelector((option) =>
-      computeStatedShare(option.replace(/(\d+) to (\d+) against/, '$2 in $1')),
+      computeStatedProportion(option.replace(/(\d+) to (\d+) against/, '$2 in $1')),
     ),
   },
   bothVersusOne: {
@@ -60,7 +60,7 @@ const MISCONCEPTIONS = {
     ),
   },
   replaceOrKeep: {
-    'the counts before the draw': createOptionSelector(computeStatedShare),
+    'the counts before the draw': createOptionSelector(computeStatedProportion),
     'always replace': createOptionSelector((option) => Number(option.includes('back'))),
     'always keep': createOptionSelector((option) => Number(option.includes('kept'))),
   },
