@@ -38,7 +38,7 @@ export function createFakeAdService(scenario: FakeAdScenario): AdService {
         await new Promise((resolve) => setTimeout(resolve, BANNER_DELAY_MS));
       return <StubBanner />;
     },
-    /** Stands in for a consent form in which the player reverses their choice. */
+    /** Simulates a consent form that inverts `canRequestAds`. */
     async showPrivacyOptions() {
       consentState = { ...consentState, canRequestAds: !consentState.canRequestAds };
     },

@@ -9,7 +9,7 @@ import { reduceSession, type SessionEvent } from '../src/session/reducer';
 import {
   selectCurrentItem,
   selectStimulus,
-  selectTimeoutMs,
+  selectTimerDeadlineMs,
   type Instant,
   type SessionState,
 } from '../src/session/state';
@@ -80,7 +80,7 @@ function answerQuestion(state: SessionState, player: SamplePlayer): SessionState
     : sampleInteger(player.randomSource, 6000, 24_000);
   const responseMs = Math.round(baseResponseMs * player.responseTimeScale);
   if (answer.kind === 'choice') {
-    return applyEvent(state, { type: 'selectChoice', choice: input }, responseMs);
+    return applyEvent(state, { type: 'submitChoice', choice: input }, responseMs);
   }
   const typedState = [...input].reduce(
     (previousState, character) =>
@@ -100,10 +100,10 @@ function playStep(state: SessionState, player: SamplePlayer): SessionState {
   const acceptsAnswer = phase.kind === 'answer' || selectStimulus(state)?.acceptsAnswer;
   if (acceptsAnswer && !selectCurrentItem(state)) return answerQuestion(state, player);
 
-  const timeoutMs = selectTimeoutMs(state);
-  return timeoutMs === null
+  const deadlineMs = selectTimerDeadlineMs(state);
+  return deadlineMs === null
     ? applyEvent(state, { type: 'ready' }, READING_TIME_MS)
-    : applyEvent(state, { type: 'timeout' }, timeoutMs - lastEventAt.monotonicMs);
+    : applyEvent(state, { type: 'timeout' }, deadlineMs - lastEventAt.monotonicMs);
 }
 
 /** Plays a session to its end through the session reducer, on a simulated clock. */

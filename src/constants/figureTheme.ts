@@ -18,7 +18,7 @@ export const FIGURE_TEXT_VARIANTS = {
   total: { fontFamily: FONT.medium, fontSize: 28, lineHeight: 38 },
 } as const;
 
-/** Each differs from the others in fill or stroke shape too, so none rests on hue alone. */
+/** Each differs from the others in fill or stroke shape too, so none depends on hue alone. */
 export const FIGURE_CELL_VARIANTS = {
   solid: { fill: 'accent', stroke: 'accent', text: 'textOnAccent', strokeWidth: 1 },
   tinted: { fill: 'accentPlate', stroke: 'accent', text: 'text', strokeWidth: 2 },

@@ -1,4 +1,4 @@
-/** An ordinary minus that stands in for `⁻`, in ems of the surrounding text. */
+/** An ordinary minus that replaces `⁻`, in ems of the surrounding text. */
 export const SUPERSCRIPT_MINUS_METRICS = {
   fontSize: 0.8,
   /** Centres the sign on the superscript digits when its line box rests on the baseline. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { readClock } from '../services/clock';
-import { selectTimeoutMs } from '../session/state';
+import { selectTimerDeadlineMs } from '../session/state';
 import type { SessionStoreState } from '../store/sessionStore';
 import { useStores } from './useStores';
 
@@ -14,9 +14,9 @@ export function useSessionTimer(): void {
 
     function scheduleTimeout({ sessionState, dispatchEvent }: SessionStoreState) {
       clearTimeout(timerId);
-      const timeoutMs = sessionState && selectTimeoutMs(sessionState);
-      if (timeoutMs === null) return;
-      const delayMs = Math.max(0, timeoutMs - readClock().monotonicMs);
+      const deadlineMs = sessionState && selectTimerDeadlineMs(sessionState);
+      if (deadlineMs === null) return;
+      const delayMs = Math.max(0, deadlineMs - readClock().monotonicMs);
       timerId = setTimeout(() => dispatchEvent({ type: 'timeout' }), delayMs);
     }
 

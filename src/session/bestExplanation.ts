@@ -1,12 +1,12 @@
 import { computeAccuracy } from '../utils/accuracy';
-import { isFullSession, MIN_OPEN_ENDED_ANSWERS } from './completion';
+import { hasRequiredAnswers, MIN_OPEN_ENDED_ANSWERS } from './completion';
 import type { Best, Session } from './records';
 
 /** Why `session` cannot set a best, whatever its score. Undefined if it can. */
 export function explainIneligibility(session: Session): string | undefined {
   if (session.mode === 'replay') return 'A replay cannot set a best.';
   if (session.mode !== 'standard') return 'Practice cannot set a best.';
-  if (isFullSession(session)) return undefined;
+  if (hasRequiredAnswers(session)) return undefined;
   return session.questionCount === null
     ? `A best needs at least ${MIN_OPEN_ENDED_ANSWERS} answers.`
     : 'A best needs the full set.';

@@ -1,9 +1,9 @@
 import { computeAccuracy } from '../utils/accuracy';
-import { isFullSession } from './completion';
+import { hasRequiredAnswers } from './completion';
 import type { Best, BestsByCondition, FinishedSession } from './records';
 
 export function canSetBest(session: FinishedSession): boolean {
-  return session.mode === 'standard' && session.score > 0 && isFullSession(session);
+  return session.mode === 'standard' && session.score > 0 && hasRequiredAnswers(session);
 }
 
 /** Equalling `previousBest` is not a new best. */

@@ -2,8 +2,11 @@ import type { FinishedSession, Session } from './records';
 
 export const MIN_OPEN_ENDED_ANSWERS = 5;
 
-/** A full set, or at least five answers where there is no fixed count. */
-export function isFullSession({ isFullSet, questionCount, answered }: Session): boolean {
+/**
+ * Required for a best, a trend point and a level suggestion: the game's stop rule is met, or a
+ * session without a fixed `questionCount` has `MIN_OPEN_ENDED_ANSWERS` answers.
+ */
+export function hasRequiredAnswers({ isFullSet, questionCount, answered }: Session): boolean {
   return isFullSet || (questionCount === null && answered >= MIN_OPEN_ENDED_ANSWERS);
 }
 

@@ -1,6 +1,6 @@
 import type { GameId } from '../constants/games';
 import { canSetBest } from './bests';
-import { isFullSession } from './completion';
+import { hasRequiredAnswers } from './completion';
 import { parseConditionKey } from './condition';
 import { computePace } from './pace';
 import type { ConditionSummaries, ConditionSummary, FinishedSession } from './records';
@@ -25,7 +25,7 @@ function addToSummary(summary: ConditionSummary, session: FinishedSession): Cond
     return { ...summary, lastPlayedAt: endedAt, lastPlayOrder: playOrder };
   }
 
-  const result = { score, answered, correct, isFullSession: isFullSession(session) };
+  const result = { score, answered, correct, isFullSession: hasRequiredAnswers(session) };
   return {
     sessionCount: summary.sessionCount + 1,
     lastStandardAt: endedAt,

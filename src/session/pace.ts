@@ -31,12 +31,12 @@ export function findPaceGainMs(
   const computeBaseline = (getValue: (pace: Pace) => number) =>
     computeMedian(earlierPaces.map(getValue));
 
-  const isAccuracyHeld =
+  const meetsBaselineAccuracy =
     computeAccuracy(session) >= computeBaseline(computeAccuracy) - ACCURACY_TOLERANCE;
   // In a memory game, a lower score means shorter questions, which are quicker to answer.
   const isMemoryGame = !hasSkills(session.gameId);
   const isEasier = isMemoryGame && session.score < computeBaseline((pace) => pace.score);
-  if (!isAccuracyHeld || isEasier) return undefined;
+  if (!meetsBaselineAccuracy || isEasier) return undefined;
 
   const baselineMs = computeBaseline((pace) => pace.timePerQuestionMs);
   const gainMs = baselineMs - computePace(session).timePerQuestionMs;

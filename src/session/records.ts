@@ -134,7 +134,11 @@ export const bestSchema = v.object({
 });
 export type Best = v.InferOutput<typeof bestSchema>;
 
-const recentResultSchema = v.object({ ...scoreTotalsEntries, isFullSession: v.boolean() });
+const recentResultSchema = v.object({
+  ...scoreTotalsEntries,
+  /** The result of `hasRequiredAnswers`. */
+  isFullSession: v.boolean(),
+});
 export type RecentResult = v.InferOutput<typeof recentResultSchema>;
 
 const paceSchema = v.object({ ...scoreTotalsEntries, timePerQuestionMs: finiteSchema });

@@ -18,7 +18,7 @@ type PlayEvent =
   | { type: 'typeCharacter'; character: string }
   | { type: 'deleteCharacter' }
   | { type: 'submit' }
-  | { type: 'selectChoice'; choice: string }
+  | { type: 'submitChoice'; choice: string }
   | { type: 'ready' }
   | { type: 'next' }
   | { type: 'timeout' };
@@ -48,9 +48,9 @@ function submitAnswer(state: SessionState, input: string): SessionState {
   return selectCurrentItem(answeredState) ? enterPhase(answeredState, { kind: 'feedback' }) : state;
 }
 
-function selectChoice(state: SessionState, choice: string): SessionState {
+function submitChoice(state: SessionState, choice: string): SessionState {
   if (selectStimulus(state)?.acceptsAnswer) {
-    // The first response stands, and the stimulus keeps its deadline.
+    // Only the first response is recorded, and `deadlineMs` does not change.
     return selectCurrentItem(state) ? state : recordAnswer(state, choice);
   }
   return submitAnswer(state, choice);
@@ -84,8 +84,8 @@ function reducePlayEvent(state: SessionState, event: PlayEvent): SessionState {
       return setInput(state, state.input.slice(0, -1));
     case 'submit':
       return submitAnswer(state, state.input);
-    case 'selectChoice':
-      return selectChoice(state, event.choice);
+    case 'submitChoice':
+      return submitChoice(state, event.choice);
     case 'ready':
       return handleReady(state);
     case 'next':

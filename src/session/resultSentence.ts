@@ -3,7 +3,7 @@ import { GAME_DEFINITIONS } from '../games/definitions';
 import { formatSeconds } from '../utils/dateFormat';
 import { formatNumber } from '../utils/numberFormat';
 import { explainMissedBest } from './bestExplanation';
-import { isFullSession } from './completion';
+import { hasRequiredAnswers } from './completion';
 import { findPaceGainMs } from './pace';
 import type { Best, Pace, Session, SessionWithItems } from './records';
 import { formatBestScore } from './sessionText';
@@ -17,7 +17,7 @@ export interface PreviousRecords {
   previousPaces: readonly Pace[];
 }
 
-/** What the score alone does not say: the game's own account, and why the score is not a best. */
+/** The game's `describeResult` sentence, then why the score is not a best. */
 export function explainScore(
   { session, items }: SessionWithItems,
   best: Best | undefined,
@@ -30,7 +30,7 @@ export function explainScore(
 }
 
 function describePaceGain(session: Session, previousPaces: readonly Pace[]): string | undefined {
-  if (session.mode !== 'standard' || !isFullSession(session)) return undefined;
+  if (session.mode !== 'standard' || !hasRequiredAnswers(session)) return undefined;
   const gainMs = findPaceGainMs(session, previousPaces);
   if (gainMs === undefined || gainMs < MIN_DISPLAYED_GAIN_MS) return undefined;
 
@@ -41,7 +41,7 @@ function describePaceGain(session: Session, previousPaces: readonly Pace[]): str
 
 function describePerfectSet(session: Session): string | undefined {
   const { answered, correct, isFullSet } = session;
-  if (!isFullSession(session) || correct < answered) return undefined;
+  if (!hasRequiredAnswers(session) || correct < answered) return undefined;
   if (answered === 1) return 'You got it right.';
   return isFullSet ? 'A perfect set.' : 'Every answer was right.';
 }
@@ -52,7 +52,7 @@ function describeDistanceToBest(session: Session, best: Best | undefined): strin
 
   const bestText = formatBestScore(best);
   const distance = session.score - best.bestScore;
-  if (!isFullSession(session)) return `Your best is ${bestText}.`;
+  if (!hasRequiredAnswers(session)) return `Your best is ${bestText}.`;
   if (distance === 0) return `That ties your best, ${bestText}.`;
   return distance > 0
     ? `${formatNumber(distance)} more than your previous best, ${bestText}.`

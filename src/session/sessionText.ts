@@ -1,7 +1,7 @@
 import { GAME_DEFINITIONS } from '../games/definitions';
 import type { Condition, ScoreTotals } from '../games/types';
 import { formatAccuracy, formatCount } from '../utils/numberFormat';
-import { isFullSession } from './completion';
+import { hasRequiredAnswers } from './completion';
 import { describeCondition, parseConditionKey } from './condition';
 import type { Best, Session, SessionMode, SessionWithItems } from './records';
 
@@ -29,16 +29,16 @@ export function formatBestAccuracy(best: Best): string {
   return formatAccuracy(getBestTotals(best));
 }
 
-/** A practice session has one question per miss, whatever its condition's question count. */
+/** A practice session has one question per target, whatever its condition's `questionCount`. */
 export function describeSessionCondition(session: Session): string {
   const { practiceTargets } = session.options;
   if (!practiceTargets) return describeCondition(session);
   return `L${session.level} · ${formatCount(practiceTargets.length, 'question')}`;
 }
 
-/** The labels that set a session apart from a full standard one. */
+/** The labels that distinguish a session from a full standard one. */
 export function listSessionLabels(session: Session): string[] {
-  const isEndedEarly = session.endedAt !== null && !isFullSession(session);
+  const isEndedEarly = session.endedAt !== null && !hasRequiredAnswers(session);
   const labels = [MODE_LABELS[session.mode], isEndedEarly ? 'Ended early' : undefined];
   return labels.filter((label) => label !== undefined);
 }

@@ -73,7 +73,7 @@ export function selectDisplayNumber(state: SessionState): number {
 }
 
 /** The `monotonicMs` at which a `timeout` event is due; null if no timer runs. */
-export function selectTimeoutMs(state: SessionState): number | null {
+export function selectTimerDeadlineMs(state: SessionState): number | null {
   const { phase, session, resumeAtMs, lastEventAt } = state;
   if (resumeAtMs !== null) return resumeAtMs;
   if (phase.kind !== 'stimulus' || phase.deadlineMs === null || isPaused(state)) return null;

@@ -23,8 +23,8 @@ const LURE_SHARES = { 1: 0, 2: 0.1, 3: 0.2, 4: 0.3 };
 
 beforeEach(() => launchStores());
 
-function selectChoice(choice, delayMs = 0) {
-  dispatchEvent('selectChoice', { choice, delayMs });
+function submitChoice(choice, delayMs = 0) {
+  dispatchEvent('submitChoice', { choice, delayMs });
 }
 
 test.each(listConditions('nback'))(
@@ -111,7 +111,7 @@ describe.each([
 
   test('the first N trials take no response', () => {
     while (selectDisplayNumber(getSessionState()) <= stepsBack) {
-      selectChoice('Match', 400);
+      submitChoice('Match', 400);
       advanceFrame();
     }
 
@@ -135,8 +135,8 @@ describe('responses', () => {
   });
 
   test('the first response in a trial stands', () => {
-    selectChoice('Match');
-    selectChoice('No match', 600);
+    submitChoice('Match');
+    submitChoice('No match', 600);
 
     expect(getSessionState().items).toMatchObject([{ givenAnswer: 'Match' }]);
   });
@@ -150,14 +150,14 @@ describe('responses', () => {
   });
 
   test('the pace stays fixed after a response', () => {
-    selectChoice('Match', 600);
+    submitChoice('Match', 600);
 
     expect(getRemainingMs()).toBe(1400);
   });
 
   test('a response during the blank answers that trial', () => {
     advanceFrame();
-    selectChoice('Match', 499);
+    submitChoice('Match', 499);
     advanceQuestion();
 
     expect(getSessionState().items).toMatchObject([{ givenAnswer: 'Match', responseMs: 2499 }]);
@@ -172,7 +172,7 @@ describe('responses', () => {
     const remainingPressCounts = { Match: hitCount, 'No match': falseAlarmCount };
     while (isUnfinished(getSessionState())) {
       if (remainingPressCounts[getSessionState().question.answer.value]-- > 0) {
-        selectChoice('Match');
+        submitChoice('Match');
       }
       advanceQuestion();
     }

@@ -3,7 +3,7 @@ import {
   isUnfinished,
   selectFrame,
   selectStimulus,
-  selectTimeoutMs,
+  selectTimerDeadlineMs,
 } from '../../src/session/state';
 import { createAppStores } from '../../src/store/appStores';
 import { getCorrectInput, getIncorrectInput } from '../support/answers';
@@ -58,8 +58,8 @@ export function dispatchEvent(type, { delayMs = 0, ...fields } = {}) {
 
 /** Null if no timer runs. */
 export function getRemainingMs() {
-  const timeoutMs = selectTimeoutMs(getSessionState());
-  return timeoutMs === null ? null : timeoutMs - performance.now();
+  const deadlineMs = selectTimerDeadlineMs(getSessionState());
+  return deadlineMs === null ? null : deadlineMs - performance.now();
 }
 
 /** Waits out the current frame, or taps Ready. */
@@ -88,7 +88,7 @@ export function dispatchAnswer(isCorrect) {
   const { answer } = getSessionState().question;
   const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
   if (answer.kind === 'choice') {
-    dispatchEvent('selectChoice', { choice: input });
+    dispatchEvent('submitChoice', { choice: input });
   } else {
     typeCharacters(input);
     dispatchEvent('submit');

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { GAME_METADATA } from '../../src/constants/games';
-import { selectStimulus, selectTimeoutMs } from '../../src/session/state';
+import { selectStimulus, selectTimerDeadlineMs } from '../../src/session/state';
 import { toSpokenMath } from '../../src/utils/speech';
 import { getCorrectInput, getIncorrectInput } from './answers';
 import { advanceClock, getAppContext, pressButton, pressControl } from './app';
@@ -48,9 +48,9 @@ export async function typeCharacters(text) {
 
 /** Waits out the current frame, or taps Ready. */
 export async function advanceFrame() {
-  const timeoutMs = selectTimeoutMs(getSessionState());
-  if (timeoutMs === null) await pressButton('Ready');
-  else await advanceClock(timeoutMs - performance.now());
+  const deadlineMs = selectTimerDeadlineMs(getSessionState());
+  if (deadlineMs === null) await pressButton('Ready');
+  else await advanceClock(deadlineMs - performance.now());
 }
 
 export async function waitUntilAnswerable() {

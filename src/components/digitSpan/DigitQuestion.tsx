@@ -17,7 +17,7 @@ function TypedDigits({ cellCount }: { cellCount: number }) {
 }
 
 /**
- * The player must not have to scroll while holding digits in mind. The field, keypad and Submit
+ * The player must not have to scroll during recall. The field, keypad and Submit
  * therefore come last, and the view stays scrolled to its end.
  */
 export function DigitQuestion({ answer }: { answer: TypedAnswerSpec }) {

@@ -14,7 +14,7 @@ const MARKER_RADIUS = SPACE.xs;
 const PLOT_INSET = SPACE.md;
 
 interface PlotProps {
-  /** Each value as a share of the axis, oldest first. */
+  /** Each value as a fraction of the axis, oldest first. */
   ratios: readonly number[];
 }
 

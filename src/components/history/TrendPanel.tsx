@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useSpokenText } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
-import { isFullSession } from '../../session/completion';
+import { hasRequiredAnswers } from '../../session/completion';
 import type { FinishedSession } from '../../session/records';
 import type { ConditionGroup } from '../../session/statistics';
 import {
@@ -83,7 +83,7 @@ interface TrendPanelProps {
 }
 
 export function TrendPanel({ group, today, children }: TrendPanelProps) {
-  const fullSessions = useMemo(() => group.sessions.filter(isFullSession), [group]);
+  const fullSessions = useMemo(() => group.sessions.filter(hasRequiredAnswers), [group]);
   return (
     <Panel style={styles.panel}>
       {children}

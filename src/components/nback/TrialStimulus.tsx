@@ -22,7 +22,7 @@ function TrialButtons({ isEnabled }: { isEnabled: boolean }) {
       isDisabled={!isEnabled}
       selectedChoice={input}
       isCorrect={isCorrect}
-      onSelect={(choice) => dispatchEvent({ type: 'selectChoice', choice })}
+      onSelect={(choice) => dispatchEvent({ type: 'submitChoice', choice })}
     />
   );
 }

@@ -22,7 +22,7 @@ export function FeedbackView() {
   const mistakeMessage = useSessionState(({ question, input }) => describeMistake(question, input));
   const lesson = useSessionState(({ session }) => findLesson(session.gameId, lessonId));
   const [isLessonOpen, setIsLessonOpen] = useState(false);
-  // The steps take the space of the table and the mistake line, as well as the reason's.
+  // The steps replace the reason, the table and the mistake line.
   const [areStepsShown, setAreStepsShown] = useState(false);
 
   useVerdictSignals(item.isCorrect, item.correctAnswer, [mistakeMessage, item.explanation]);

@@ -33,7 +33,7 @@ function SessionProgressBar() {
   return <ProgressBar label="Progress" progress={ratio} valueText={spokenText} />;
 }
 
-/** At large text there is room for the label or the icon, and the label is the clearer. */
+/** At large text the label and the icon do not both fit, so the icon is omitted. */
 function HeaderButton({
   label,
   icon,

@@ -20,7 +20,7 @@ export function SessionOverline(
   props: Pick<ThemedTextProps, 'isCentered' | 'maxFontSizeMultiplier'>,
 ) {
   const { isLargeText } = useTheme();
-  // At large text only the mode is shown, which leaves the room to the prompt.
+  // At large text only the mode is shown, so that the prompt gets more height.
   const text = useSessionState((state) =>
     isLargeText ? MODE_LABELS[state.session.mode] : selectOverlineText(state),
   );

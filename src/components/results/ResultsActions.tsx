@@ -26,7 +26,7 @@ export function ResultsActions({ record, onOpenAnswers }: ResultsActionsProps) {
   const { notation } = useTheme();
   const startSession = useStartSession();
   const suggestedLevel = useSuggestedLevel(session);
-  // After practice or a replay, the suggestion would rest on older sessions.
+  // After practice or a replay, the suggestion would be based on older sessions.
   const hasSuggestion = suggestedLevel !== undefined && session.mode === 'standard';
   const rowButtonProps = { variant: 'secondary', isSmall: true, style: styles.rowButton } as const;
 

@@ -24,7 +24,7 @@ interface SessionSummaryProps {
   children?: ReactNode;
 }
 
-/** The figures that Results and Session detail share. */
+/** The part that is common to Results and Session detail. */
 export function SessionSummary({
   title,
   record,

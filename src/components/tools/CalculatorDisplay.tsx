@@ -22,7 +22,7 @@ function buildExpressionProps(text: string) {
   } as const;
 }
 
-/** At large text, a result replaces its expression, which leaves room for the formula above. */
+/** At large text, a result replaces its expression, so that the formula above stays visible. */
 export function CalculatorDisplay() {
   const { isCompact, isLargeText } = useTheme();
   const calculator = useCalculatorStore((state) => state.calculator);

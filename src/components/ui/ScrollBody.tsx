@@ -11,7 +11,7 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   children: ReactNode;
   /** The screen's actions, pinned to the bottom. */
   footer?: ReactNode;
-  /** A tall footer scrolls with the content where pinning it would leave too little room. */
+  /** A tall footer scrolls with the content unless the theme's `canPinTallFooter` is true. */
   isFooterTall?: boolean;
   /** Called when the viewport or the content is laid out with a new size. */
   onResize?(newHeight: { viewportHeight: number } | { contentHeight: number }): void;

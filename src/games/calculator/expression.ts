@@ -3,7 +3,7 @@ import { formatNumber, formatPower } from '../../utils/numberFormat';
 // An expression is a string of keys, such as `7×(2^3−1)`. `appendKey` keeps it a prefix of a valid
 // expression, in which an operand has at most one `!` or power, and an exponent has 1 to 3 digits.
 
-/** Stands for the previous result, which is exact even where its text is rounded. */
+/** The token of the previous result, which is exact even where its text is rounded. */
 export const CARRIED_RESULT = 'R';
 
 const TOKEN_PATTERN = /\^\d*|[\d.]+|./g;

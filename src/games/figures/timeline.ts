@@ -2,7 +2,7 @@ import type { BaseFigure } from './base';
 
 /**
  * `reference` is an event that the answer is worked out from, `excluded` one that does not count,
- * and `summary` stands for events that the figure does not name.
+ * and `summary` represents the events that the figure does not name.
  */
 export type TimelineRole = 'answer' | 'reference' | 'excluded' | 'summary';
 

@@ -18,7 +18,7 @@ export function computeDividend({ divisor, digit, exponent }: Quotient): number 
   return shiftDigits(divisor * digit, exponent);
 }
 
-/** Grows the divisor to the dividend, by the quotient's digit and then by its power of ten. */
+/** Multiplies the divisor up to the dividend, by the quotient's digit and then by its power of ten. */
 function buildQuotientChart(quotient: Quotient): PlaceValueFigure {
   const { divisor, digit, exponent } = quotient;
   const rows = [

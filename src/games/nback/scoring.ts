@@ -7,7 +7,7 @@ import { describeOutcomes, formatMatchCount } from './resultText';
 import { getTargetCount } from './sequence';
 
 // Never responding is correct in about two trials of three, so accuracy says little; the score as a
-// share of the target count rates a result.
+// fraction of the target count rates a result.
 const HIGH_SCORE_RATIO = 0.8;
 const LOW_SCORE_RATIO = 0.4;
 

@@ -20,7 +20,7 @@ import { PRIORITIES } from './priorities';
 import type { EventList, Plan } from './types';
 
 interface PlanRules {
-  /** Each entry is one way to share the events among the days. */
+  /** Each entry is one way to distribute the events among the days. */
   daySizes: readonly (readonly number[])[];
   moveCount: number;
   stepMinutes: number;

@@ -21,7 +21,7 @@ const TYPES_BY_INDEX: readonly (readonly PlanTypeId[])[] = [
   ['change'],
 ];
 
-/** These fit nearly every plan, so they would crowd out the others if they were not tried last. */
+/** These fit nearly every plan, so the others would rarely be drawn unless these were tried last. */
 const FALLBACK_TEMPLATE_IDS = [
   'eventPriority',
   'comparePriority',
@@ -31,10 +31,10 @@ const FALLBACK_TEMPLATE_IDS = [
 ];
 
 /**
- * Keeps something hidden for each later question: a priority for the third, and for each change
+ * True if a fact stays hidden for each later question: a priority for the third, and for each change
  * question the original start of a moved event or the start of a fixed one.
  */
-function leavesEnoughHidden(
+function hasEnoughHiddenFacts(
   { parameters: { plan }, disclosure }: RoundQuestion,
   index: number,
 ): boolean {
@@ -49,7 +49,7 @@ function leavesEnoughHidden(
   );
 }
 
-/** Lower values are tried first. A template that only one level offers gives it its character. */
+/** Lower values are tried first. A template that only one level offers has precedence. */
 function getPrecedence({ template }: TypedTemplate): number {
   if (template.levels.length === 1) return 0;
   return FALLBACK_TEMPLATE_IDS.includes(template.id) ? 2 : 1;
@@ -70,7 +70,7 @@ function generateRound({ seed, level, options }: QuestionContext, planIndex: num
     );
   }
 
-  const rules = { listCandidates, isAllowed: leavesEnoughHidden };
+  const rules = { listCandidates, isAllowed: hasEnoughHiddenFacts };
   return sampleUntil(
     () => sampleRound({ randomSource, level, options }, rules),
     ({ length }) => length === QUESTIONS_PER_PLAN,

@@ -5,7 +5,7 @@ import { sampleElement } from '../random';
 import { getTimestamp, listUnusedTimes } from './calendar';
 import type { EventList, EventPair, PlanContext, ScheduledEvent } from './types';
 
-/** Of an event's possible starts, the share that must give another answer. */
+/** Of an event's possible starts, the fraction that must give another answer. */
 export const MIN_ALTERNATIVE_RATIO = 1 / 3;
 
 /** False for a disclosed start, and for one that is not in the original plan, such as a new start. */

@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 
 import {
   buildPercentStep,
-  hasFriendlyPercent,
+  hasMentalPercent,
 } from '../../../src/games/probability/exactChance/percentSteps';
 import { createRange } from '../../../src/utils/arrays';
 
@@ -41,6 +41,6 @@ test.each([
   [9, 36, true],
   [5, 36, false],
   [91, 216, false],
-])('hasFriendlyPercent of %i out of %i is %s', (count, totalCount, expected) => {
-  expect(hasFriendlyPercent({ count, totalCount })).toBe(expected);
+])('hasMentalPercent of %i out of %i is %s', (count, totalCount, expected) => {
+  expect(hasMentalPercent({ count, totalCount })).toBe(expected);
 });

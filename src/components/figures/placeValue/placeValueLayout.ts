@@ -53,7 +53,7 @@ function positionCells(row: PlaceValueRow, columns: ColumnLayout, y: number): Ce
   });
 }
 
-/** The labels straddle the arrow if it is long enough, and otherwise lie beside it. */
+/** The labels are centred on the arrow if it is long enough, and are otherwise beside it. */
 function positionArrow(
   { operationLabel, distanceLabel }: NonNullable<PlaceValueRow['shift']>,
   { startX, endX, y, maxX }: Record<'startX' | 'endX' | 'y' | 'maxX', number>,

@@ -11,7 +11,7 @@ import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../la
 type Label = ComponentProps<typeof FigureLabel>;
 
 const LINE_HEIGHT = getLabelHeight();
-// The padding leaves room for the raised minus of a negative exponent.
+// The padding reserves height for the raised minus of a negative exponent.
 const TITLE_HEIGHT = LINE_HEIGHT + SPACE.xs;
 const POINT_LABEL_HEIGHT = TITLE_HEIGHT + getLabelHeight('value');
 const ARC_HEIGHT = SPACE.xl;

@@ -3,7 +3,7 @@ import { estimateMaxLabelWidth } from '../labelMetrics';
 const TIME_PATTERN = /\d+:\d\d(\s[AP]M)?/g;
 const WIDEST_TIME = '10:00 AM';
 
-/** The widest of `texts`, with room for each time in 12-hour notation. */
+/** The maximum width of `texts`, with each time measured in 12-hour notation. */
 export function estimateColumnWidth(texts: readonly (string | undefined)[]): number {
   return estimateMaxLabelWidth(texts.map((text = '') => text.replace(TIME_PATTERN, WIDEST_TIME)));
 }

@@ -17,7 +17,7 @@ export function QuestionView() {
       footer={
         <ChoiceButtons
           choices={answer.choices}
-          onSelect={(choice) => dispatchEvent({ type: 'selectChoice', choice })}
+          onSelect={(choice) => dispatchEvent({ type: 'submitChoice', choice })}
         />
       }
     >

@@ -35,7 +35,7 @@ interface SelfPacedStimulusProps {
   children: ReactNode;
 }
 
-/** Ready cannot be undone, so its button scrolls on until all of the stimulus has been in view. */
+/** Ready cannot be undone, so the button scrolls instead until all of the stimulus has been in view. */
 function StimulusBody({ stimulus, children }: SelfPacedStimulusProps) {
   const dispatchEvent = useDispatchEvent();
   const isWaiting = useSessionState((state) => selectFrame(state)?.durationMs === null);

@@ -3,7 +3,7 @@ import { sampleInteger, shuffleElements } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { formatInScale, formatValue } from '../notation';
 import { BILLION, getScaleWord, MILLION, SCALE_STEP } from '../scales';
-import { buildLargestContent, sampleContenders } from './ordering';
+import { buildLargestContent, sampleCloseValues } from './ordering';
 
 const NO_SCALE = 0;
 
@@ -20,7 +20,7 @@ export const largestMixedTemplate: QuestionTemplate<{
     const exponent = level === 1 ? MILLION + 1 : sampleInteger(randomSource, MILLION, BILLION - 1);
     const scale = exponent === BILLION - 1 ? BILLION : MILLION;
     return {
-      values: sampleContenders(randomSource, exponent, level === 1 ? 1 : 2),
+      values: sampleCloseValues(randomSource, exponent, level === 1 ? 1 : 2),
       presentation: {
         scales: shuffleElements(randomSource, [NO_SCALE, scale - SCALE_STEP, scale]),
       },

@@ -3,7 +3,7 @@ import { sampleInteger, shuffleElements } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { getLeadingExponent } from '../decimals';
 import { formatAsScientific } from '../notation';
-import { buildLargestContent, sampleContenders } from './ordering';
+import { buildLargestContent, sampleCloseValues } from './ordering';
 
 // These are 2 apart, so the order of the written exponents is independent of the values.
 const EXPONENT_OFFSETS = [-2, 0, 2];
@@ -20,7 +20,7 @@ export const largestScientificTemplate: QuestionTemplate<{
     const exponent =
       level === 3 ? sampleInteger(randomSource, 5, 10) : sampleInteger(randomSource, -4, -3);
     return {
-      values: sampleContenders(randomSource, exponent, 2),
+      values: sampleCloseValues(randomSource, exponent, 2),
       presentation: { offsets: shuffleElements(randomSource, EXPONENT_OFFSETS) },
     };
   },

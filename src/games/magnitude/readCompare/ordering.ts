@@ -11,7 +11,7 @@ const CONTENDER_COUNT = 3;
  * Draws values within a factor of 10 of each other. The largest leads at `exponent`, and is
  * equally likely to have any index and any of the leading digits.
  */
-export function sampleContenders(
+export function sampleCloseValues(
   randomSource: RandomSource,
   exponent: number,
   digitCount: 1 | 2,

@@ -48,7 +48,7 @@ export function createSegments(
   [startRate, endRate]: RateRange,
   variant: BarSegment['variant'],
 ): BarSegment[] {
-  // Only a currency sign, and only in a wide block, leaves room for the digits.
+  // The only unit that fits beside the digits is a currency sign, in a wide block.
   const labelUnit = unit === '$' && blockRate > 10 ? unit : undefined;
   const createSegment = (segmentRate: number, segmentBlockRate: number) => ({
     value: computePart(segmentRate, base),

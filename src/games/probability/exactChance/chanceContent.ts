@@ -3,7 +3,7 @@ import type { TemplateContent, TemplateContext } from '../../templates';
 import type { ProbabilityFormat } from '../../types';
 import { toChance } from '../chances';
 import type { Proportion } from '../parameters';
-import { buildPercentStep, hasFriendlyPercent } from './percentSteps';
+import { buildPercentStep, hasMentalPercent } from './percentSteps';
 
 export type ChanceParameters<Numbers> = Numbers & {
   presentation: { settingIndex: number; format: ProbabilityFormat };
@@ -29,7 +29,7 @@ export function sampleChanceParameters<Numbers>(
     const { correct, mistaken } = computeChances(candidate);
     const isMistakeWrong =
       correct.count * mistaken.totalCount !== mistaken.count * correct.totalCount;
-    return isMistakeWrong && (format !== 'percent' || hasFriendlyPercent(correct));
+    return isMistakeWrong && (format !== 'percent' || hasMentalPercent(correct));
   });
   return {
     ...numbers,

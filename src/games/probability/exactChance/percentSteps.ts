@@ -8,7 +8,7 @@ import type { Proportion } from '../parameters';
 const FRIENDLY_DENOMINATORS = [7, 9, 11, 12, 16, 1000];
 
 /** True if `proportion` can be turned into a percentage mentally. */
-export function hasFriendlyPercent({ count, totalCount }: Proportion): boolean {
+export function hasMentalPercent({ count, totalCount }: Proportion): boolean {
   return FRIENDLY_DENOMINATORS.some((denominator) => (count * denominator) % totalCount === 0);
 }
 
@@ -34,7 +34,7 @@ export function buildPercentStep(chance: Fraction): string {
     const factor = 100 / denominator;
     return `Multiply top and bottom by ${factor}: ${fraction} = ${numerator * factor}/100 = ${formatPercent(chance)}.`;
   }
-  if (!hasFriendlyPercent({ count: numerator, totalCount: denominator })) {
+  if (!hasMentalPercent({ count: numerator, totalCount: denominator })) {
     return `${fraction} is easiest to leave as a fraction. It is about ${formatPercent(chance)}.`;
   }
   const isOnePartShort = numerator === denominator - 1;

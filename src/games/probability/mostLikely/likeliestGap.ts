@@ -16,7 +16,7 @@ interface Case {
   ranges: readonly Range[];
 }
 
-// Few choices of ranges defeat every shortcut, so they are listed: no index and no rank by width
+// Few sets of ranges have no shortcut, so they are listed: no index and no rank by width
 // is right much more often than a guess.
 // prettier-ignore
 const CASES: readonly Case[] = [

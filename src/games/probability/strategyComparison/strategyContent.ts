@@ -26,7 +26,7 @@ interface StrategyText {
   mistake: { difference: number; message: string };
 }
 
-function selectChoice(difference: number): (typeof CHOICES)[number] {
+function getChoiceForDifference(difference: number): (typeof CHOICES)[number] {
   if (difference === 0) return 'Equal';
   return difference > 0 ? 'A' : 'B';
 }
@@ -52,7 +52,7 @@ export function buildStrategyContent(
   { question, principle, mistake }: StrategyText,
 ): TemplateContent {
   const [strategyA, strategyB] = isSwapped ? [second, first] : [first, second];
-  const choice = selectChoice(strategyA.value.compare(strategyB.value));
+  const choice = getChoiceForDifference(strategyA.value.compare(strategyB.value));
   const [better, worse] = choice === 'A' ? [strategyA, strategyB] : [strategyB, strategyA];
   return {
     prompt: `${question}\nA: ${strategyA.description}\nB: ${strategyB.description}`,
@@ -74,7 +74,7 @@ export function buildStrategyContent(
       description: `Bars to one scale compare A at ${strategyA.valueText} with B at ${strategyB.valueText}.`,
     },
     mistake: {
-      value: selectChoice(isSwapped ? -mistake.difference : mistake.difference),
+      value: getChoiceForDifference(isSwapped ? -mistake.difference : mistake.difference),
       message: mistake.message,
     },
   };
