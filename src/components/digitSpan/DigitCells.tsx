@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { NO_BREAK_SPACE } from '../../utils/numberFormat';
 import { toSpokenDigits } from '../../utils/speech';
-import { useThemedTextProps } from '../ui/ThemedText';
+import { ThemedText } from '../ui/ThemedText';
 import { balanceColumns } from './alignmentLayout';
 
 const CELL_GAP = SPACE.sm;
@@ -28,24 +28,27 @@ const DigitCell = memo(function DigitCell({ digit, isNext, width }: DigitCellPro
     : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
   const isLarge = width >= SIZE.largeDigitCellMinWidth;
   const smallVariant = isLargeText ? 'prompt' : 'title';
-  const textProps = useThemedTextProps({
-    variant: isLarge ? 'score' : smallVariant,
-    // A large digit exceeds the largest scaled size of a small one.
-    allowFontScaling: !isLarge,
-    isCentered: true,
-    isTabular: true,
-    maxFontSizeMultiplier: FONT_SCALE_LIMIT.timed,
-    style: [
-      styles.cell,
-      isCompact && styles.shortCell,
-      isNext && styles.nextCell,
-      colorStyle,
-      { width },
-    ],
-  });
 
-  // A no-break space gives an empty cell the line height of a digit.
-  return <Text {...textProps}>{digit || NO_BREAK_SPACE}</Text>;
+  return (
+    <ThemedText
+      variant={isLarge ? 'score' : smallVariant}
+      // A large digit exceeds the largest scaled size of a small one.
+      allowFontScaling={!isLarge}
+      isCentered
+      isTabular
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT.timed}
+      style={[
+        styles.cell,
+        isCompact && styles.shortCell,
+        isNext && styles.nextCell,
+        colorStyle,
+        { width },
+      ]}
+    >
+      {/* A no-break space gives an empty cell the line height of a digit. */}
+      {digit || NO_BREAK_SPACE}
+    </ThemedText>
+  );
 });
 
 /** Cells are large if they fit in `maxRowCount` rows. */

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Bar, type BarPropTypes } from 'react-native-progress';
 
@@ -23,20 +22,10 @@ export function ProgressBar({
   ...barProps
 }: ProgressBarProps) {
   const { colors, isHighContrast, isReducedMotion } = useTheme();
-  // Measured here, so that a remounted bar draws at once instead of waiting for its own layout.
-  const [width, setWidth] = useState<number | null>(null);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuetext={valueText}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View accessible role="progressbar" aria-label={label} aria-valuetext={valueText}>
       <Bar
-        // Without animation, updating `progress` takes two commits and mounting takes one.
-        key={isReducedMotion ? barProps.progress : undefined}
-        width={width}
+        width={null}
         height={height}
         borderRadius={height}
         borderWidth={isHighContrast ? BORDER_WIDTH.hairline : 0}

@@ -20,8 +20,7 @@ export interface ThemedTextProps extends TextProps {
   textKind?: TextKind;
 }
 
-/** Text that changes on a key press passes these to `Text`, to render one component fewer. */
-export function useThemedTextProps({
+export const ThemedText = memo(function ThemedText({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -33,7 +32,7 @@ export function useThemedTextProps({
   ...textProps
 }: ThemedTextProps) {
   const { colors, notation } = useTheme();
-  return {
+  const themedProps = {
     // Headings receive the screen reader's focus, which Android gives only to an accessible view.
     accessible: textProps.role === 'heading' ? true : undefined,
     maxFontSizeMultiplier: FONT_SCALE_LIMIT.default,
@@ -49,11 +48,7 @@ export function useThemedTextProps({
     'aria-label': label && toSpokenLabel(label, notation),
     ...textProps,
   };
-}
-
-export const ThemedText = memo(function ThemedText(props: ThemedTextProps) {
-  const textProps = useThemedTextProps(props);
-  return <Text {...textProps}>{raiseMinusSigns(textProps)}</Text>;
+  return <Text {...themedProps}>{raiseMinusSigns(themedProps)}</Text>;
 });
 
 const styles = StyleSheet.create({

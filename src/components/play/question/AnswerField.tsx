@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../../constants/theme';
 import { getUnitAffixes } from '../../../games/answerFormat';
@@ -7,7 +7,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { SessionState } from '../../../session/state';
 import { formatNumber, NO_BREAK_SPACE } from '../../../utils/numberFormat';
 import { toSpokenInput, toSpokenMath } from '../../../utils/speech';
-import { ThemedText, useThemedTextProps } from '../../ui/ThemedText';
+import { ThemedText } from '../../ui/ThemedText';
 
 // Each part selects its own text, so that a key press renders only the part that changes.
 
@@ -18,33 +18,35 @@ function selectInputText({ question, input }: SessionState): string {
 function InputText({ isActive }: { isActive: boolean }) {
   const { isCompact } = useTheme();
   const text = useSessionState(selectInputText);
-  const textProps = useThemedTextProps({
-    variant: isCompact ? 'prompt' : 'title',
-    isTabular: true,
-    textKind: 'numeric',
-    'aria-label': `Your answer: ${toSpokenInput(text) || 'empty'}`,
-    // A no-break space gives the empty field its line height.
-    children: text || NO_BREAK_SPACE,
-  });
   if (text === '' && !isActive)
     return (
       <ThemedText color="textSecondary" style={styles.placeholder}>
         Tap to enter your answer
       </ThemedText>
     );
-  return <Text {...textProps} />;
+  return (
+    <ThemedText
+      variant={isCompact ? 'prompt' : 'title'}
+      isTabular
+      textKind="numeric"
+      aria-label={`Your answer: ${toSpokenInput(text) || 'empty'}`}
+    >
+      {/* A no-break space gives the empty field its line height. */}
+      {text || NO_BREAK_SPACE}
+    </ThemedText>
+  );
 }
 
 function UnitText({ side }: { side: 'prefix' | 'suffix' }) {
   const text = useSessionState(({ question, input }) =>
     getUnitAffixes(question, input)[side].trim(),
   );
-  const textProps = useThemedTextProps({
-    variant: 'heading',
-    color: 'textSecondary',
-    'aria-label': toSpokenMath(text),
-  });
-  return text === '' ? null : <Text {...textProps}>{text}</Text>;
+  if (text === '') return null;
+  return (
+    <ThemedText variant="heading" color="textSecondary" aria-label={toSpokenMath(text)}>
+      {text}
+    </ThemedText>
+  );
 }
 
 export function AnswerField({ isActive }: { isActive: boolean }) {
