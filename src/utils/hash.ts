@@ -4,6 +4,8 @@ const FNV_PRIME = 0x01000193;
 /** 32-bit FNV-1a, as a signed integer. */
 export function hashText(text: string): number {
   let hash = FNV_OFFSET_BASIS;
-  for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME);
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  }
   return hash;
 }
