@@ -50,10 +50,6 @@ function FigureGallery({ entries }: { entries: readonly GalleryEntry[] }) {
   );
 }
 
-export function hasGalleryEntries(): boolean {
-  return sessionStorage.getItem(GALLERY_ENTRIES_KEY) !== null;
-}
-
 export function registerFigureGallery(services: AppServices): void {
   const entries = JSON.parse(sessionStorage.getItem(GALLERY_ENTRIES_KEY) ?? '[]') as GalleryEntry[];
   registerRootComponent(() => (

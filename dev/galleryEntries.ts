@@ -11,3 +11,7 @@ export interface GalleryEntry {
   width: number;
   content: QuestionContent;
 }
+
+export function hasGalleryEntries(): boolean {
+  return sessionStorage.getItem(GALLERY_ENTRIES_KEY) !== null;
+}

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { registerApp } from '../src/registerApp';
 import { deviceServices } from '../src/services/deviceServices';
 import { BANNER_SCENARIOS, CONSENT_SCENARIOS, createFakeAdService } from './fakeAdService';
-import { hasGalleryEntries, registerFigureGallery } from './figureGallery';
+import { hasGalleryEntries } from './galleryEntries';
 import { previewAccessibilityService } from './previewAccessibilityService';
 import { previewRegionService } from './previewRegionService';
 import { createSampleStorage } from './sampleStorage';
@@ -29,5 +29,11 @@ const services = {
   }),
 };
 
-if (isPreview && hasGalleryEntries()) registerFigureGallery(services);
-else registerApp(services);
+if (isPreview && hasGalleryEntries()) {
+  // A static import would evaluate the figure code before Home, which the release does not.
+  void import('./figureGallery').then(({ registerFigureGallery }) =>
+    registerFigureGallery(services),
+  );
+} else {
+  registerApp(services);
+}
