@@ -22,10 +22,20 @@ function createCacheDirectory(): string {
 }
 
 /** Exports the dev/ entry point for the web. */
-export function exportPreview(outputDirectory: string): void {
+export function exportPreview(outputDirectory: string, extraArguments: string[] = []): void {
   execFileSync(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--max-workers', '2', '--output-dir', outputDirectory],
+    [
+      'expo',
+      'export',
+      '--platform',
+      'web',
+      '--max-workers',
+      '2',
+      '--output-dir',
+      outputDirectory,
+      ...extraArguments,
+    ],
     {
       cwd: path.join(ROOT_DIRECTORY, 'dev'),
       stdio: ['ignore', 'ignore', 'inherit'],
