@@ -17,6 +17,7 @@ export function PlaceValueDrawing({ figure, width }: DrawingProps<PlaceValueFigu
         {layout.cells.map((cell, index) => (
           <FigureCell key={index} {...cell} />
         ))}
+        <FigurePath data={layout.bracketPath} />
         {layout.arrows.map(({ shaftPath, tipX, tipY }, index) => (
           <FigurePath
             key={index}

@@ -15,7 +15,8 @@ export interface ColumnLayout {
   cellsEndX: number;
   /** Includes the part of the last heading that is wider than its group. */
   width: number;
-  headings: { text: string; x: number }[];
+  /** `x` is the centre of the text; `startX` and `endX` are the edges of its group. */
+  headings: { text: string; x: number; startX: number; endX: number }[];
   getCenterX(exponent: number): number;
 }
 
@@ -39,10 +40,11 @@ function positionColumns(figure: PlaceValueFigure, cellWidth: number): ColumnLay
   let headingsEndX = -Infinity;
   const headings = groups.map(({ label, maxExponent, minExponent }) => {
     const halfWidth = estimateLabelWidth(label, 'note') / 2;
-    const centerX = (getCenterX(maxExponent) + getCenterX(minExponent)) / 2;
-    const x = Math.max(centerX, halfWidth, headingsEndX + halfWidth);
+    const startX = getCenterX(maxExponent) - cellWidth / 2;
+    const endX = getCenterX(minExponent) + cellWidth / 2;
+    const x = Math.max((startX + endX) / 2, halfWidth, headingsEndX + halfWidth);
     headingsEndX = x + halfWidth;
-    return { text: label, x };
+    return { text: label, x, startX, endX };
   });
   const cellsEndX = getCenterX(Math.min(...exponents)) + cellWidth / 2;
   return {

@@ -3,17 +3,18 @@ import type { ComponentProps } from 'react';
 import { FIGURE_SIZE } from '../../../constants/figureTheme';
 import { SPACE } from '../../../constants/theme';
 import type { PlaceValueFigure, PlaceValueRow } from '../../../games/figures/placeValue';
+import { getElement } from '../../../utils/arrays';
 import type { CellVariant, FigureCell } from '../FigureCell';
 import type { FigureLabel } from '../FigureLabel';
-import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
+import { estimateLabelWidth, getLabelHeight } from '../labelMetrics';
+import { ARROW_HEIGHT, HEADING_HEIGHT, positionArrow, positionHeadings } from './annotationLayout';
 import { computeColumnLayout, type ColumnLayout } from './columnLayout';
 
 type Cell = ComponentProps<typeof FigureCell>;
 type Label = ComponentProps<typeof FigureLabel>;
 
-const LINE_HEIGHT = getLabelHeight();
-const ROW_HEIGHT = FIGURE_SIZE.cell;
-const ARROW_HEIGHT = 2 * LINE_HEIGHT + SPACE.md;
+// The padding reserves height for the raised minus of a negative exponent.
+const ROW_LABEL_HEIGHT = getLabelHeight() + SPACE.xs;
 
 /** The digits of a plain decimal, each with the exponent of its column. */
 function listDigits(value: string) {
@@ -37,41 +38,38 @@ function getDigitVariant(row: PlaceValueRow, exponent: number): CellVariant {
   return exponent >= minExponent && exponent <= maxExponent ? 'solid' : 'tinted';
 }
 
-function positionCells(row: PlaceValueRow, columns: ColumnLayout, y: number): Cell[] {
+function positionCells(
+  row: PlaceValueRow,
+  columns: ColumnLayout,
+  y: number,
+  height: number,
+): Cell[] {
   const digits = listDigits(row.value);
+  const isSmall = columns.cellWidth < FIGURE_SIZE.cellSmall || height < FIGURE_SIZE.cell;
   return columns.exponents.map((exponent) => {
     const label = digits.find((digit) => digit.exponent === exponent)?.text;
     return {
       x: columns.getCenterX(exponent) - columns.cellWidth / 2,
       y,
       width: columns.cellWidth,
-      height: ROW_HEIGHT,
+      height,
       variant: label === undefined ? 'muted' : getDigitVariant(row, exponent),
       label,
-      labelVariant: columns.cellWidth < FIGURE_SIZE.cellSmall ? 'value' : 'digit',
+      labelVariant: isSmall ? 'value' : 'digit',
     };
   });
 }
 
-/** The labels are centred on the arrow if it is long enough, and are otherwise beside it. */
-function positionArrow(
-  { operationLabel, distanceLabel }: NonNullable<PlaceValueRow['shift']>,
-  { startX, endX, y, maxX }: Record<'startX' | 'endX' | 'y' | 'maxX', number>,
+/** A row's label starts above its first digit, or as near to it as keeps the label in view. */
+function computeLabelX(
+  { value, label = '' }: PlaceValueRow,
+  columns: ColumnLayout,
+  availableWidth: number,
 ) {
-  const middleY = y + ARROW_HEIGHT / 2;
-  const endY = y + ARROW_HEIGHT - SPACE.xs;
-  const halfWidth = estimateMaxLabelWidth([operationLabel, distanceLabel]) / 2 + SPACE.sm;
-  const rightX = Math.max(startX, endX) + halfWidth;
-  const leftX = Math.min(startX, endX) - halfWidth;
-  const besideX = rightX + halfWidth > maxX && leftX >= halfWidth ? leftX : rightX;
-  const x = Math.abs(endX - startX) >= 2 * halfWidth ? (startX + endX) / 2 : besideX;
-  const offsetY = (LINE_HEIGHT + SPACE.xs) / 2;
-  const labels: Label[] = [
-    { x, y: middleY - offsetY, color: 'accent', children: operationLabel },
-    { x, y: middleY + offsetY, color: 'textSecondary', variant: 'note', children: distanceLabel },
-  ];
-  const shaftPath = `M${startX} ${y + SPACE.xs}V${middleY}H${endX}V${endY}`;
-  return { labels, shaftPath, tipX: endX, tipY: endY, labelsEndX: x + halfWidth };
+  const digitX =
+    columns.getCenterX(getElement(listDigits(value), 0).exponent) - columns.cellWidth / 2;
+  const maxX = Math.min(columns.cellsEndX, availableWidth) - estimateLabelWidth(label);
+  return Math.max(0, Math.min(digitX, maxX));
 }
 
 export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth: number) {
@@ -82,19 +80,15 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
   const getGapX = (exponent: number) =>
     (columns.getCenterX(exponent) + columns.getCenterX(exponent - 1)) / 2;
 
-  const visibleEndX = Math.min(columns.cellsEndX, availableWidth);
+  const rowHeight = rows.every(({ label }) => label) ? FIGURE_SIZE.cellSmall : FIGURE_SIZE.cell;
+  // Directly under the headings, the first row's label would read as part of one.
+  const areHeadingsBelow = getElement(rows, 0).label !== undefined;
   const cells: Cell[] = [];
-  const labels = columns.headings.map(({ text, x }): Label => ({
-    x,
-    y: LINE_HEIGHT / 2,
-    variant: 'note',
-    color: 'textSecondary',
-    children: text,
-  }));
+  const labels: Label[] = [];
   const arrows = [];
   let roundingPath = '';
   let { width } = columns;
-  let y: number = LINE_HEIGHT;
+  let y = areHeadingsBelow ? 0 : HEADING_HEIGHT;
 
   for (const [index, row] of rows.entries()) {
     const previousRow = rows[index - 1];
@@ -110,28 +104,39 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
       arrows.push(arrow);
       width = Math.max(width, arrow.labelsEndX);
     }
-    y += row.shift ? ARROW_HEIGHT : SPACE.xs;
+    if (previousRow) y += row.shift ? ARROW_HEIGHT : SPACE.sm;
     if (row.label !== undefined) {
       const color = row.isEmphasized ? 'accent' : 'text';
-      const x = Math.max(visibleEndX, estimateLabelWidth(row.label));
-      labels.push({ x, y: y + LINE_HEIGHT / 2, anchor: 'end', color, children: row.label });
-      width = Math.max(width, x);
-      y += LINE_HEIGHT;
+      const x = computeLabelX(row, columns, availableWidth);
+      labels.push({ x, y: y + ROW_LABEL_HEIGHT / 2, anchor: 'start', color, children: row.label });
+      width = Math.max(width, x + estimateLabelWidth(row.label));
+      y += ROW_LABEL_HEIGHT;
     }
-    cells.push(...positionCells(row, columns, y));
+    cells.push(...positionCells(row, columns, y, rowHeight));
     if (row.value.includes('.')) {
       labels.push({
         x: getGapX(0),
-        y: y + ROW_HEIGHT / 2,
+        y: y + rowHeight / 2,
         variant: 'digit',
         textKind: 'numeric',
         children: '.',
       });
     }
     if (roundingExponent !== undefined) {
-      roundingPath += `M${getGapX(roundingExponent)} ${y}v${ROW_HEIGHT}`;
+      roundingPath += `M${getGapX(roundingExponent)} ${y}v${rowHeight}`;
     }
-    y += ROW_HEIGHT;
+    y += rowHeight;
   }
-  return { width, height: y + SPACE.xs, cells, labels, arrows, roundingPath };
+  const headings = areHeadingsBelow
+    ? positionHeadings(columns, y, 'below')
+    : positionHeadings(columns, HEADING_HEIGHT, 'above');
+  return {
+    width,
+    height: y + (areHeadingsBelow ? HEADING_HEIGHT : SPACE.xs),
+    cells,
+    labels: [...headings.labels, ...labels],
+    arrows,
+    bracketPath: headings.bracketPath,
+    roundingPath,
+  };
 }
