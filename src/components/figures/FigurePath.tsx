@@ -7,10 +7,11 @@ import { useTheme } from '../../hooks/useTheme';
 const ARROWHEAD_SIZE = SPACE.xs + BORDER_WIDTH.hairline;
 
 /** Path data for an open arrowhead whose tip is at (`x`, `y`). */
-export function buildArrowhead(x: number, y: number, direction: 'right' | 'down'): string {
+export function buildArrowhead(x: number, y: number, direction: 'left' | 'right' | 'down'): string {
   const size = ARROWHEAD_SIZE;
-  const end = direction === 'right' ? `${x - size} ${y + size}` : `${x + size} ${y - size}`;
-  return `M${x - size} ${y - size}L${x} ${y}L${end}`;
+  if (direction === 'down') return `M${x - size} ${y - size}L${x} ${y}L${x + size} ${y - size}`;
+  const baseX = direction === 'right' ? x - size : x + size;
+  return `M${baseX} ${y - size}L${x} ${y}L${baseX} ${y + size}`;
 }
 
 interface FigurePathProps {

@@ -7,7 +7,7 @@ import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
 import { FigureCaption } from '../FigureCaption';
 import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
-import { FigurePath } from '../FigurePath';
+import { buildArrowhead, FigurePath } from '../FigurePath';
 import { computePowerLineLayout } from './powerLineLayout';
 
 // The dot is smaller than the square, so both show where the two points coincide.
@@ -16,6 +16,10 @@ const END_MARKER_SIZE = SPACE.lg;
 
 export function PowerLineDrawing({ figure, width }: DrawingProps<PowerLineFigure>) {
   const layout = computePowerLineLayout(figure, width);
+  const direction = figure.stepCount > 0 ? 'right' : 'left';
+  const arrowheadPath = layout.arrowTips
+    .map(({ x, y }) => buildArrowhead(x, y, direction))
+    .join('');
   const getMarkerBounds = (x: number, size: number) => ({
     x: x - size / 2,
     y: layout.axisY - size / 2,
@@ -26,7 +30,9 @@ export function PowerLineDrawing({ figure, width }: DrawingProps<PowerLineFigure
     <View style={layoutStyles.stack}>
       <FigureCanvas width={layout.width} height={layout.height}>
         <FigurePath data={layout.axisPath} />
-        {layout.stepPath !== '' && <FigurePath data={layout.stepPath} isEmphasized />}
+        {layout.stepPath !== '' && (
+          <FigurePath data={layout.stepPath + arrowheadPath} isEmphasized />
+        )}
         <FigureCell variant="outlined" {...getMarkerBounds(layout.endX, END_MARKER_SIZE)} />
         <FigureCell
           variant="solid"

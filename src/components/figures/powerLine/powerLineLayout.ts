@@ -15,7 +15,9 @@ const LINE_HEIGHT = getLabelHeight();
 const TITLE_HEIGHT = LINE_HEIGHT + SPACE.xs;
 const POINT_LABEL_HEIGHT = TITLE_HEIGHT + getLabelHeight('value');
 const ARC_HEIGHT = SPACE.xl;
-const AXIS_Y = POINT_LABEL_HEIGHT + SPACE.md + LINE_HEIGHT + ARC_HEIGHT;
+// The padding reserves height for the arrowhead at the top of an arc.
+const STEP_HEIGHT = ARC_HEIGHT + SPACE.xs;
+const AXIS_Y = POINT_LABEL_HEIGHT + SPACE.md + LINE_HEIGHT + STEP_HEIGHT;
 const TICK_LABEL_Y = AXIS_Y + SPACE.md;
 
 /** `tickLines` holds the lines of each tick's label. */
@@ -24,11 +26,16 @@ function measureAxis(tickLines: readonly string[][]) {
   return { tickLines, margin: labelWidth / 2, minWidth: labelWidth * tickLines.length };
 }
 
-/** Ticks are labelled as powers where their own labels, one word a line, do not fit. */
+/** Uses the first that fits: each label on one line, one word a line, or powers of ten. */
 function selectAxis({ ticks }: PowerLineFigure, availableWidth: number) {
-  const axis = measureAxis(ticks.map(({ label }) => label.split(' ')));
-  if (axis.minWidth <= availableWidth) return axis;
-  return measureAxis(ticks.map(({ exponent }) => [formatPower(10, exponent)]));
+  const axes = [
+    measureAxis(ticks.map(({ label }) => [label])),
+    measureAxis(ticks.map(({ label }) => label.split(' '))),
+  ];
+  return (
+    axes.find(({ minWidth }) => minWidth <= availableWidth) ??
+    measureAxis(ticks.map(({ exponent }) => [formatPower(10, exponent)]))
+  );
 }
 
 function measurePoint({ title, label }: PowerLinePoint): number {
@@ -61,8 +68,10 @@ function positionPointLabels(point: PowerLinePoint, x: number, color: ColorName)
   ];
 }
 
+/** The line is straight if the point is under its label. */
 function buildLeaderPath(labelX: number, pointX: number): string {
-  return `M${labelX} ${POINT_LABEL_HEIGHT}v${SPACE.sm}H${pointX}V${AXIS_Y}`;
+  const startX = Math.abs(labelX - pointX) <= SPACE.lg ? pointX : labelX;
+  return `M${startX} ${POINT_LABEL_HEIGHT}v${SPACE.sm}H${pointX}V${AXIS_Y}`;
 }
 
 export function computePowerLineLayout(figure: PowerLineFigure, availableWidth: number) {
@@ -87,7 +96,7 @@ export function computePowerLineLayout(figure: PowerLineFigure, availableWidth: 
   );
   const stepLabels = stepXs.map((x): Label => ({
     x: x + stepWidth / 2,
-    y: AXIS_Y - ARC_HEIGHT - LINE_HEIGHT / 2,
+    y: AXIS_Y - STEP_HEIGHT - LINE_HEIGHT / 2,
     color: 'accent',
     children: stepCount > 0 ? '×10' : '÷10',
   }));
@@ -117,6 +126,10 @@ export function computePowerLineLayout(figure: PowerLineFigure, availableWidth: 
     stepPath: stepXs
       .map((x) => `M${x} ${AXIS_Y}q${stepWidth / 2} ${-2 * ARC_HEIGHT} ${stepWidth} 0`)
       .join(''),
+    arrowTips: stepXs.map((x) => ({
+      x: x + (stepWidth + Math.sign(stepCount) * SPACE.xs) / 2,
+      y: AXIS_Y - ARC_HEIGHT,
+    })),
     labels: [
       ...positionPointLabels(start, startLabelX, 'accent'),
       ...positionPointLabels(end, endLabelX, 'text'),
