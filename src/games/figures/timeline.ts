@@ -36,6 +36,6 @@ export interface TimelineFigure extends BaseFigure {
   kind: 'timeline';
   rows: readonly TimelineRow[];
   intervals: readonly TimelineInterval[];
-  /** The range of the time axis: whole hours, in minutes after midnight. */
+  /** The range of the axis on which a point is drawn: whole hours, in minutes after midnight. */
   axis: { minMinutes: number; maxMinutes: number };
 }

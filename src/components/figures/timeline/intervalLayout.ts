@@ -1,47 +1,32 @@
+import type { ComponentProps } from 'react';
+
 import { FIGURE_SIZE } from '../../../constants/figureTheme';
 import { SPACE } from '../../../constants/theme';
 import type { TimelineFigure, TimelineInterval } from '../../../games/figures/timeline';
-import { createRange } from '../../../utils/arrays';
+import { formatTime } from '../../../utils/dateFormat';
+import type { FigureCell } from '../FigureCell';
+import type { FigureLabel } from '../FigureLabel';
 import { getLabelHeight } from '../labelMetrics';
 import { estimateColumnWidth } from './labelWidths';
+import { createTimeAxis, isPoint, TICK_HEIGHT, type TimeAxis } from './timeAxis';
 
-export const BAR_HEIGHT = FIGURE_SIZE.dot + SPACE.xs;
+type Label = ComponentProps<typeof FigureLabel>;
+
 const LABEL_HEIGHT = getLabelHeight();
-const LABEL_OFFSET = (BAR_HEIGHT + LABEL_HEIGHT + SPACE.xs) / 2;
-
-interface PositionedLabel {
-  text: string;
-  x: number;
-  y: number;
-  anchor?: 'start';
-}
+const TITLE_HEIGHT = getLabelHeight('value');
+const LEADER_HEIGHT = 2 * TICK_HEIGHT;
 
 export interface Track {
-  /** The vertical centre of the axis. */
-  y: number;
-  startX: number;
-  endX: number;
+  axisPath: string;
+  /** From the interval's ends to their labels. */
+  leaderPath?: string;
   isMarked: boolean;
-  title: PositionedLabel;
-  endpointLabels: readonly PositionedLabel[];
+  cells: ComponentProps<typeof FigureCell>[];
+  labels: Label[];
 }
 
-function createScale(
-  { minMinutes, maxMinutes }: TimelineFigure['axis'],
-  left: number,
-  right: number,
-) {
-  const unitsPerMinute = (right - left - BAR_HEIGHT) / (maxMinutes - minMinutes);
-  const computeX = (minutes: number) =>
-    left + BAR_HEIGHT / 2 + (minutes - minMinutes) * unitsPerMinute;
-  return {
-    tickXs: createRange(minMinutes, maxMinutes, 60).map(computeX),
-    positionBar: ({ startMinutes, endMinutes, isMarked }: TimelineInterval) => ({
-      startX: computeX(startMinutes),
-      endX: computeX(endMinutes),
-      isMarked,
-    }),
-  };
+function createTitle({ label, isMarked }: TimelineInterval) {
+  return { color: isMarked ? 'accent' : 'textSecondary', children: label } as const;
 }
 
 /** The nearest centre to `x` that keeps a box of `boxWidth` inside `width`. */
@@ -58,68 +43,107 @@ function measureEndpointLabels({ startLabel, endLabel }: TimelineInterval) {
 /** Each label is centred under its end of the bar, unless that would overlap the other or an edge. */
 function positionEndpointLabels(
   interval: TimelineInterval,
-  { startX, endX }: Pick<Track, 'startX' | 'endX'>,
+  { getX }: TimeAxis,
   y: number,
   width: number,
-): PositionedLabel[] {
-  const { startLabel, endLabel } = interval;
+): Label[] {
+  const { startLabel, endLabel = '' } = interval;
   const { startWidth, endWidth, pairWidth } = measureEndpointLabels(interval);
-  const startCenter = clampCenter(startX, startWidth, width);
-  if (endLabel === undefined) return [{ text: startLabel, x: startCenter, y }];
-
-  const pairCenter = clampCenter((startX + endX) / 2, pairWidth, width);
-  const endCenter = clampCenter(endX, endWidth, width);
+  const startX = clampCenter(getX(interval.startMinutes), startWidth, width);
+  const endX = clampCenter(getX(interval.endMinutes), endWidth, width);
+  const pairX = clampCenter((startX + endX) / 2, pairWidth, width);
   return [
-    { text: startLabel, x: Math.min(startCenter, pairCenter - (pairWidth - startWidth) / 2), y },
-    { text: endLabel, x: Math.max(endCenter, pairCenter + (pairWidth - endWidth) / 2), y },
+    { x: Math.min(startX, pairX - (pairWidth - startWidth) / 2), y, children: startLabel },
+    { x: Math.max(endX, pairX + (pairWidth - endWidth) / 2), y, children: endLabel },
   ];
 }
 
-/** Each track has its title above it, and its two ends named below. */
-function computeLabelledLayout({ intervals, axis }: TimelineFigure, availableWidth: number) {
+/** As many hours as fit give the axis its scale, and `startLabel` is its title. */
+function positionAxisLabels(
+  { startLabel }: TimelineInterval,
+  axis: TimeAxis,
+  y: number,
+  width: number,
+): Label[] {
+  const labelWidth = estimateColumnWidth(axis.tickMinutes.map(formatTime));
+  const stride = Math.ceil(labelWidth / axis.tickSpacing);
+  const tickLabels = axis.tickMinutes
+    .map((minutes): Label => ({
+      x: axis.getX(minutes),
+      y,
+      variant: 'note',
+      color: 'textSecondary',
+      children: formatTime(minutes),
+    }))
+    .filter(({ x }) => x === clampCenter(x, labelWidth, width))
+    .filter((_label, index) => index % stride === 0);
+  return [...tickLabels, { x: width / 2, y: y + LABEL_HEIGHT + SPACE.xs, children: startLabel }];
+}
+
+/** Each track has its title above it, and its times below. */
+function computeLabelledLayout(figure: TimelineFigure, availableWidth: number) {
+  const { intervals } = figure;
+  const measureTitle = ({ label }: TimelineInterval) => estimateColumnWidth([label], 'value');
   const width = Math.max(
     availableWidth,
-    estimateColumnWidth(intervals.map(({ label }) => label)),
+    ...intervals.map(measureTitle),
     ...intervals.map((interval) => measureEndpointLabels(interval).pairWidth),
   );
-  const { tickXs, positionBar } = createScale(axis, 0, width);
-  const trackHeight = 2 * LABEL_OFFSET + LABEL_HEIGHT;
+  const axis = createTimeAxis(figure, 0, width);
+  const barHeight = intervals.length === 1 ? FIGURE_SIZE.cellMedium : FIGURE_SIZE.cellSmall;
+  const trackPitch = TITLE_HEIGHT + barHeight + LEADER_HEIGHT + LABEL_HEIGHT + SPACE.sm;
   const tracks = intervals.map((interval, index): Track => {
-    const bar = positionBar(interval);
-    const y = index * (trackHeight + SPACE.md) + trackHeight / 2;
-    const titleX = clampCenter(
-      (bar.startX + bar.endX) / 2,
-      estimateColumnWidth([interval.label]),
-      width,
-    );
+    const axisY = index * trackPitch + TITLE_HEIGHT + barHeight;
+    const startX = axis.getX(interval.startMinutes);
+    const endX = axis.getX(interval.endMinutes);
+    const title: Label = {
+      ...createTitle(interval),
+      x: clampCenter((startX + endX) / 2, measureTitle(interval), width),
+      y: index * trackPitch + TITLE_HEIGHT / 2,
+      variant: 'value',
+    };
+    const positionLabels = isPoint(interval) ? positionAxisLabels : positionEndpointLabels;
     return {
-      ...bar,
-      y,
-      title: { text: interval.label, x: titleX, y: y - LABEL_OFFSET },
-      endpointLabels: positionEndpointLabels(interval, bar, y + LABEL_OFFSET, width),
+      axisPath: axis.buildPath(axisY),
+      leaderPath: isPoint(interval)
+        ? `M${startX} ${axisY}v${-barHeight / 2}H${title.x}v${SPACE.xs - barHeight / 2}`
+        : [startX, endX].map((x) => `M${x} ${axisY}v${LEADER_HEIGHT}`).join(''),
+      isMarked: interval.isMarked,
+      cells: axis.positionCells(interval, axisY, barHeight),
+      labels: [
+        title,
+        ...positionLabels(interval, axis, axisY + LEADER_HEIGHT + LABEL_HEIGHT / 2, width),
+      ],
     };
   });
-  return { tracks, tickXs, width, height: tracks.length * (trackHeight + SPACE.md) - SPACE.md };
+  return { tracks, width };
 }
 
 /** Under rows, which already name the ends, each track is one line with its title beside it. */
-function computeCompactLayout({ intervals, axis }: TimelineFigure, availableWidth: number) {
-  const titleWidth = estimateColumnWidth(intervals.map(({ label }) => label));
+function computeCompactLayout(figure: TimelineFigure, availableWidth: number) {
+  const titleWidth = estimateColumnWidth(figure.intervals.map(({ label }) => label));
   const width = Math.max(availableWidth, titleWidth + 2 * FIGURE_SIZE.cellLarge);
-  const { tickXs, positionBar } = createScale(axis, titleWidth, width);
-  const tracks = intervals.map((interval, index): Track => {
+  const axis = createTimeAxis(figure, titleWidth, width);
+  const tracks = figure.intervals.map((interval, index): Track => {
     const y = SPACE.sm + (index + 0.5) * LABEL_HEIGHT;
-    const title = { text: interval.label, x: 0, y, anchor: 'start' } as const;
-    return { ...positionBar(interval), y, title, endpointLabels: [] };
+    const axisY = y + LABEL_HEIGHT / 2 - TICK_HEIGHT;
+    return {
+      axisPath: axis.buildPath(axisY),
+      isMarked: interval.isMarked,
+      cells: axis
+        .positionCells(interval, axisY, SPACE.md)
+        .map((cell) => ({ ...cell, label: undefined })),
+      labels: [{ ...createTitle(interval), x: 0, y, anchor: 'start' }],
+    };
   });
-  const height = Math.max(0, ...tracks.map(({ y }) => y + LABEL_HEIGHT / 2));
-  return { tracks, tickXs, width, height };
+  return { tracks, width };
 }
 
 export function computeIntervalLayout(figure: TimelineFigure, availableWidth: number) {
-  return figure.rows.length > 0
-    ? computeCompactLayout(figure, availableWidth)
-    : computeLabelledLayout(figure, availableWidth);
+  const computeLayout = figure.rows.length > 0 ? computeCompactLayout : computeLabelledLayout;
+  const { tracks, width } = computeLayout(figure, availableWidth);
+  const bottomYs = tracks.flatMap(({ labels }) => labels.map(({ y }) => y + LABEL_HEIGHT / 2));
+  return { tracks, width, height: Math.max(0, ...bottomYs) };
 }
 
 export type IntervalLayout = ReturnType<typeof computeIntervalLayout>;
