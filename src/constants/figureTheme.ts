@@ -23,7 +23,7 @@ export const FIGURE_CELL_VARIANTS = {
   solid: { fill: 'accent', stroke: 'accent', text: 'textOnAccent', strokeWidth: 1 },
   tinted: { fill: 'accentPlate', stroke: 'accent', text: 'text', strokeWidth: 2 },
   outlined: { fill: 'surface', stroke: 'controlBorder', text: 'text', strokeWidth: 1 },
-  muted: { fill: 'surfaceMuted', stroke: 'mutedBorder', text: 'text', strokeWidth: 1 },
+  muted: { fill: 'surfaceMuted', stroke: 'controlBorder', text: 'text', strokeWidth: 1 },
   dashed: { fill: null, stroke: 'controlBorder', text: 'textSecondary', strokeWidth: 1 },
 } as const;
 

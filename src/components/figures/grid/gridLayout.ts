@@ -97,8 +97,7 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
         y: top + rowIndex * rowPitch + CELL_GAP / 2,
         width: columnPitch - CELL_GAP,
         height: rowPitch - CELL_GAP,
-        // A label makes an unmarked cell visible without an outline.
-        variant: state === 'unmarked' && cellLabels.length > 0 ? 'muted' : OUTCOME_VARIANTS[state],
+        variant: OUTCOME_VARIANTS[state],
         label: canLabelCells ? label : undefined,
       })),
     ),
