@@ -36,7 +36,7 @@ export const DRAW_SETTINGS: readonly DrawSetting[] = [
   {
     opening: 'A hat holds',
     noun: 'ticket',
-    kinds: ['pink', 'blue', 'green'],
+    kinds: ['yellow', 'blue', 'green'],
     verb: 'draw',
     ...PUT_BACK_PHRASES,
   },

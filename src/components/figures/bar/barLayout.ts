@@ -82,9 +82,10 @@ function appendBlocks(layout: BarLayout, bar: Bar, height: number, marker: BarFi
   layout.height += height;
 }
 
-function selectBarHeight(barCount: number): number {
-  if (barCount === 1) return FIGURE_SIZE.cellMedium;
-  return barCount <= 3 ? FIGURE_SIZE.cell : FIGURE_SIZE.cellSmall;
+function selectBarHeight(bars: readonly Bar[]): number {
+  if (bars.length === 1) return FIGURE_SIZE.cellMedium;
+  const hasBlockLabels = bars.some(({ segments }) => segments.some(({ blockLabel }) => blockLabel));
+  return bars.length <= (hasBlockLabels ? 3 : 2) ? FIGURE_SIZE.cell : FIGURE_SIZE.cellSmall;
 }
 
 function computeCanvasWidth({ bars, marker }: BarFigure, availableWidth: number): number {
@@ -107,7 +108,7 @@ export function layOutBars(figure: BarFigure, availableWidth: number): BarLayout
     if (index > 0) layout.height += SPACE.md;
     appendHeading(layout, bar);
     appendBrackets(layout, bar, 'above');
-    appendBlocks(layout, bar, selectBarHeight(bars.length), marker);
+    appendBlocks(layout, bar, selectBarHeight(bars), marker);
     appendBrackets(layout, bar, 'below');
   });
   if (marker) {

@@ -128,9 +128,12 @@ export function arrangeRows(
   // Keeps an inline label that is taller than the items inside its row.
   const padding = isInline ? Math.max(SPACE.xs, getLabelHeight() - size.height) / 2 : 0;
 
-  let bottomY = -SPACE.xs;
+  // A header is nearer to its own items than to those above it.
+  const rowGap = isInline ? SPACE.xs : SPACE.sm;
+
+  let bottomY = -rowGap;
   const groupLayouts = groups.map((group): GroupLayout => {
-    const y = bottomY + SPACE.xs + headerHeight + padding;
+    const y = bottomY + rowGap + headerHeight + padding;
     const labelY = isInline ? y + size.height / 2 : y - headerHeight / 2;
     bottomY =
       y +

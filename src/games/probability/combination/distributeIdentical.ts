@@ -48,7 +48,7 @@ export const distributeIdenticalTemplate: QuestionTemplate<{
       figure: buildCombinationFigure(
         gapCount,
         splitCount,
-        `Each dot is a gap in the row of ${itemCount} ${items}.`,
+        `Each split takes one of the ${gapCount} gaps between the ${items}.`,
       ),
       supportFormula: formatCombinationFormula(gapCount, splitCount),
       mistake: {

@@ -91,8 +91,8 @@ export const matchBandTemplate: QuestionTemplate<{
           note: `${factor.count} free`,
         })),
         caption: isMatchGoal
-          ? 'A match needs just one to pick a taken option.'
-          : 'All differ only if each picks a free option.',
+          ? 'Filled means taken. Picking one makes a match.'
+          : 'Filled means taken. Each must pick a free one.',
       },
       mistake: {
         band: isMatchGoal ? 'unlikely' : 'likely',

@@ -107,7 +107,7 @@ export const likeliestGapTemplate: QuestionTemplate<
           return { state: getState(difference), label: String(difference) };
         }),
         description: `In a grid of every pair, ${maxText} have a difference of ${answer.value}.`,
-        caption: `“${answer.value}” has ${weights[bestIndex]} ways. Next is “${choices[secondIndex]}”, with ${weights[secondIndex]}.`,
+        caption: `“${answer.value}” has ${weights[bestIndex]} ways, against ${weights[secondIndex]} for “${choices[secondIndex]}”.`,
       },
       mistake:
         widestChoice === undefined

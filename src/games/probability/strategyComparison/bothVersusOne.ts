@@ -80,6 +80,7 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
   const { firstPercent, laterShares } = stages;
   const percents = listRunningPercents(stages);
   const product = Math.min(...percents);
+  const quantifier = percents.length === 2 ? 'both' : 'all';
   const chanceTexts = [`${firstPercent}%`, ...laterShares.map(formatProportion)];
   const laterStages = laterShares.map((proportion, index) => ({
     proportion,
@@ -88,7 +89,7 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
     percentAfter: getElement(percents, index + 1),
   }));
   return {
-    description: `${percents.length} ${setting.pluralNoun} ${percents.length === 2 ? 'both' : 'all'} ${setting.pluralSuccessVerb}, with independent chances of ${formatList(chanceTexts, 'and')}`,
+    description: `${percents.length} ${setting.pluralNoun} ${quantifier} ${setting.pluralSuccessVerb}, with independent chances of ${formatList(chanceTexts, 'and')}`,
     value: new Fraction(product, 100),
     valueText: `${product}%`,
     calculation: `${chanceTexts.join(' × ')} = ${product}%`,
@@ -99,29 +100,22 @@ function buildStagedStrategy(setting: TrialSetting, stages: Stages): Strategy {
           `the ${ordinal} follows in ${formatProportion(proportion)} of those, and ${percentBefore}% × ${formatProportion(proportion)} = ${percentAfter}%.`,
       ),
     ],
-    bars: [
-      {
-        label: `the first ${setting.noun} ${setting.successVerb}`,
-        valueLabel: `${firstPercent}%`,
-        segments: padSegments([{ value: firstPercent / 100, variant: 'tinted' }]),
-      },
-      ...laterStages.map(({ proportion, ordinal, percentBefore, percentAfter }) => ({
-        label: `the ${ordinal} too, in ${formatProportion(proportion)} of those`,
-        valueLabel: `${percentAfter}%`,
-        segments: padSegments([
-          {
-            value: percentAfter / 100,
-            variant: percentAfter === product ? 'solid' : 'tinted',
-            blockCount: proportion.count,
-          },
-          {
-            value: (percentBefore - percentAfter) / 100,
-            variant: 'dashed',
-            blockCount: proportion.totalCount - proportion.count,
-          },
-        ]),
-      })),
-    ],
+    bars: laterStages.map(({ proportion, percentBefore, percentAfter }) => ({
+      label: `${percentAfter === product ? quantifier : 'the first 2'} ${setting.pluralSuccessVerb}, ${formatProportion(proportion)} of ${percentBefore}%`,
+      valueLabel: `${percentAfter}%`,
+      segments: padSegments([
+        {
+          value: percentAfter / 100,
+          variant: percentAfter === product ? 'solid' : 'tinted',
+          blockCount: proportion.count,
+        },
+        {
+          value: (percentBefore - percentAfter) / 100,
+          variant: 'dashed',
+          blockCount: proportion.totalCount - proportion.count,
+        },
+      ]),
+    })),
   };
 }
 

@@ -67,16 +67,36 @@ function formatSignedNumber(amount: number): string {
   return formatNumber(amount).replace('-', '−');
 }
 
-/** A gain is filled and a loss is hollow. */
-function buildAmountBar(
-  label: string,
-  amount: number,
-  gainVariant: BarSegment['variant'] = 'solid',
-) {
-  const segments: BarSegment[] = [
-    { value: Math.abs(amount), variant: amount < 0 ? 'dashed' : gainVariant },
-  ];
-  return { label, valueLabel: describeResult(amount), segments };
+function formatSignedDollars(amount: number): string {
+  return `${amount < 0 ? '−' : '+'}${formatDollars(amount)}`;
+}
+
+/** A gain is solid and a loss is tinted. */
+function buildResultSegment(amount: number): BarSegment {
+  const variant = amount < 0 ? 'tinted' : 'solid';
+  return { value: Math.abs(amount), variant, blockLabel: formatSignedDollars(amount) };
+}
+
+interface AveragePart {
+  value: number;
+  label: string;
+}
+
+/** The bar is as long as the larger part. The smaller part cancels its end, and the rest is the average. */
+function buildAverageBar(gainPart: AveragePart, lossPart: AveragePart): Strategy['bars'][number] {
+  const average = gainPart.value - lossPart.value;
+  const [larger, smaller] = average > 0 ? [gainPart, lossPart] : [lossPart, gainPart];
+  return {
+    label: 'on average',
+    segments: [
+      buildResultSegment(average),
+      { value: smaller.value, variant: 'dashed', blockLabel: 'cancels' },
+    ],
+    brackets: [
+      { side: 'above', start: 0, end: larger.value, label: larger.label },
+      { side: 'below', start: Math.abs(average), end: larger.value, label: smaller.label },
+    ],
+  };
 }
 
 function buildRiskyStrategy(success: Proportion, gain: number, loss: number): Strategy {
@@ -97,9 +117,10 @@ function buildRiskyStrategy(success: Proportion, gain: number, loss: number): St
       `${formatNumber(gainPart)} − ${formatNumber(lossPart)} = ${formatSignedNumber(average)}, which leaves you ${describeResult(average)}.`,
     ],
     bars: [
-      buildAmountBar(`${formatProportion(success)} of ${formatDollars(gain)}`, gainPart, 'tinted'),
-      buildAmountBar(`${formatProportion(failure)} of ${formatDollars(loss)}`, -lossPart),
-      buildAmountBar('on average', average),
+      buildAverageBar(
+        { value: gainPart, label: `Gain: ${gainProduct} = ${formatNumber(gainPart)}` },
+        { value: lossPart, label: `Loss: ${lossProduct} = ${formatNumber(lossPart)}` },
+      ),
     ],
   };
 }
@@ -111,7 +132,7 @@ function buildSureStrategy(amount: number): Strategy {
     valueText: describeResult(amount),
     calculation: formatSignedNumber(amount),
     steps: [],
-    bars: [buildAmountBar('for sure', amount)],
+    bars: [{ label: 'for sure', segments: [buildResultSegment(amount)] }],
   };
 }
 

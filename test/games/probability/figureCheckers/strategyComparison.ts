@@ -24,5 +24,5 @@ export const figureSolvers = {
       createBarComparer({ solid: 1, tinted: 1 }),
     ]),
   ),
-  expectedLoss: createBarComparer({ solid: 1, dashed: -1 }),
+  expectedLoss: createBarComparer({ solid: 1, tinted: -1 }),
 };
