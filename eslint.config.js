@@ -21,6 +21,15 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports go one way; see docs/architecture.md.',
 }));
 
+const LENGTH_NAME_PATTERN =
+  '/^(size|width|height|top|right|bottom|left|gap|fontSize|letterSpacing|(margin|padding).*|.*(Width|Height|Radius|Gap))$/';
+const TOKEN_LITERAL_SELECTORS = [
+  `Property[key.name=${LENGTH_NAME_PATTERN}] > Literal[value>0]`,
+  `JSXAttribute[name.name=${LENGTH_NAME_PATTERN}] > JSXExpressionContainer > Literal[value>0]`,
+  'Property[key.name=/^font(Family|Weight)$/] > Literal',
+  'Literal[value=/^(#[0-9a-f]{3}|rgb)/i]',
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'screenshots']),
   expoConfig,
@@ -44,6 +53,18 @@ module.exports = defineConfig([
           name: 'phosphor-react-native',
           allowTypeImports: true,
           message: 'The package root bundles every icon; import src/icons/<Name>.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'src/{components,hooks}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: TOKEN_LITERAL_SELECTORS.join(),
+          message: 'Use a token from src/constants/theme.ts.',
         },
       ],
     },

@@ -87,6 +87,9 @@ export const HIGH_CONTRAST_PALETTES: Record<ColorScheme, Palette> = {
 
 export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.6)';
 
+/** The fraction of the accent colour that is mixed into the surface colour. */
+export const ACCENT_MIX_RATIO = { tint: 0.08, plate: 0.16 } as const;
+
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const GUTTER = SPACE.lg;
 export const RADIUS = { plate: 12, key: 14, panel: 18, sheet: 24, pill: 28 } as const;
@@ -118,8 +121,42 @@ export const SIZE = {
   contentMaxWidth: 560,
 } as const;
 
+export const SIZE_RATIO = {
+  iconToPlate: 0.58,
+  sheetToWindow: 0.66,
+  fullSheetToWindow: 0.85,
+} as const;
+
+/** Minimum widths, relative to the row. */
+export const COLUMN_WIDTH = {
+  /** Above a third, so that a wrapping row has two tiles. */
+  tile: '40%',
+  headerButton: '27%',
+  gameName: '28%',
+} as const;
+
+/** Window sizes, in points divided by the font scale. */
+export const BREAKPOINT = {
+  largeTextWidth: 300,
+  compactHeight: 800,
+  pinnedFooterHeight: 660,
+} as const;
+
 export const OPACITY = { pressed: 0.7, disabled: 0.4 } as const;
-export const MOTION = { pressScale: 0.97, pressMs: 90, feedbackMs: 160, confettiMs: 1100 } as const;
+export const MOTION = {
+  pressScale: 0.97,
+  pressMs: 90,
+  feedbackMs: 160,
+  /** With reduced motion, a countdown changes at this interval. */
+  countdownStepMs: 500,
+} as const;
+
+export const CONFETTI = {
+  durationMs: 1100,
+  particleCount: 24,
+  burstRadii: [80, 150, 110, 170],
+  fallDistance: 50,
+} as const;
 
 export const FONT_SCALE_LIMIT = {
   default: 2,
@@ -137,6 +174,28 @@ export const FONT = {
   regular: 'Geist_400Regular',
   medium: 'Geist_500Medium',
   semibold: 'Geist_600SemiBold',
+} as const;
+
+/** Geist's metrics, in ems. */
+export const FONT_METRICS = {
+  capHeight: 0.71,
+  /** Advance widths, rounded up by class. */
+  characterClasses: [
+    { characters: " \u00a0.,:;!'’·ijlI", width: 0.28 },
+    { characters: '1frt()-⁰¹²³⁴⁵⁶⁷⁸⁹⁻', width: 0.44 },
+    { characters: 'ABCDEFGHJKLNOPQRSTUVXYZ0', width: 0.7 },
+    { characters: 'mwMW%', width: 0.9 },
+  ],
+  defaultCharacterWidth: 0.62,
+} as const;
+
+/** An ordinary minus that replaces `⁻`, in ems of the surrounding text. */
+export const SUPERSCRIPT_MINUS_METRICS = {
+  fontSize: 0.8,
+  /** Centres the sign on the superscript digits when its line box rests on the baseline. */
+  lineHeight: 1.2,
+  /** The same position, as a shift of the sign's baseline. */
+  baselineShift: 0.31,
 } as const;
 
 /** Each `lineHeight` is at least Geist's own, 1.3 em; iOS does not centre text in a shorter line. */
@@ -158,3 +217,35 @@ export const TEXT_VARIANTS = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** In figure units, which are points multiplied by the text scale. */
+export const FIGURE_SIZE = {
+  dot: 10,
+  cellSmall: 24,
+  cell: 32,
+  cellMedium: 44,
+  cellLarge: 60,
+  cornerRadius: 6,
+  digitCellMinWidth: 18,
+  gridMaxHeight: 168,
+  itemArrayMaxHeight: 200,
+} as const;
+
+export const FIGURE_TEXT_VARIANTS = {
+  note: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 18 },
+  value: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 20 },
+  digit: { fontFamily: FONT.medium, fontSize: 20, lineHeight: 26 },
+  total: { fontFamily: FONT.medium, fontSize: 28, lineHeight: 38 },
+} as const;
+
+/** Each differs from the others in fill or stroke shape too, so none depends on hue alone. */
+export const FIGURE_CELL_VARIANTS = {
+  solid: { fill: 'accent', stroke: 'accent', text: 'textOnAccent', strokeWidth: 1 },
+  tinted: { fill: 'accentPlate', stroke: 'accent', text: 'text', strokeWidth: 2 },
+  outlined: { fill: 'surface', stroke: 'controlBorder', text: 'text', strokeWidth: 1 },
+  muted: { fill: 'surfaceMuted', stroke: 'controlBorder', text: 'text', strokeWidth: 1 },
+  dashed: { fill: null, stroke: 'controlBorder', text: 'textSecondary', strokeWidth: 1 },
+} as const;
+
+export const FIGURE_DASH_PATTERN = '4 3';

@@ -1,8 +1,11 @@
 import type { GameId } from '../constants/games';
-import { HIGH_CONTRAST_PALETTES, PALETTES, type ColorScheme } from '../constants/theme';
+import {
+  ACCENT_MIX_RATIO,
+  HIGH_CONTRAST_PALETTES,
+  PALETTES,
+  type ColorScheme,
+} from '../constants/theme';
 
-const TINT_RATIO = 0.08;
-const PLATE_RATIO = 0.16;
 const CHANNEL_OFFSETS = [1, 3, 5];
 
 export type ColorSet = ReturnType<typeof buildColorSet>;
@@ -21,11 +24,13 @@ function mixColors(baseColor: string, overlayColor: string, ratio: number): stri
 export function buildColorSet(colorScheme: ColorScheme, isHighContrast: boolean, gameId?: GameId) {
   const palette = (isHighContrast ? HIGH_CONTRAST_PALETTES : PALETTES)[colorScheme];
   const accent = palette[gameId ?? 'accent'];
-  const accentPlate = mixColors(palette.surface, accent, PLATE_RATIO);
+  const accentPlate = mixColors(palette.surface, accent, ACCENT_MIX_RATIO.plate);
   return {
     ...palette,
     accent,
-    accentTint: isHighContrast ? palette.surface : mixColors(palette.surface, accent, TINT_RATIO),
+    accentTint: isHighContrast
+      ? palette.surface
+      : mixColors(palette.surface, accent, ACCENT_MIX_RATIO.tint),
     accentPlate: isHighContrast ? palette.surface : accentPlate,
     accentBorder: isHighContrast ? accent : accentPlate,
     mutedBorder: isHighContrast ? palette.border : palette.surfaceMuted,

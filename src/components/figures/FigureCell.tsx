@@ -1,10 +1,6 @@
 import { Rect } from 'react-native-svg';
 
-import {
-  FIGURE_CELL_VARIANTS,
-  FIGURE_DASH_PATTERN,
-  FIGURE_SIZE,
-} from '../../constants/figureTheme';
+import { FIGURE_CELL_VARIANTS, FIGURE_DASH_PATTERN, FIGURE_SIZE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { FigureLabel } from './FigureLabel';
 import type { LabelVariant } from './labelMetrics';

@@ -1,16 +1,16 @@
 import { Fragment } from 'react';
 import { Text, TSpan } from 'react-native-svg';
 
-import { FIGURE_TEXT_VARIANTS } from '../../constants/figureTheme';
-import { SUPERSCRIPT_MINUS_METRICS } from '../../constants/superscript';
+import {
+  FIGURE_TEXT_VARIANTS,
+  FONT_METRICS,
+  SUPERSCRIPT_MINUS_METRICS,
+} from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import { localizeText, type TextKind } from '../../utils/notation';
 import { MINUS_SIGN, SUPERSCRIPT_MINUS } from '../../utils/numberFormat';
 import type { LabelVariant } from './labelMetrics';
-
-// Half of Geist's cap height, in ems.
-const BASELINE_OFFSET = 0.355;
 
 interface FigureLabelProps {
   x: number;
@@ -56,7 +56,7 @@ export function FigureLabel({
   return (
     <Text
       x={x}
-      y={y + fontSize * BASELINE_OFFSET}
+      y={y + (fontSize * FONT_METRICS.capHeight) / 2}
       textAnchor={anchor}
       fontFamily={fontFamily}
       fontSize={fontSize}

@@ -1,7 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { FIGURE_DASH_PATTERN } from '../../constants/figureTheme';
-import { BORDER_WIDTH, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, FIGURE_DASH_PATTERN, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 const ARROWHEAD_SIZE = SPACE.xs + BORDER_WIDTH.hairline;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Level } from '../../constants/games';
-import { BORDER_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTheme } from '../../hooks/useTheme';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm - BORDER_WIDTH.emphasis,
     borderWidth: BORDER_WIDTH.emphasis,
   },
-  halfWidth: { flexBasis: '40%' },
+  halfWidth: { flexBasis: COLUMN_WIDTH.tile },
   bar: { padding: SPACE.xs },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { GAME_IDS, GAME_METADATA, type GameId } from '../../constants/games';
-import { BORDER_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useHistoryStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.panel,
     borderWidth: BORDER_WIDTH.hairline,
   },
-  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  halfWidth: { flexGrow: 1, flexBasis: COLUMN_WIDTH.tile },
   fullWidth: { width: '100%' },
   topRow: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { GAME_IDS, GAME_METADATA } from '../../constants/games';
-import { SIZE, SPACE } from '../../constants/theme';
+import { COLUMN_WIDTH, SIZE, SPACE } from '../../constants/theme';
 import { useHistoryStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { describeCondition, parseConditionKey } from '../../session/condition';
@@ -82,5 +82,5 @@ export function HighScoreSummary() {
 const styles = StyleSheet.create({
   // The target covers the padding of its `RowPanel` row.
   row: { marginVertical: -SPACE.md, paddingVertical: SPACE.md },
-  nameColumn: { flexShrink: 0, minWidth: '28%' },
+  nameColumn: { flexShrink: 0, minWidth: COLUMN_WIDTH.gameName },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, FONT_SCALE_LIMIT, SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, COLUMN_WIDTH, FONT_SCALE_LIMIT, SIZE, SPACE } from '../../constants/theme';
 import { useProgress } from '../../hooks/useProgress';
 import { useDispatchEvent } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   header: { gap: SPACE.md },
   divider: { height: BORDER_WIDTH.hairline },
   row: { minHeight: SIZE.touchTarget },
-  button: { minWidth: '27%' },
+  button: { minWidth: COLUMN_WIDTH.headerButton },
 });

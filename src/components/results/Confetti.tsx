@@ -9,18 +9,14 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { GAME_IDS } from '../../constants/games';
-import { MOTION, SPACE } from '../../constants/theme';
+import { CONFETTI, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { getElement } from '../../utils/arrays';
 
-const PARTICLE_COUNT = 24;
-const BURST_RADII = [80, 150, 110, 170];
-const FALL_DISTANCE = 50;
-
 function Particle({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const { colors } = useTheme();
-  const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
-  const radius = getElement(BURST_RADII, index % BURST_RADII.length);
+  const angle = (2 * Math.PI * index) / CONFETTI.particleCount;
+  const radius = getElement(CONFETTI.burstRadii, index % CONFETTI.burstRadii.length);
   const backgroundColor = colors[getElement(GAME_IDS, index % GAME_IDS.length)];
   const burstStyle = useAnimatedStyle(() => {
     const ratio = progress.get();
@@ -28,7 +24,7 @@ function Particle({ index, progress }: { index: number; progress: SharedValue<nu
       opacity: 1 - ratio ** 4,
       transform: [
         { translateX: Math.cos(angle) * radius * ratio },
-        { translateY: Math.sin(angle) * radius * ratio + FALL_DISTANCE * ratio ** 2 },
+        { translateY: Math.sin(angle) * radius * ratio + CONFETTI.fallDistance * ratio ** 2 },
         { rotate: `${angle + 2 * Math.PI * ratio}rad` },
       ],
     };
@@ -41,12 +37,12 @@ export function Confetti() {
   const progress = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: MOTION.confettiMs, easing: Easing.out(Easing.quad) }));
+    progress.set(withTiming(1, { duration: CONFETTI.durationMs, easing: Easing.out(Easing.quad) }));
   }, [progress]);
 
   return (
     <View testID="confetti" style={[StyleSheet.absoluteFill, styles.origin]}>
-      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+      {Array.from({ length: CONFETTI.particleCount }, (_, index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}
     </View>

@@ -5,13 +5,8 @@ import { usePreferredNotation } from '../../hooks/usePreferredNotation';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useSystemPreferences } from '../../hooks/useSystemPreferences';
 import { ThemeContext, type Theme } from '../../hooks/useTheme';
-import { FONT_SCALE_LIMIT, SIZE } from '../../constants/theme';
+import { BREAKPOINT, FONT_SCALE_LIMIT, SIZE } from '../../constants/theme';
 import { buildColorSet } from '../../utils/colors';
-
-// Breakpoints, in points divided by the font scale.
-const LARGE_TEXT_WIDTH = 300;
-const COMPACT_HEIGHT = 800;
-const PINNED_FOOTER_HEIGHT = 660;
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -23,9 +18,10 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const isReducedMotion =
     useSettingsStore(({ settings }) => settings.reduceMotion === 'on') || system.isReducedMotion;
   const fontScale = Math.min(system.fontScale, FONT_SCALE_LIMIT.default);
-  const isLargeText = Math.min(width, SIZE.contentMaxWidth) / system.fontScale < LARGE_TEXT_WIDTH;
-  const isCompact = height / system.fontScale < COMPACT_HEIGHT;
-  const canPinTallFooter = height / system.fontScale >= PINNED_FOOTER_HEIGHT;
+  const isLargeText =
+    Math.min(width, SIZE.contentMaxWidth) / system.fontScale < BREAKPOINT.largeTextWidth;
+  const isCompact = height / system.fontScale < BREAKPOINT.compactHeight;
+  const canPinTallFooter = height / system.fontScale >= BREAKPOINT.pinnedFooterHeight;
 
   const theme = useMemo(
     (): Theme => ({

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SIZE } from '../../constants/theme';
+import { BORDER_WIDTH, RADIUS, SIZE, SIZE_RATIO } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { Icon } from './icons';
 import { ThemedIcon, useIconScale } from './ThemedIcon';
-
-const ICON_TO_PLATE_RATIO = 0.58;
 
 export function IconPlate({ icon, isLarge }: { icon: Icon; isLarge?: boolean }) {
   const { colors } = useTheme();
@@ -23,7 +21,12 @@ export function IconPlate({ icon, isLarge }: { icon: Icon; isLarge?: boolean }) 
         { backgroundColor: colors.accentPlate, borderColor: colors.accentBorder },
       ]}
     >
-      <ThemedIcon icon={icon} size={size * ICON_TO_PLATE_RATIO} color="accent" weight="duotone" />
+      <ThemedIcon
+        icon={icon}
+        size={size * SIZE_RATIO.iconToPlate}
+        color="accent"
+        weight="duotone"
+      />
     </View>
   );
 }

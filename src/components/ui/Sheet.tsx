@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER_WIDTH, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, RADIUS, SIZE, SIZE_RATIO, SPACE } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useInitialFocus } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
@@ -15,9 +15,6 @@ import { IconButton } from './ActionButton';
 import { CaretDownIcon } from './icons';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
-
-const HEIGHT_RATIO = 0.66;
-const FULL_HEIGHT_RATIO = 0.85;
 
 interface SheetProps {
   title: string;
@@ -40,8 +37,9 @@ export function Sheet({ title, isFullHeight, isTall, keypad, onClose, children }
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const bottomPadding = { paddingBottom: insets.bottom + SPACE.md };
   const maxHeight = isCompact && !isTall ? SIZE.sheetCompactHeight : SIZE.sheetMaxHeight;
-  const reservedHeight = Math.min(maxHeight, windowHeight * HEIGHT_RATIO) + insets.bottom;
-  const sheetHeight = isFullHeight ? windowHeight * FULL_HEIGHT_RATIO : reservedHeight;
+  const reservedHeight =
+    Math.min(maxHeight, windowHeight * SIZE_RATIO.sheetToWindow) + insets.bottom;
+  const sheetHeight = isFullHeight ? windowHeight * SIZE_RATIO.fullSheetToWindow : reservedHeight;
   useHardwareBack(onClose);
 
   return (

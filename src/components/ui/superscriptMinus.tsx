@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 
-import { SUPERSCRIPT_MINUS_METRICS } from '../../constants/superscript';
+import { SUPERSCRIPT_MINUS_METRICS } from '../../constants/theme';
 import { MINUS_SIGN, NO_BREAK_SPACE, SUPERSCRIPT_MINUS } from '../../utils/numberFormat';
 
 // iOS may break a line on either side of an inline view unless this character is adjacent.

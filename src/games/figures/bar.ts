@@ -1,4 +1,4 @@
-import type { FIGURE_CELL_VARIANTS } from '../../constants/figureTheme';
+import type { FIGURE_CELL_VARIANTS } from '../../constants/theme';
 import type { BaseFigure } from './base';
 
 export interface BarSegment {

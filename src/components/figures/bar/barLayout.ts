@@ -1,5 +1,4 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { BORDER_WIDTH, SPACE } from '../../../constants/theme';
+import { BORDER_WIDTH, FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { Bar, BarBracket, BarFigure } from '../../../games/figures/bar';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
 import { computeBarLength, layOutBlocks, type BlockLayout } from './blockLayout';

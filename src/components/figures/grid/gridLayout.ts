@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { GridFigure } from '../../../games/figures/grid';
 import { getElement } from '../../../utils/arrays';
 import type { FigureLabel } from '../FigureLabel';
@@ -9,7 +8,6 @@ import { OUTCOME_VARIANTS, type OutcomeCell } from '../itemArray/outcomeCell';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
 
 const MAX_LABELLED_SIDE = 6;
-const MAX_CELLS_HEIGHT = 168;
 const MAX_ROW_TITLE_RATIO = 0.18;
 const CELL_GAP = SPACE.xs / 2;
 const LINE_HEIGHT = getLabelHeight();
@@ -38,7 +36,11 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
     (columnLabels.length > 0 ? LINE_HEIGHT + CELL_GAP : 0);
 
   const fittingPitch = Math.floor(
-    Math.min(FIGURE_SIZE.cellMedium, MAX_CELLS_HEIGHT / rowCount, (width - left) / columnCount),
+    Math.min(
+      FIGURE_SIZE.cellMedium,
+      FIGURE_SIZE.gridMaxHeight / rowCount,
+      (width - left) / columnCount,
+    ),
   );
   const rowPitch = Math.max(
     fittingPitch,

@@ -1,5 +1,4 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
 import { getLabelHeight } from '../labelMetrics';
 import {

@@ -1,19 +1,17 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
 import { getElement } from '../../../utils/arrays';
 import { estimateMaxLabelWidth } from '../labelMetrics';
 import { arrangeColumns, arrangePanels, arrangeRows } from './arrangements';
 import type { ItemArrayLayout } from './groupGeometry';
 
-const MAX_HEIGHT = 200;
 // Largest first.
 const LABELLED_HEIGHTS = [FIGURE_SIZE.cell, FIGURE_SIZE.cell - SPACE.xs, FIGURE_SIZE.cellSmall];
 const UNLABELLED_HEIGHTS = [FIGURE_SIZE.cellSmall, 2 * FIGURE_SIZE.dot, SPACE.lg, FIGURE_SIZE.dot];
 
 const ARRANGEMENTS = { panels: arrangePanels, columns: arrangeColumns, rows: arrangeRows };
 
-/** Uses the largest items that fit `width` and `MAX_HEIGHT` without reflowing, or the smallest. */
+/** Uses the largest items that fit `width` and the maximum height without reflowing, or the smallest. */
 export function computeItemArrayLayout(figure: ItemArrayFigure, width: number): ItemArrayLayout {
   const labels = figure.groups.flatMap(({ items }) => items.flatMap(({ label }) => label ?? []));
   const minItemWidth = estimateMaxLabelWidth(labels) + SPACE.xs;
@@ -27,7 +25,10 @@ export function computeItemArrayLayout(figure: ItemArrayFigure, width: number): 
   );
   return (
     layouts.find(
-      (layout) => !layout.isReflowed && layout.width <= width && layout.height <= MAX_HEIGHT,
+      (layout) =>
+        !layout.isReflowed &&
+        layout.width <= width &&
+        layout.height <= FIGURE_SIZE.itemArrayMaxHeight,
     ) ?? getElement(layouts, layouts.length - 1)
   );
 }

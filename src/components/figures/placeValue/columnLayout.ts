@@ -1,11 +1,9 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { BORDER_WIDTH, SPACE } from '../../../constants/theme';
+import { BORDER_WIDTH, FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { PlaceValueFigure } from '../../../games/figures/placeValue';
 import { countMatches, createRange } from '../../../utils/arrays';
 import { estimateLabelWidth } from '../labelMetrics';
 
 const CELL_GAP = BORDER_WIDTH.emphasis;
-const MIN_CELL_WIDTH = 18;
 const EXTRA_GAP = SPACE.xs;
 
 export interface ColumnLayout {
@@ -29,7 +27,7 @@ function positionColumns(figure: PlaceValueFigure, cellWidth: number): ColumnLay
   // One EXTRA_GAP follows each entry. Narrow cells keep the double gap for the decimal mark only.
   const gapExponents = [
     ...groupEndExponents,
-    ...(cellWidth < MIN_CELL_WIDTH + EXTRA_GAP ? [0] : groupEndExponents),
+    ...(cellWidth < FIGURE_SIZE.digitCellMinWidth + EXTRA_GAP ? [0] : groupEndExponents),
     ...(roundingExponent === undefined ? [] : [roundingExponent]),
   ];
   const getCenterX = (exponent: number) =>
@@ -63,7 +61,7 @@ export function computeColumnLayout(
   availableWidth: number,
 ): ColumnLayout {
   let layout = positionColumns(figure, FIGURE_SIZE.cell);
-  while (layout.width > availableWidth && layout.cellWidth > MIN_CELL_WIDTH) {
+  while (layout.width > availableWidth && layout.cellWidth > FIGURE_SIZE.digitCellMinWidth) {
     layout = positionColumns(figure, layout.cellWidth - 1);
   }
   return layout;

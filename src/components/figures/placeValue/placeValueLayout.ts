@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { PlaceValueFigure, PlaceValueRow } from '../../../games/figures/placeValue';
 import { getElement } from '../../../utils/arrays';
 import type { CellVariant, FigureCell } from '../FigureCell';

@@ -1,5 +1,4 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { PositionCount, PositionCountsFigure } from '../../../games/figures/positionCounts';
 import { computeSum, createRange } from '../../../utils/arrays';
 import type { OutcomeCell } from '../itemArray/outcomeCell';

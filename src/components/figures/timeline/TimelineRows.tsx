@@ -1,5 +1,4 @@
-import { FIGURE_CELL_VARIANTS } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_CELL_VARIANTS, SPACE } from '../../../constants/theme';
 import type { TimelineRole } from '../../../games/figures/timeline';
 import { FigureCell, type CellVariant } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';

@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { SPACE } from '../../../constants/theme';
+import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { TimelineFigure, TimelineInterval } from '../../../games/figures/timeline';
 import { formatTime } from '../../../utils/dateFormat';
 import type { FigureCell } from '../FigureCell';

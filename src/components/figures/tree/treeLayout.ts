@@ -1,5 +1,4 @@
-import { FIGURE_SIZE } from '../../../constants/figureTheme';
-import { BORDER_WIDTH, SPACE } from '../../../constants/theme';
+import { BORDER_WIDTH, FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { TreeFigure } from '../../../games/figures/tree';
 import { computeSum, createRange, getElement } from '../../../utils/arrays';
 import { formatNumber } from '../../../utils/numberFormat';

@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Easing } from 'react-native';
 
-import { SIZE } from '../../../constants/theme';
+import { MOTION, SIZE } from '../../../constants/theme';
 import { useSessionState, useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { isResuming, selectStimulusRemainingMs } from '../../../session/state';
 import { ProgressBar } from '../../ui/ProgressBar';
-
-const REDUCED_MOTION_STEP_MS = 500;
 
 /** Mounted once per stimulus and again on Resume. Runs one native animation to zero. */
 export function CountdownBar({ totalMs }: { totalMs: number }) {
@@ -29,8 +27,8 @@ export function CountdownBar({ totalMs }: { totalMs: number }) {
     }
     const intervalId = setInterval(
       () =>
-        setTargetRemainingMs((remainingMs) => Math.max(0, remainingMs - REDUCED_MOTION_STEP_MS)),
-      REDUCED_MOTION_STEP_MS,
+        setTargetRemainingMs((remainingMs) => Math.max(0, remainingMs - MOTION.countdownStepMs)),
+      MOTION.countdownStepMs,
     );
     return () => clearInterval(intervalId);
   }, [isReducedMotion, isStopped]);
