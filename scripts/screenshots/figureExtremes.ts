@@ -1,7 +1,7 @@
 import { LEVELS, type GameId } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import type { Question } from '../../src/games/types';
-import { computeSum, getElement } from '../../src/utils/arrays';
+import { computeSum, getElement, getLastElement } from '../../src/utils/arrays';
 import { generateQuestionSeries } from '../questionSeries';
 
 const QUESTIONS_PER_LEVEL = 1500;
@@ -38,6 +38,6 @@ export function findFigureExtremes(gameId: GameId, templateId: string) {
     .sort((first, second) => first.length - second.length || first.numberSum - second.numberSum);
   return {
     smallest: getElement(measurements, 0).question,
-    largest: getElement(measurements, measurements.length - 1).question,
+    largest: getLastElement(measurements).question,
   };
 }

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { timestampSchema } from '../utils/valueSchemas';
 
-export const REDUCE_MOTION_MODES = ['system', 'on'] as const;
-export const NUMBER_FORMATS = ['system', 'decimalPoint', 'decimalComma'] as const;
+const REDUCE_MOTION_MODES = ['system', 'on'] as const;
+const NUMBER_FORMATS = ['system', 'decimalPoint', 'decimalComma'] as const;
 export const DIGIT_SPEEDS_SEC = [0.8, 1, 1.5] as const;
 
 /** A field that is missing or invalid takes its default, and the others keep their values. */

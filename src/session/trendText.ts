@@ -1,7 +1,7 @@
 import { GAME_METADATA } from '../constants/games';
 import { GAME_DEFINITIONS } from '../games/definitions';
 import type { Condition } from '../games/types';
-import { getElement } from '../utils/arrays';
+import { getElement, getLastElement } from '../utils/arrays';
 import { formatSeconds } from '../utils/dateFormat';
 import { formatAccuracy, formatCount, formatNumber } from '../utils/numberFormat';
 import { hasSkills } from './skillStates';
@@ -36,7 +36,7 @@ function formatPoint(point: TrendPoint, metric: TrendMetric, condition: Conditio
 function describeChange({ condition, points }: Trend, metric: TrendMetric): string {
   const texts = points.map((point) => formatPoint(point, metric, condition));
   const firstText = getElement(texts, 0);
-  const lastText = getElement(texts, texts.length - 1);
+  const lastText = getLastElement(texts);
   if (texts.length === 1) return `was ${firstText}`;
   if (firstText !== lastText) return `went from ${firstText} to ${lastText}`;
   const isConstant = texts.every((text) => text === firstText);

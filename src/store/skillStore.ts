@@ -13,7 +13,7 @@ import {
 import type { HistoryChange, HistoryState } from './historyStore';
 import { createRebuilder } from './rebuilder';
 
-export interface SkillStoreState {
+interface SkillStoreState {
   /** Null until they are computed, and after a rejected read. */
   skillStates: SkillStates | null;
   /** Computes the states that are missing or stale from the stored answers. */

@@ -6,6 +6,11 @@ export function getElement<T>(elements: readonly T[], index: number): T {
   return elements[index] as T;
 }
 
+/** Throws if `elements` is empty. */
+export function getLastElement<T>(elements: readonly T[]): T {
+  return getElement(elements, elements.length - 1);
+}
+
 /** Returns the integers from `min` to `max` inclusive, `step` apart. */
 export function createRange(min: number, max: number, step = 1): number[] {
   const values = [];
@@ -19,4 +24,8 @@ export function countMatches<T>(elements: readonly T[], isMatch: (element: T) =>
 
 export function computeSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function computeProduct(factors: readonly number[]): number {
+  return factors.reduce((product, factor) => product * factor, 1);
 }

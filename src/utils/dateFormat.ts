@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { getElement } from './arrays';
 import { localizeClockTimes, type Notation } from './notation';
+import { formatNumber } from './numberFormat';
 import { formatRegionalDate } from './regionalDates';
 
 // Generators use these names, because a seed must give the same question on every phone.
@@ -71,4 +72,11 @@ export function formatDuration(durationMs: number): string {
 /** Gives seconds to one decimal place: `4.2 s`. */
 export function formatSeconds(durationMs: number): string {
   return `${(Math.round(durationMs / 100) / 10).toFixed(1)} s`;
+}
+
+/** Gives `45 s` or `131 min`. */
+export function formatPlayTime(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  if (totalSeconds > 0 && totalSeconds < 60) return `${totalSeconds} s`;
+  return `${formatNumber(Math.round(totalSeconds / 60))} min`;
 }

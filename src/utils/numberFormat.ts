@@ -1,4 +1,5 @@
 // These functions write the canonical notation, `1,234.5`, which `localizeText` converts for display.
+import { clampNumber } from './clamp';
 
 export const NO_BREAK_SPACE = '\u00a0';
 export const MINUS_SIGN = '−';
@@ -36,5 +37,5 @@ export function formatAccuracy({
   if (correct === 0) return '0%';
   if (correct === answered) return '100%';
   const roundedPercent = Math.round((correct * 100) / answered);
-  return `${Math.min(99, Math.max(1, roundedPercent))}%`;
+  return `${clampNumber(roundedPercent, 1, 99)}%`;
 }

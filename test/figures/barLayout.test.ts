@@ -1,7 +1,7 @@
 import { layOutBars } from '../../src/components/figures/bar/barLayout';
 import { layOutBlocks } from '../../src/components/figures/bar/blockLayout';
-import { arrangeLabelRows } from '../../src/components/figures/bar/labelRows';
 import { estimateLabelWidth } from '../../src/components/figures/labelMetrics';
+import { arrangeLabelRows } from '../../src/components/figures/labelRows';
 import { countMatches } from '../../src/utils/arrays';
 import { getGameSample } from '../support/questionSample';
 

@@ -1,5 +1,5 @@
 import { summarizeRecentActivity } from '../../src/session/recentActivity';
-import { formatPlayTime } from '../../src/utils/playTimeFormat';
+import { formatPlayTime } from '../../src/utils/dateFormat';
 import { createSessionFixture } from '../support/recordFixtures';
 
 const TODAY = '2027-01-11';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import type { FrameContent, Stimulus } from '../../games/types';
-import { getElement } from '../../utils/arrays';
+import { getLastElement } from '../../utils/arrays';
 import { FrameView } from '../play/stimulus/FrameView';
 import { Section } from '../ui/Section';
 
@@ -14,7 +14,7 @@ const TITLES: Partial<Record<FrameContent['kind'], string>> = {
 /** The plan or the changes that Play showed before a question. */
 export function StimulusSections({ stimuli }: { stimuli: readonly Stimulus[] }) {
   return stimuli.map(({ frames }) => {
-    const { content } = getElement(frames, frames.length - 1);
+    const { content } = getLastElement(frames);
     const title = TITLES[content.kind];
     return (
       title && (

@@ -5,7 +5,7 @@ import { computeProgression, getStartLength } from '../../games/digitSpan/progre
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useSessionState } from '../../hooks/useStores';
 import { useVerdictSignals } from '../../hooks/useVerdictSignals';
-import { getElement } from '../../utils/arrays';
+import { getLastElement } from '../../utils/arrays';
 import { toSpokenDigits } from '../../utils/speech';
 import { FeedbackBody } from '../play/FeedbackBody';
 import { SessionOverline } from '../play/SessionOverline';
@@ -21,7 +21,7 @@ export function SpanFeedback() {
   const items = useSessionState((state) => state.items);
   const startLength = useSessionState(({ session }) => getStartLength(session.options));
 
-  const item = getElement(items, items.length - 1);
+  const item = getLastElement(items);
   const { isCorrect, correctAnswer, givenAnswer, explanation } = item;
   const errorText = describeRecallError(correctAnswer, givenAnswer ?? '');
   const progression = computeProgression(startLength, items);

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import { ThemedText } from '../ui/ThemedText';
-import { arrangeLabelRows, type RowLabel } from './bar/labelRows';
 import { estimateLabelWidth, getLabelHeight } from './labelMetrics';
+import { arrangeLabelRows, type RowLabel } from './labelRows';
 
 interface AnchoredLabelsProps {
   /** From left to right. Each `x` is in points, like `width`. */

@@ -1,11 +1,10 @@
 import { Rect } from 'react-native-svg';
 
-import { FIGURE_CELL_VARIANTS, FIGURE_DASH_PATTERN, FIGURE_SIZE } from '../../constants/theme';
+import { FIGURE_CELL_VARIANTS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { computeCornerRadius, getCellPaintProps, type CellVariant } from './cellStyle';
 import { FigureLabel } from './FigureLabel';
 import type { LabelVariant } from './labelMetrics';
-
-export type CellVariant = keyof typeof FIGURE_CELL_VARIANTS;
 
 interface FigureCellProps {
   x: number;
@@ -21,9 +20,9 @@ interface FigureCellProps {
 
 /** A box with an optional centred label. Its stroke lies inside its bounds. */
 export function FigureCell(props: FigureCellProps) {
-  const { x, y, width, height, variant, isRound, label, labelVariant } = props;
+  const { x, y, width, height, variant, isRound = false, label, labelVariant } = props;
   const { colors } = useTheme();
-  const { fill, stroke, text, strokeWidth } = FIGURE_CELL_VARIANTS[variant];
+  const { text, strokeWidth } = FIGURE_CELL_VARIANTS[variant];
   const shortSide = Math.min(width, height);
   return (
     <>
@@ -32,11 +31,8 @@ export function FigureCell(props: FigureCellProps) {
         y={y + strokeWidth / 2}
         width={Math.max(0, width - strokeWidth)}
         height={Math.max(0, height - strokeWidth)}
-        rx={isRound ? shortSide / 2 : Math.min(FIGURE_SIZE.cornerRadius, shortSide / 4)}
-        fill={fill ? colors[fill] : 'none'}
-        stroke={colors[stroke]}
-        strokeWidth={strokeWidth}
-        strokeDasharray={variant === 'dashed' ? FIGURE_DASH_PATTERN : undefined}
+        rx={computeCornerRadius(shortSide, isRound)}
+        {...getCellPaintProps(variant, colors)}
       />
       {label !== undefined && (
         <FigureLabel x={x + width / 2} y={y + height / 2} variant={labelVariant} color={text}>

@@ -12,7 +12,7 @@ import { localizeText, type TextKind } from '../../utils/notation';
 import { MINUS_SIGN, SUPERSCRIPT_MINUS } from '../../utils/numberFormat';
 import type { LabelVariant } from './labelMetrics';
 
-interface FigureLabelProps {
+export interface FigureLabelProps {
   x: number;
   /** The vertical centre of the line. */
   y: number;

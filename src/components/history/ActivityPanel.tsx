@@ -10,10 +10,9 @@ import {
   type DayActivity,
 } from '../../session/recentActivity';
 import type { FinishedSession } from '../../session/records';
-import { formatWeekday } from '../../utils/dateFormat';
+import { formatPlayTime, formatWeekday } from '../../utils/dateFormat';
 import { getLocalDate } from '../../utils/isoDates';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
-import { formatPlayTime } from '../../utils/playTimeFormat';
 import { MetricPanel } from '../ui/MetricPanel';
 import { ThemedText } from '../ui/ThemedText';
 

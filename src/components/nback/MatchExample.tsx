@@ -1,4 +1,5 @@
-import { DEFAULT_STEPS_BACK, MATCH_CHOICE } from '../../games/nback/constants';
+import { MATCH_CHOICE } from '../../games/nback/constants';
+import { getStepsBack } from '../../games/nback/stepsBack';
 import type { Condition } from '../../games/types';
 import { usePanelContentWidth } from '../../hooks/useContentWidth';
 import { formatCount } from '../../utils/numberFormat';
@@ -8,7 +9,7 @@ import { DigitTrail } from './DigitTrail';
 const INTERVENING_DIGITS = '19';
 
 export function MatchExample({ condition }: { condition: Condition }) {
-  const { stepsBack = DEFAULT_STEPS_BACK } = condition.options;
+  const stepsBack = getStepsBack(condition.options);
   const digits = `37${INTERVENING_DIGITS.slice(0, stepsBack - 1)}74`;
   return (
     <DigitTrail

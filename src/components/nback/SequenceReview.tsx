@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, SIZE, SPACE } from '../../constants/theme';
-import { DEFAULT_STEPS_BACK } from '../../games/nback/constants';
 import { describeLures } from '../../games/nback/resultText';
 import { computeMeanHitMs, reviewTrials } from '../../games/nback/review';
+import { getStepsBack } from '../../games/nback/stepsBack';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTheme } from '../../hooks/useTheme';
 import type { SessionWithItems } from '../../session/records';
@@ -33,7 +33,7 @@ function useCellWidth(trialCount: number): number {
 
 /** Every digit of a finished N-back session, marked with its outcome. */
 export function SequenceReview({ record: { session, items } }: { record: SessionWithItems }) {
-  const stepsBack = session.options.stepsBack ?? DEFAULT_STEPS_BACK;
+  const stepsBack = getStepsBack(session.options);
   const trials = reviewTrials(items, stepsBack);
   const cellWidth = useCellWidth(trials.length);
   if (trials.length === 0) {

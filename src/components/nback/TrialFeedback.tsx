@@ -10,7 +10,7 @@ import {
 } from '../../session/state';
 import { ResponseBadge, type ResponseFeedback } from '../ui/ResponseBadge';
 
-export const OUTCOME_FEEDBACK: Record<TrialOutcome, ResponseFeedback> = {
+const OUTCOME_FEEDBACK: Record<TrialOutcome, ResponseFeedback> = {
   hit: { isCorrect: true, label: 'Hit' },
   correctRejection: { isCorrect: true, label: 'Correct' },
   falseAlarm: { isCorrect: false, label: 'False alarm' },

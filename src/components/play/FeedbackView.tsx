@@ -5,7 +5,7 @@ import { describeMistake } from '../../games/mistakes';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useSessionState } from '../../hooks/useStores';
 import { useVerdictSignals } from '../../hooks/useVerdictSignals';
-import { getElement } from '../../utils/arrays';
+import { getLastElement } from '../../utils/arrays';
 import { FigureView } from '../figures/FigureView';
 import { LessonSheet } from '../guide/LessonSheet';
 import { Explanation } from '../ui/Explanation';
@@ -18,7 +18,7 @@ import { Prompt } from './Prompt';
 export function FeedbackView() {
   const contentWidth = useContentWidth();
   const { figure, steps, lessonId } = useSessionState(({ question }) => question);
-  const item = useSessionState(({ items }) => getElement(items, items.length - 1));
+  const item = useSessionState(({ items }) => getLastElement(items));
   const mistakeMessage = useSessionState(({ question, input }) => describeMistake(question, input));
   const lesson = useSessionState(({ session }) => findLesson(session.gameId, lessonId));
   const [isLessonOpen, setIsLessonOpen] = useState(false);

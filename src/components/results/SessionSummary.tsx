@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   // Confetti overflows this view and must cover the panels that follow.
   headline: { zIndex: 1 },
   sentence: { marginTop: SPACE.xs },
-  resultText: { marginBottom: SPACE.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { MATCH_CHOICE, NO_MATCH_CHOICE } from '../../games/nback/constants';
+import { formatStepsEarlier } from '../../games/nback/stepsBack';
 import type { TrialStep } from '../../games/tutorials/types';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { formatCount } from '../../utils/numberFormat';
 import { toSpokenDigits } from '../../utils/speech';
 import { DigitTrail } from '../nback/DigitTrail';
 import { MatchButtons } from '../nback/MatchButtons';
@@ -16,7 +16,7 @@ function buildFeedback({ digits, stepsBack }: TrialStep, choice: string): StepFe
   const earlierDigit = digits.at(-1 - stepsBack);
   const correctChoice = digit === earlierDigit ? MATCH_CHOICE : NO_MATCH_CHOICE;
   const isCorrect = choice === correctChoice;
-  const reason = `This digit is ${digit}, and the one ${formatCount(stepsBack, 'step')} earlier was ${earlierDigit}.`;
+  const reason = `This digit is ${digit}, and the one ${formatStepsEarlier(stepsBack)} was ${earlierDigit}.`;
   return { isCorrect, message: isCorrect ? reason : `${reason} Tap ${correctChoice}.` };
 }
 

@@ -30,7 +30,7 @@ interface ButtonAppearance {
 }
 
 export type ActionButtonProps = ButtonAppearance & Omit<TouchableProps, 'children'>;
-export type ActionKeyProps = ButtonAppearance & Omit<KeyButtonProps, 'children'>;
+type ActionKeyProps = ButtonAppearance & Omit<KeyButtonProps, 'children'>;
 
 /** Replaces the appearance props with the `style` and `children` that draw them. */
 function useButtonProps<Props extends ButtonAppearance>({

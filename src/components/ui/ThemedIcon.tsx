@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { FONT_SCALE_LIMIT, SIZE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { clampNumber } from '../../utils/clamp';
 import type { ColorName } from '../../utils/colors';
 import type { Icon } from './icons';
 
@@ -13,7 +14,7 @@ interface ThemedIconProps extends Pick<ComponentProps<Icon>, 'weight'> {
 }
 
 export function useIconScale(): number {
-  return Math.min(Math.max(useTheme().fontScale, 1), FONT_SCALE_LIMIT.icon);
+  return clampNumber(useTheme().fontScale, 1, FONT_SCALE_LIMIT.icon);
 }
 
 /** An icon that grows with the text size. */

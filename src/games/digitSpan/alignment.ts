@@ -1,6 +1,6 @@
 import { getElement } from '../../utils/arrays';
 
-export type SegmentKind = 'correct' | 'swapped' | 'wrong' | 'missing' | 'extra';
+type SegmentKind = 'correct' | 'swapped' | 'wrong' | 'missing' | 'extra';
 
 /** `shown` is empty if `kind` is `extra`, and `entered` if it is `missing`; else they are equally long. */
 export interface Segment {

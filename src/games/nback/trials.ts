@@ -1,15 +1,10 @@
 import { createRange, getElement } from '../../utils/arrays';
-import { formatCount } from '../../utils/numberFormat';
 import { createBlankFrame, createCharacterFrame } from '../frames';
 import { buildSignature } from '../templates';
 import type { Frame, Question, QuestionContext, Stimulus } from '../types';
-import {
-  DEFAULT_STEPS_BACK,
-  DEFAULT_TRIAL_COUNT,
-  MATCH_CHOICE,
-  NO_MATCH_CHOICE,
-} from './constants';
+import { DEFAULT_TRIAL_COUNT, MATCH_CHOICE, NO_MATCH_CHOICE } from './constants';
 import { generateTrialDigits } from './sequence';
+import { formatStepsEarlier, getStepsBack } from './stepsBack';
 
 const TEMPLATE_ID = 'digitMatch';
 const LEAD_IN_MS = 1000;
@@ -50,7 +45,7 @@ function createUnscoredStimuli(
 /** One question per scored trial; the first question also shows the unscored trials. */
 export function generateTrialQuestion(context: QuestionContext): Question | null {
   const { seed, level, items, options } = context;
-  const stepsBack = options.stepsBack ?? DEFAULT_STEPS_BACK;
+  const stepsBack = getStepsBack(options);
   const trialCount = context.questionCount ?? DEFAULT_TRIAL_COUNT;
   const trialIndex = stepsBack + items.length;
   if (trialIndex >= trialCount) return null;
@@ -59,7 +54,7 @@ export function generateTrialQuestion(context: QuestionContext): Question | null
   const digit = getElement(digits, trialIndex);
   const earlierDigit = getElement(digits, trialIndex - stepsBack);
   const trialDigits = digits.slice(trialIndex - stepsBack, trialIndex + 1).join('');
-  const distanceText = `${formatCount(stepsBack, 'step')} earlier`;
+  const distanceText = formatStepsEarlier(stepsBack);
   const scoredStimulus = {
     instruction: `Same as ${distanceText}?`,
     note: 'No tap means “No match”.',

@@ -53,7 +53,7 @@ export function getBusiestDayIndex(events: EventList): number {
   return getElement(getElement(days, 0), 0).dayIndex;
 }
 
-export function findEventIndex(events: EventList, id: number): number {
+function findEventIndex(events: EventList, id: number): number {
   return events.findIndex((event) => event.id === id);
 }
 

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { computeProduct } from './counting';
+import { computeProduct } from '../../utils/arrays';
 import type { Proportion } from './parameters';
 
 export function computeComplement(chance: Fraction): Fraction {

@@ -1,14 +1,10 @@
 import Fraction from 'fraction.js';
 
-import { createRange } from '../../utils/arrays';
+import { computeProduct, createRange } from '../../utils/arrays';
 
 /** `listFallingFactors(7, 3)` gives 7, 6, 5. */
 export function listFallingFactors(itemCount: number, pickCount: number): number[] {
   return createRange(itemCount - pickCount + 1, itemCount).reverse();
-}
-
-export function computeProduct(factors: readonly number[]): number {
-  return factors.reduce((product, factor) => product * factor, 1);
 }
 
 /** Gives 0 when `pickCount` exceeds `itemCount`. */

@@ -9,7 +9,7 @@ import { computeFactorial, countCombinations, listFallingFactors } from './count
 import type { Proportion } from './parameters';
 
 /** Joins `terms` with equals signs, omitting a term that repeats an earlier one. */
-export function formatEquation(...terms: string[]): string {
+function formatEquation(...terms: string[]): string {
   return [...new Set(terms)].join(' = ');
 }
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../utils/clamp';
 import { sampleElement, sampleInteger, type RandomSource } from '../random';
 import { capitalizeText } from './wording';
 
@@ -30,7 +31,7 @@ export function countInThreshold(
   { limit, isLowerBound, isInclusive }: Threshold,
 ): number {
   const count = (isLowerBound ? max - limit : limit - min) + Number(isInclusive);
-  return Math.min(Math.max(count, 0), max - min + 1);
+  return clampNumber(count, 0, max - min + 1);
 }
 
 export function formatThreshold({ limit, isLowerBound, isInclusive }: Threshold): string {

@@ -1,6 +1,5 @@
 import { createRange } from '../../utils/arrays';
-import { formatCount } from '../../utils/numberFormat';
-import { DEFAULT_STEPS_BACK } from '../nback/constants';
+import { formatStepsEarlier, getStepsBack } from '../nback/stepsBack';
 import type { GameOptions } from '../types';
 import type { TrialStep, Tutorial } from './types';
 
@@ -13,8 +12,9 @@ const SCORED_TRIALS = [
   { isMatch: true, isFromMemory: true, note: 'Now from memory: the game hides earlier digits.' },
 ];
 
-export function buildNbackTutorial({ stepsBack = DEFAULT_STEPS_BACK }: GameOptions): Tutorial {
-  const distanceText = `${formatCount(stepsBack, 'step')} earlier`;
+export function buildNbackTutorial(options: GameOptions): Tutorial {
+  const stepsBack = getStepsBack(options);
+  const distanceText = formatStepsEarlier(stepsBack);
   const steps = createRange(1, stepsBack).map((length): TrialStep => ({
     kind: 'trial',
     instruction: 'Remember this digit.',

@@ -1,4 +1,4 @@
-import { getElement } from '../../utils/arrays';
+import { getLastElement } from '../../utils/arrays';
 import { formatTime } from '../../utils/dateFormat';
 import type { TimelineRow } from '../figures/timeline';
 import { boundaryAfterChangeTemplate } from '../planning/change/boundaryAfterChange';
@@ -52,7 +52,7 @@ export function buildPlanningExample(): QuestionContent {
 }
 
 function createStudyStep({ instruction, frames }: Stimulus, note: string): StudyStep {
-  const { content } = getElement(frames, frames.length - 1);
+  const { content } = getLastElement(frames);
   return { kind: 'study', instruction, note, content };
 }
 

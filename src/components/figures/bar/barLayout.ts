@@ -1,8 +1,8 @@
 import { BORDER_WIDTH, FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { Bar, BarBracket, BarFigure } from '../../../games/figures/bar';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
+import { arrangeLabelRows, wrapLabel, type RowLabel } from '../labelRows';
 import { computeBarLength, layOutBlocks, type BlockLayout } from './blockLayout';
-import { arrangeLabelRows, wrapLabel, type RowLabel } from './labelRows';
 
 const BRACKET_DEPTH = SPACE.xs + BORDER_WIDTH.hairline;
 const BRACKET_INSET = BORDER_WIDTH.emphasis;
@@ -14,7 +14,7 @@ interface AnchoredLabel extends RowLabel {
 }
 
 /** Built from the top down: each `append` function draws at `height`, and increases it. */
-export interface BarLayout {
+interface BarLayout {
   width: number;
   height: number;
   /** Figure units per unit of value. */

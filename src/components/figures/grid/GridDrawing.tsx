@@ -1,8 +1,8 @@
 import type { GridFigure } from '../../../games/figures/grid';
+import { CaptionedCanvas } from '../CaptionedCanvas';
 import type { DrawingProps } from '../FigureCanvas';
 import { FigureLabel } from '../FigureLabel';
-import { CaptionedCanvas } from '../itemArray/CaptionedCanvas';
-import { OutcomeCells } from '../itemArray/OutcomeCells';
+import { OutcomeCells } from '../OutcomeCells';
 import { computeGridLayout } from './gridLayout';
 
 export function GridDrawing({ figure, width }: DrawingProps<GridFigure>) {

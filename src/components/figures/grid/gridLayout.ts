@@ -1,18 +1,14 @@
-import type { ComponentProps } from 'react';
-
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { GridFigure } from '../../../games/figures/grid';
 import { getElement } from '../../../utils/arrays';
-import type { FigureLabel } from '../FigureLabel';
-import { OUTCOME_VARIANTS, type OutcomeCell } from '../itemArray/outcomeCell';
+import type { FigureLabelProps } from '../FigureLabel';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
+import { OUTCOME_VARIANTS, type OutcomeCell } from '../outcomeCell';
 
 const MAX_LABELLED_SIDE = 6;
 const MAX_ROW_TITLE_RATIO = 0.18;
 const CELL_GAP = SPACE.xs / 2;
 const LINE_HEIGHT = getLabelHeight();
-
-type Label = ComponentProps<typeof FigureLabel>;
 
 export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, width: number) {
   const rowCount = cells.length;
@@ -56,7 +52,7 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
   const cellsHeight = Math.max(rowCount * rowPitch, rowTitleWords.length * LINE_HEIGHT);
   const bodyWidth = Math.max(cellsWidth, estimateLabelWidth(columnTitle ?? ''));
 
-  const titles: Label[] = rowTitleWords.map((word, index) => ({
+  const titles: FigureLabelProps[] = rowTitleWords.map((word, index) => ({
     x: (rowTitleWidth - SPACE.sm) / 2,
     y: top + cellsHeight / 2 + (index - (rowTitleWords.length - 1) / 2) * LINE_HEIGHT,
     children: word,
@@ -70,13 +66,13 @@ export function computeGridLayout({ cells, rowAxis, columnAxis }: GridFigure, wi
   }
 
   const axisLabels = [
-    ...rowLabels.map((label, index): Label => ({
+    ...rowLabels.map((label, index): FigureLabelProps => ({
       x: left - SPACE.sm,
       y: top + (index + 0.5) * rowPitch,
       anchor: 'end',
       children: label,
     })),
-    ...columnLabels.map((label, index): Label => ({
+    ...columnLabels.map((label, index): FigureLabelProps => ({
       x: left + (index + 0.5) * columnPitch,
       y: top - CELL_GAP - LINE_HEIGHT / 2,
       children: label,

@@ -4,11 +4,11 @@ import { Rect } from 'react-native-svg';
 import { BORDER_WIDTH, RADIUS } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
 import { useTheme } from '../../../hooks/useTheme';
+import { CaptionedCanvas } from '../CaptionedCanvas';
 import type { DrawingProps } from '../FigureCanvas';
 import { FigureLabel } from '../FigureLabel';
-import { CaptionedCanvas } from './CaptionedCanvas';
+import { OutcomeCells } from '../OutcomeCells';
 import { computeItemArrayLayout } from './itemArrayLayout';
-import { OutcomeCells } from './OutcomeCells';
 
 export function ItemArrayDrawing({ figure, width }: DrawingProps<ItemArrayFigure>) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { SPACE } from '../../../constants/theme';
 import type { ItemGroup } from '../../../games/figures/itemArray';
 import { estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
-import { OUTCOME_VARIANTS, type OutcomeCell } from './outcomeCell';
+import { OUTCOME_VARIANTS, type OutcomeCell } from '../outcomeCell';
 
 interface Point {
   x: number;

@@ -1,6 +1,6 @@
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { ItemArrayFigure } from '../../../games/figures/itemArray';
-import { getElement } from '../../../utils/arrays';
+import { getLastElement } from '../../../utils/arrays';
 import { estimateMaxLabelWidth } from '../labelMetrics';
 import { arrangeColumns, arrangePanels, arrangeRows } from './arrangements';
 import type { ItemArrayLayout } from './groupGeometry';
@@ -29,6 +29,6 @@ export function computeItemArrayLayout(figure: ItemArrayFigure, width: number): 
         !layout.isReflowed &&
         layout.width <= width &&
         layout.height <= FIGURE_SIZE.itemArrayMaxHeight,
-    ) ?? getElement(layouts, layouts.length - 1)
+    ) ?? getLastElement(layouts)
   );
 }

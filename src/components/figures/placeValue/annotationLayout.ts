@@ -1,12 +1,8 @@
-import type { ComponentProps } from 'react';
-
 import { BORDER_WIDTH, SPACE } from '../../../constants/theme';
 import type { PlaceValueRow } from '../../../games/figures/placeValue';
-import type { FigureLabel } from '../FigureLabel';
+import type { FigureLabelProps } from '../FigureLabel';
 import { estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
 import type { ColumnLayout } from './columnLayout';
-
-type Label = ComponentProps<typeof FigureLabel>;
 
 const LINE_HEIGHT = getLabelHeight();
 const BRACKET_DEPTH = SPACE.xs;
@@ -27,7 +23,7 @@ export function positionHeadings(
   const depth = sign * BRACKET_DEPTH;
   const y = edgeY + sign * (HEADING_HEIGHT - LINE_HEIGHT / 2);
   return {
-    labels: headings.map(({ text, x }): Label => ({
+    labels: headings.map(({ text, x }): FigureLabelProps => ({
       x,
       y,
       variant: 'note',
@@ -56,7 +52,7 @@ export function positionArrow(
   const besideX = rightX + halfWidth > maxX && leftX >= halfWidth ? leftX : rightX;
   const x = Math.abs(endX - startX) >= 2 * halfWidth ? (startX + endX) / 2 : besideX;
   const offsetY = (LINE_HEIGHT + SPACE.xs) / 2;
-  const labels: Label[] = [
+  const labels: FigureLabelProps[] = [
     { x, y: middleY - offsetY, color: 'accent', children: operationLabel },
     { x, y: middleY + offsetY, color: 'textSecondary', variant: 'note', children: distanceLabel },
   ];

@@ -3,14 +3,14 @@ import type { ComponentProps } from 'react';
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { PlaceValueFigure, PlaceValueRow } from '../../../games/figures/placeValue';
 import { getElement } from '../../../utils/arrays';
-import type { CellVariant, FigureCell } from '../FigureCell';
-import type { FigureLabel } from '../FigureLabel';
+import type { CellVariant } from '../cellStyle';
+import type { FigureCell } from '../FigureCell';
+import type { FigureLabelProps } from '../FigureLabel';
 import { estimateLabelWidth, getLabelHeight } from '../labelMetrics';
 import { ARROW_HEIGHT, HEADING_HEIGHT, positionArrow, positionHeadings } from './annotationLayout';
 import { computeColumnLayout, type ColumnLayout } from './columnLayout';
 
 type Cell = ComponentProps<typeof FigureCell>;
-type Label = ComponentProps<typeof FigureLabel>;
 
 // The padding reserves height for the raised minus of a negative exponent.
 const ROW_LABEL_HEIGHT = getLabelHeight() + SPACE.xs;
@@ -83,7 +83,7 @@ export function computePlaceValueLayout(figure: PlaceValueFigure, availableWidth
   // Directly under the headings, the first row's label would read as part of one.
   const areHeadingsBelow = getElement(rows, 0).label !== undefined;
   const cells: Cell[] = [];
-  const labels: Label[] = [];
+  const labels: FigureLabelProps[] = [];
   const arrows = [];
   let roundingPath = '';
   let { width } = columns;

@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
 
 import type { PositionCountsFigure } from '../../../games/figures/positionCounts';
+import { CaptionedCanvas } from '../CaptionedCanvas';
 import type { DrawingProps } from '../FigureCanvas';
 import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
-import { CaptionedCanvas } from '../itemArray/CaptionedCanvas';
-import { OutcomeCells } from '../itemArray/OutcomeCells';
+import { OutcomeCells } from '../OutcomeCells';
 import { computePositionCountsLayout, HEADING_HEIGHT } from './positionCountsLayout';
 
 export function PositionCountsDrawing({ figure, width }: DrawingProps<PositionCountsFigure>) {

@@ -1,6 +1,7 @@
 import type { PositionCount, PositionCountsFigure } from '../../../games/figures/positionCounts';
+import { computeProduct } from '../../../utils/arrays';
 import { formatNumber } from '../../../utils/numberFormat';
-import type { CellVariant } from '../FigureCell';
+import type { CellVariant } from '../cellStyle';
 
 /** One number of an equation. */
 export interface Term {
@@ -16,8 +17,8 @@ export interface Term {
 
 /** The multiplication, then the division if the figure has divisors. */
 export function listEquations({ positions, divisors }: PositionCountsFigure): Term[][] {
-  const product = positions.reduce((value, { choiceCount }) => value * choiceCount, 1);
-  const quotient = divisors.reduce((value, divisor) => value / divisor.value, product);
+  const product = computeProduct(positions.map(({ choiceCount }) => choiceCount));
+  const quotient = product / computeProduct(divisors.map(({ value }) => value));
   const multiplication = [
     ...positions.map((position, index): Term => ({
       operator: index > 0 ? '×' : undefined,

@@ -1,8 +1,8 @@
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { PositionCount, PositionCountsFigure } from '../../../games/figures/positionCounts';
 import { computeSum, createRange } from '../../../utils/arrays';
-import type { OutcomeCell } from '../itemArray/outcomeCell';
 import { estimateLabelWidth, getLabelHeight, type LabelVariant } from '../labelMetrics';
+import type { OutcomeCell } from '../outcomeCell';
 import { listEquations, type Term } from './equationTerms';
 
 export const HEADING_HEIGHT = getLabelHeight() + SPACE.xs;

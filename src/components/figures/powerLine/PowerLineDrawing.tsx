@@ -1,10 +1,7 @@
-import { View } from 'react-native';
-
 import { SPACE } from '../../../constants/theme';
 import type { PowerLineFigure } from '../../../games/figures/powerLine';
-import { layoutStyles } from '../../ui/layoutStyles';
-import { FigureCanvas, type DrawingProps } from '../FigureCanvas';
-import { FigureCaption } from '../FigureCaption';
+import { CaptionedCanvas } from '../CaptionedCanvas';
+import type { DrawingProps } from '../FigureCanvas';
 import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
 import { buildArrowhead, FigurePath } from '../FigurePath';
@@ -27,25 +24,14 @@ export function PowerLineDrawing({ figure, width }: DrawingProps<PowerLineFigure
     height: size,
   });
   return (
-    <View style={layoutStyles.stack}>
-      <FigureCanvas width={layout.width} height={layout.height}>
-        <FigurePath data={layout.axisPath} />
-        {layout.stepPath !== '' && (
-          <FigurePath data={layout.stepPath + arrowheadPath} isEmphasized />
-        )}
-        <FigureCell variant="outlined" {...getMarkerBounds(layout.endX, END_MARKER_SIZE)} />
-        <FigureCell
-          variant="solid"
-          isRound
-          {...getMarkerBounds(layout.startX, START_MARKER_SIZE)}
-        />
-        {layout.labels.map((label, index) => (
-          <FigureLabel key={index} {...label} />
-        ))}
-      </FigureCanvas>
-      {figure.caption !== undefined && (
-        <FigureCaption color="accent">{figure.caption}</FigureCaption>
-      )}
-    </View>
+    <CaptionedCanvas width={layout.width} height={layout.height} caption={figure.caption}>
+      <FigurePath data={layout.axisPath} />
+      {layout.stepPath !== '' && <FigurePath data={layout.stepPath + arrowheadPath} isEmphasized />}
+      <FigureCell variant="outlined" {...getMarkerBounds(layout.endX, END_MARKER_SIZE)} />
+      <FigureCell variant="solid" isRound {...getMarkerBounds(layout.startX, START_MARKER_SIZE)} />
+      {layout.labels.map((label, index) => (
+        <FigureLabel key={index} {...label} />
+      ))}
+    </CaptionedCanvas>
   );
 }

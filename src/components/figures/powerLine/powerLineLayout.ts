@@ -1,14 +1,11 @@
-import type { ComponentProps } from 'react';
-
 import { SPACE } from '../../../constants/theme';
 import type { PowerLineFigure, PowerLinePoint } from '../../../games/figures/powerLine';
 import { createRange, getElement } from '../../../utils/arrays';
+import { clampNumber } from '../../../utils/clamp';
 import type { ColorName } from '../../../utils/colors';
 import { formatPower } from '../../../utils/numberFormat';
-import type { FigureLabel } from '../FigureLabel';
+import type { FigureLabelProps } from '../FigureLabel';
 import { estimateLabelWidth, estimateMaxLabelWidth, getLabelHeight } from '../labelMetrics';
-
-type Label = ComponentProps<typeof FigureLabel>;
 
 const LINE_HEIGHT = getLabelHeight();
 // The padding reserves height for the raised minus of a negative exponent.
@@ -52,10 +49,14 @@ function separateLabels(
   const overlap = Math.max(0, minDistance - (right.x - left.x));
   const maxRightX = width - right.width / 2;
   const leftX = Math.max(left.width / 2, Math.min(left.x - overlap / 2, maxRightX - minDistance));
-  return { leftX, rightX: Math.min(maxRightX, Math.max(right.x, leftX + minDistance)) };
+  return { leftX, rightX: clampNumber(right.x, leftX + minDistance, maxRightX) };
 }
 
-function positionPointLabels(point: PowerLinePoint, x: number, color: ColorName): Label[] {
+function positionPointLabels(
+  point: PowerLinePoint,
+  x: number,
+  color: ColorName,
+): FigureLabelProps[] {
   return [
     { x, y: TITLE_HEIGHT / 2, variant: 'note', color: 'textSecondary', children: point.title },
     {
@@ -94,14 +95,14 @@ export function computePowerLineLayout(figure: PowerLineFigure, availableWidth: 
   const stepXs = createRange(0, Math.abs(stepCount) - 1).map(
     (index) => startBox.x + index * stepWidth,
   );
-  const stepLabels = stepXs.map((x): Label => ({
+  const stepLabels = stepXs.map((x): FigureLabelProps => ({
     x: x + stepWidth / 2,
     y: AXIS_Y - STEP_HEIGHT - LINE_HEIGHT / 2,
     color: 'accent',
     children: stepCount > 0 ? '×10' : '÷10',
   }));
   const tickLabels = ticks.flatMap(({ exponent }, tickIndex) =>
-    getElement(tickLines, tickIndex).map((line, lineIndex): Label => ({
+    getElement(tickLines, tickIndex).map((line, lineIndex): FigureLabelProps => ({
       x: getX(exponent),
       y: TICK_LABEL_Y + (lineIndex + 0.5) * LINE_HEIGHT,
       variant: 'note',

@@ -1,6 +1,7 @@
 import { FIGURE_CELL_VARIANTS, SPACE } from '../../../constants/theme';
 import type { TimelineRole } from '../../../games/figures/timeline';
-import { FigureCell, type CellVariant } from '../FigureCell';
+import type { CellVariant } from '../cellStyle';
+import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
 import { buildArrowhead, FigurePath } from '../FigurePath';
 import { getLabelHeight } from '../labelMetrics';

@@ -2,14 +2,13 @@ import type { ComponentProps } from 'react';
 
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { TimelineFigure, TimelineInterval } from '../../../games/figures/timeline';
+import { clampNumber } from '../../../utils/clamp';
 import { formatTime } from '../../../utils/dateFormat';
 import type { FigureCell } from '../FigureCell';
-import type { FigureLabel } from '../FigureLabel';
+import type { FigureLabelProps } from '../FigureLabel';
 import { getLabelHeight } from '../labelMetrics';
 import { estimateColumnWidth } from './labelWidths';
 import { createTimeAxis, isPoint, TICK_HEIGHT, type TimeAxis } from './timeAxis';
-
-type Label = ComponentProps<typeof FigureLabel>;
 
 const LABEL_HEIGHT = getLabelHeight();
 const TITLE_HEIGHT = getLabelHeight('value');
@@ -21,7 +20,7 @@ export interface Track {
   leaderPath?: string;
   isMarked: boolean;
   cells: ComponentProps<typeof FigureCell>[];
-  labels: Label[];
+  labels: FigureLabelProps[];
 }
 
 function createTitle({ label, isMarked }: TimelineInterval) {
@@ -30,7 +29,7 @@ function createTitle({ label, isMarked }: TimelineInterval) {
 
 /** The nearest centre to `x` that keeps a box of `boxWidth` inside `width`. */
 function clampCenter(x: number, boxWidth: number, width: number): number {
-  return Math.min(Math.max(x, boxWidth / 2), width - boxWidth / 2);
+  return clampNumber(x, boxWidth / 2, width - boxWidth / 2);
 }
 
 function measureEndpointLabels({ startLabel, endLabel }: TimelineInterval) {
@@ -45,7 +44,7 @@ function positionEndpointLabels(
   { getX }: TimeAxis,
   y: number,
   width: number,
-): Label[] {
+): FigureLabelProps[] {
   const { startLabel, endLabel = '' } = interval;
   const { startWidth, endWidth, pairWidth } = measureEndpointLabels(interval);
   const startX = clampCenter(getX(interval.startMinutes), startWidth, width);
@@ -63,11 +62,11 @@ function positionAxisLabels(
   axis: TimeAxis,
   y: number,
   width: number,
-): Label[] {
+): FigureLabelProps[] {
   const labelWidth = estimateColumnWidth(axis.tickMinutes.map(formatTime));
   const stride = Math.ceil(labelWidth / axis.tickSpacing);
   const tickLabels = axis.tickMinutes
-    .map((minutes): Label => ({
+    .map((minutes): FigureLabelProps => ({
       x: axis.getX(minutes),
       y,
       variant: 'note',
@@ -95,7 +94,7 @@ function computeLabelledLayout(figure: TimelineFigure, availableWidth: number) {
     const axisY = index * trackPitch + TITLE_HEIGHT + barHeight;
     const startX = axis.getX(interval.startMinutes);
     const endX = axis.getX(interval.endMinutes);
-    const title: Label = {
+    const title: FigureLabelProps = {
       ...createTitle(interval),
       x: clampCenter((startX + endX) / 2, measureTitle(interval), width),
       y: index * trackPitch + TITLE_HEIGHT / 2,

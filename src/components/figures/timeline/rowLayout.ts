@@ -1,5 +1,6 @@
 import { FIGURE_SIZE, SPACE } from '../../../constants/theme';
 import type { TimelineRow } from '../../../games/figures/timeline';
+import { clampNumber } from '../../../utils/clamp';
 import { getLabelHeight } from '../labelMetrics';
 import { estimateColumnWidth } from './labelWidths';
 
@@ -75,7 +76,7 @@ function computeColumns(rows: readonly PositionedRow[], availableWidth: number) 
   const previousWidth = measure('previousText', CELL_PADDING + SPACE.xs);
   const cellWidth = measure('text', CELL_PADDING + SPACE.xs) + measure('priority', SPACE.xs);
   const fixedWidth = dayWidth + previousWidth + cellWidth + measure('note', NOTE_GAP);
-  const spareWidth = Math.min(MAX_ARROW_WIDTH, Math.max(0, availableWidth - fixedWidth));
+  const spareWidth = clampNumber(availableWidth - fixedWidth, 0, MAX_ARROW_WIDTH);
   const arrowWidth = previousWidth > 0 ? Math.max(MIN_ARROW_WIDTH, spareWidth) : 0;
   const addedCellWidth = previousWidth > 0 ? 0 : spareWidth;
   return {

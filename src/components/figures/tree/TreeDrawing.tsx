@@ -1,10 +1,10 @@
 import { SPACE } from '../../../constants/theme';
 import type { TreeFigure } from '../../../games/figures/tree';
+import { CaptionedCanvas } from '../CaptionedCanvas';
 import type { DrawingProps } from '../FigureCanvas';
 import { FigureCell } from '../FigureCell';
 import { FigureLabel } from '../FigureLabel';
 import { FigurePath } from '../FigurePath';
-import { CaptionedCanvas } from '../itemArray/CaptionedCanvas';
 import { computeTreeLayout, NODE_HEIGHT, type PositionedNode } from './treeLayout';
 
 function buildEdgePath(nodes: readonly PositionedNode[]): string {

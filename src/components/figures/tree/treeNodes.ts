@@ -1,7 +1,7 @@
 import type { TreeBranch, TreeFigure } from '../../../games/figures/tree';
 import { computeSum } from '../../../utils/arrays';
 import { formatNumber } from '../../../utils/numberFormat';
-import type { CellVariant } from '../FigureCell';
+import type { CellVariant } from '../cellStyle';
 
 export interface TreeNode {
   label: string;

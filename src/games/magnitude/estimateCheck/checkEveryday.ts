@@ -1,4 +1,4 @@
-import { getElement } from '../../../utils/arrays';
+import { computeProduct, getElement, getLastElement } from '../../../utils/arrays';
 import { sampleElement } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { formatProse, formatValue } from '../notation';
@@ -101,10 +101,8 @@ interface Routine {
 }
 
 function computeTotal({ scenarioIndex, rate }: Routine): number {
-  return getElement(SCENARIOS, scenarioIndex).periods.reduce(
-    (total, { count }) => total * count,
-    rate,
-  );
+  const { periods } = getElement(SCENARIOS, scenarioIndex);
+  return rate * computeProduct(periods.map(({ count }) => count));
 }
 
 export const checkEverydayTemplate: QuestionTemplate<ClaimParameters<Routine>> = {
@@ -139,7 +137,7 @@ export const checkEverydayTemplate: QuestionTemplate<ClaimParameters<Routine>> =
     return buildClaimContent(errorExponent, {
       premise: describe(formatValue(rate)),
       describeClaim: (claimText) =>
-        `that is about ${claimText} ${noun} ${getElement(periods, periods.length - 1).name}.`,
+        `that is about ${claimText} ${noun} ${getLastElement(periods).name}.`,
       trueValue: computeTotal(operands),
       estimatedValue,
       steps,

@@ -14,7 +14,7 @@ export interface BlockScale {
   narrowBlockRate: number;
 }
 
-export type RateRange = readonly [startRate: number, endRate: number];
+type RateRange = readonly [startRate: number, endRate: number];
 
 /** The blocks that `buildPartSteps` and `buildRateSteps` count. */
 export function createPartScale(rate: number, base: number, unit?: Unit): BlockScale {

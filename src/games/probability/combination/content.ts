@@ -1,3 +1,4 @@
+import { computeProduct } from '../../../utils/arrays';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
 import { formatOrdinal } from '../../../utils/ordinals';
 import type {
@@ -6,12 +7,7 @@ import type {
   PositionDivisor,
 } from '../../figures/positionCounts';
 import type { TemplateContent } from '../../templates';
-import {
-  computeFactorial,
-  computeProduct,
-  countPermutations,
-  listFallingFactors,
-} from '../counting';
+import { computeFactorial, countPermutations, listFallingFactors } from '../counting';
 import { formatFallingProduct } from '../notation';
 
 interface CountContent extends Omit<TemplateContent, 'answer' | 'mistake'> {

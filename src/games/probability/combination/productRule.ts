@@ -1,4 +1,4 @@
-import { computeSum, createRange, getElement } from '../../../utils/arrays';
+import { computeProduct, computeSum, createRange, getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
 import { formatCount } from '../../../utils/numberFormat';
 import type { GridAxis, GridFigure } from '../../figures/grid';
@@ -6,7 +6,6 @@ import { createItems } from '../../figures/itemArray';
 import type { PositionCount } from '../../figures/positionCounts';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeProduct } from '../counting';
 import { capitalizeText } from '../wording';
 import { buildCountContent, buildPositionFigure, buildProductSteps } from './content';
 

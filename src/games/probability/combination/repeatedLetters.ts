@@ -1,7 +1,7 @@
-import { countMatches, getElement } from '../../../utils/arrays';
+import { computeProduct, countMatches, getElement } from '../../../utils/arrays';
 import { sampleIndex } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeFactorial, computeProduct } from '../counting';
+import { computeFactorial } from '../counting';
 import { formatFallingProduct } from '../notation';
 import { buildCountContent, buildPositionFigure, listFallingPositions } from './content';
 

@@ -1,7 +1,7 @@
-import { computeSum, getElement } from '../../../utils/arrays';
+import { computeProduct, computeSum, getElement } from '../../../utils/arrays';
 import { sampleIndex, sampleInteger } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeProduct, countCombinations } from '../counting';
+import { countCombinations } from '../counting';
 import { formatCombination, formatCombinationEquation } from '../notation';
 import { buildCountContent, buildPositionFigure } from './content';
 

@@ -1,7 +1,7 @@
-import { getElement } from '../../../utils/arrays';
+import { computeProduct, getElement } from '../../../utils/arrays';
 import { sampleElement, sampleIndex, sampleInteger, sampleUntil } from '../../random';
 import type { QuestionTemplate } from '../../templates';
-import { computeProduct, countCombinations } from '../counting';
+import { countCombinations } from '../counting';
 import { DRAW_SETTINGS } from '../settings';
 import { capitalizeText, describeCollection, describePicks } from '../wording';
 import { buildComparison, buildOutcomeGroups, findUniqueMaxIndex } from './ranking';

@@ -1,6 +1,6 @@
-import { SPACE } from '../../../constants/theme';
-import { getElement } from '../../../utils/arrays';
-import { estimateLabelWidth } from '../labelMetrics';
+import { SPACE } from '../../constants/theme';
+import { getElement } from '../../utils/arrays';
+import { estimateLabelWidth } from './labelMetrics';
 
 const LABEL_GAP = SPACE.md;
 

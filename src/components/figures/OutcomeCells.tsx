@@ -1,15 +1,16 @@
 import { Path } from 'react-native-svg';
 
-import { FIGURE_CELL_VARIANTS, FIGURE_DASH_PATTERN, FIGURE_SIZE } from '../../../constants/theme';
-import { useTheme } from '../../../hooks/useTheme';
-import { FigureLabel } from '../FigureLabel';
+import { FIGURE_CELL_VARIANTS } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { computeCornerRadius, getCellPaintProps } from './cellStyle';
+import { FigureLabel } from './FigureLabel';
 import type { OutcomeCell } from './outcomeCell';
 
 /** Path data for a rounded rectangle whose stroke lies inside the cell's bounds. */
 function buildOutline({ x, y, width, height, variant }: OutcomeCell, isRound: boolean): string {
   const { strokeWidth } = FIGURE_CELL_VARIANTS[variant];
   const shortSide = Math.min(width, height) - strokeWidth;
-  const radius = isRound ? shortSide / 2 : Math.min(FIGURE_SIZE.cornerRadius, shortSide / 4);
+  const radius = computeCornerRadius(shortSide, isRound);
   const edgeWidth = width - strokeWidth - 2 * radius;
   const edgeHeight = height - strokeWidth - 2 * radius;
   const arc = `a${radius} ${radius} 0 0 1`;
@@ -34,16 +35,12 @@ export function OutcomeCells({ cells, isRound = false }: OutcomeCellsProps) {
   return (
     <>
       {variants.map((variant) => {
-        const { fill, stroke, strokeWidth } = FIGURE_CELL_VARIANTS[variant];
         const variantCells = cells.filter((cell) => cell.variant === variant);
         return (
           <Path
             key={variant}
             d={variantCells.map((cell) => buildOutline(cell, isRound)).join('')}
-            fill={fill ? colors[fill] : 'none'}
-            stroke={colors[stroke]}
-            strokeWidth={strokeWidth}
-            strokeDasharray={variant === 'dashed' ? FIGURE_DASH_PATTERN : undefined}
+            {...getCellPaintProps(variant, colors)}
           />
         );
       })}

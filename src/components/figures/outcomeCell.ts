@@ -1,5 +1,5 @@
-import type { OutcomeState } from '../../../games/figures/itemArray';
-import type { CellVariant } from '../FigureCell';
+import type { OutcomeState } from '../../games/figures/itemArray';
+import type { CellVariant } from './cellStyle';
 
 export const OUTCOME_VARIANTS: Record<OutcomeState, CellVariant> = {
   marked: 'solid',
