@@ -79,7 +79,7 @@ export function toSpokenLabel(label: string, notation: Notation): string {
   return localizeClockTimes(toSpokenNumbers(label), notation);
 }
 
-/** `18/20` gives `18 out of 20`. */
+/** `18/20` gives `18 out of 20`, and `3 min` gives `3 minutes`. */
 export function toSpokenScore(text: string): string {
-  return toSpokenNumbers(text.replaceAll('/', ' out of '));
+  return toSpokenNumbers(toSpokenUnits(text.replaceAll('/', ' out of ')));
 }

@@ -32,7 +32,7 @@ test('All opens with a bar for each of the last seven days', () => {
 });
 
 test('the totals cover those days only', () => {
-  for (const label of ['Sessions: 3', 'Played: 3 min', 'Game: 1']) {
+  for (const label of ['Sessions: 3', 'Played: 3 minutes', 'Game: 1']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });

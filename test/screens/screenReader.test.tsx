@@ -151,3 +151,13 @@ describe('hidden content is not in the tree', () => {
     expect(screen.queryAllByLabelText(labelPattern, WITH_HIDDEN)).toHaveLength(0);
   });
 });
+
+test.each([
+  [0, '1 second in all'],
+  [1000, '2 point 5 seconds in all'],
+])('after %i ms of N-back, the timer is spoken as %s', async (elapsedMs, text) => {
+  await launchGame('nback');
+  await advanceClock(elapsedMs);
+
+  expect(screen.getByRole('progressbar', { name: 'Timer' })).toHaveAccessibilityValue({ text });
+});

@@ -58,6 +58,10 @@ test('a score is not spoken as a fraction', () => {
   expect(toSpokenScore('18/20')).toBe('18 out of 20');
 });
 
+test('the unit of time in a result is spoken as a word', () => {
+  expect(toSpokenScore('1.2 s faster per question')).toBe('1 point 2 seconds faster per question');
+});
+
 test('a digit sequence is not spoken as a number', () => {
   expect(toSpokenDigits('0421')).toBe('0 4 2 1');
 });

@@ -5,6 +5,8 @@ import { MOTION, SIZE } from '../../../constants/theme';
 import { useSessionState, useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { isResuming, selectStimulusRemainingMs } from '../../../session/state';
+import { formatCount } from '../../../utils/numberFormat';
+import { toSpokenNumbers } from '../../../utils/spokenNumbers';
 import { ProgressBar } from '../../ui/ProgressBar';
 
 /** Mounted once per stimulus and again on Resume. Runs one native animation to zero. */
@@ -36,7 +38,7 @@ export function CountdownBar({ totalMs }: { totalMs: number }) {
   return (
     <ProgressBar
       label="Timer"
-      valueText={`${totalMs / 1000} seconds in all`}
+      valueText={toSpokenNumbers(`${formatCount(totalMs / 1000, 'second')} in all`)}
       progress={targetRemainingMs / totalMs}
       height={SIZE.timerBar}
       animationType="timing"
