@@ -3,7 +3,6 @@ import Fraction from 'fraction.js';
 import { parseAnswer } from './answerParsing';
 import type { AnswerSpec, QuestionContent } from './types';
 
-export type { AnswerSpec };
 type Grade = 'correct' | 'incorrect' | 'invalid';
 
 const PERCENT_DECIMAL_PLACES = 1;

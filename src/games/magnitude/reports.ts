@@ -2,7 +2,7 @@ import { getElement } from '../../utils/arrays';
 import type { PromptTable } from '../item';
 import { formatValue } from './notation';
 import { getScaleWord } from './scales';
-import type { Settings } from './settings';
+import type { SettingVariants } from './settings';
 
 export const REPORT_ROW_COUNT = 3;
 
@@ -16,7 +16,7 @@ interface Report {
 }
 
 /** Each suits entries from thousands to billions. */
-export const REPORTS: Settings<Report> = [
+export const REPORTS: SettingVariants<Report> = [
   {
     headings: ['Region', 'Income'],
     rowNames: ['North', 'South', 'West'],

@@ -3,7 +3,7 @@ import { sampleInteger, type RandomSource } from '../random';
 const SETTING_COUNT = 3;
 
 /** Alternative stories for the same numbers. */
-export type Settings<Setting> = readonly [Setting, Setting, Setting];
+export type SettingVariants<Setting> = readonly [Setting, Setting, Setting];
 
 export interface StoryParameters {
   presentation: { settingIndex: number };

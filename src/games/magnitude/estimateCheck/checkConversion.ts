@@ -3,7 +3,7 @@ import { NO_BREAK_SPACE } from '../../../utils/numberFormat';
 import type { QuestionTemplate } from '../../templates';
 import { shiftDigits } from '../decimals';
 import { formatProse } from '../notation';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { formatShiftOperation } from '../shifts';
 import {
   describeConversion,
@@ -16,7 +16,7 @@ import {
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import { sampleOperand } from './operands';
 
-const SETTINGS: Settings<UnitPair & { describe(quantity: string): string }> = [
+const SETTINGS: SettingVariants<UnitPair & { describe(quantity: string): string }> = [
   { ...KILOGRAM_TO_GRAM, describe: (quantity) => `A bakery has used ${quantity} of flour.` },
   { ...LITRE_TO_MILLILITRE, describe: (quantity) => `A dairy bottles ${quantity} of milk.` },
   { ...KILOMETRE_TO_METRE, describe: (quantity) => `A van has driven ${quantity}.` },

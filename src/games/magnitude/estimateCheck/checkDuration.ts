@@ -3,7 +3,7 @@ import type { QuestionTemplate } from '../../templates';
 import { shiftDigits } from '../decimals';
 import { formatQuantity, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import {
   describeConversion,
   KILOGRAM_TO_GRAM,
@@ -17,7 +17,7 @@ import { buildRoundingStep, formatQuotientEquation, roundOperand, sampleOperand 
 
 const SECONDS_PER_MINUTE = 60;
 
-const SETTINGS: Settings<UnitPair & { subject: string }> = [
+const SETTINGS: SettingVariants<UnitPair & { subject: string }> = [
   { ...LITRE_TO_MILLILITRE, subject: 'A pump moves' },
   { ...KILOGRAM_TO_GRAM, subject: 'A mill grinds' },
   { ...METRE_TO_MILLIMETRE, subject: 'A cable machine makes' },

@@ -3,7 +3,7 @@ import type { QuestionTemplate } from '../../templates';
 import { shiftDigits } from '../decimals';
 import { formatProse, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import {
   buildRoundingStep,
@@ -13,7 +13,7 @@ import {
   sampleOperand,
 } from './operands';
 
-const SETTINGS: Settings<(rate: string, base: string) => string> = [
+const SETTINGS: SettingVariants<(rate: string, base: string) => string> = [
   (rate, base) => `Research gets ${rate} of a budget of $${base}.`,
   (rate, base) => `A broker takes ${rate} of a deal worth $${base}.`,
   (rate, base) => `Refunds cost ${rate} of sales of $${base}.`,

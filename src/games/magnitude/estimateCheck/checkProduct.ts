@@ -2,7 +2,7 @@ import { getElement } from '../../../utils/arrays';
 import type { QuestionTemplate } from '../../templates';
 import { formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import { buildRoundingStep, formatProductEquation, roundOperand, sampleOperand } from './operands';
 
@@ -11,7 +11,7 @@ interface Factors {
   size: number;
 }
 
-const SETTINGS: Settings<{
+const SETTINGS: SettingVariants<{
   describe(count: string, size: number): string;
   formatTotal(total: string): string;
 }> = [

@@ -3,11 +3,11 @@ import type { QuestionTemplate } from '../../templates';
 import { getLeadingExponent, getNormalMantissa, shiftDigits } from '../decimals';
 import { formatProse, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import { buildRoundingStep, formatQuotientEquation, roundOperand, sampleOperand } from './operands';
 
-const SETTINGS: Settings<(count: string, fund: string) => string> = [
+const SETTINGS: SettingVariants<(count: string, fund: string) => string> = [
   (count, fund) => `${count} schools share a grant of $${fund} equally.`,
   (count, fund) => `${count} investors share a payout of $${fund} equally.`,
   (count, fund) => `${count} farms share $${fund} of flood aid equally.`,

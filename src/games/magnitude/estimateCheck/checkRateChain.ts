@@ -5,7 +5,7 @@ import type { QuestionTemplate } from '../../templates';
 import { shiftDigits } from '../decimals';
 import { formatProse, formatQuantity } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { formatShiftEquation } from '../shifts';
 import {
   KILOGRAM_TO_GRAM,
@@ -18,7 +18,7 @@ import { buildRoundingStep, formatProductEquation, roundOperand, sampleOperand }
 
 const DAY_COUNTS = [20, 30, 50];
 
-const SETTINGS: Settings<UnitPair & { substance: string }> = [
+const SETTINGS: SettingVariants<UnitPair & { substance: string }> = [
   { ...KILOGRAM_TO_GRAM, substance: 'salt' },
   { ...KILOGRAM_TO_GRAM, substance: 'tea' },
   { ...LITRE_TO_MILLILITRE, substance: 'shampoo' },

@@ -2,11 +2,11 @@ import { computeSum, createRange, getElement } from '../../../utils/arrays';
 import { formatList } from '../../../utils/listFormat';
 import type { QuestionTemplate } from '../../templates';
 import { formatValue } from '../notation';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import { roundOperand, sampleOperand } from './operands';
 
-const SETTINGS: Settings<{ subject: string; noun: string }> = [
+const SETTINGS: SettingVariants<{ subject: string; noun: string }> = [
   { subject: 'Three videos have', noun: 'views' },
   { subject: 'Three libraries lend', noun: 'books' },
   { subject: 'Three candidates get', noun: 'votes' },

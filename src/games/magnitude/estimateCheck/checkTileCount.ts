@@ -3,14 +3,14 @@ import { sampleElement } from '../../random';
 import type { QuestionTemplate } from '../../templates';
 import { formatQuantity } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { buildClaimContent, sampleClaim, type ClaimParameters } from './claims';
 import { formatProductEquation, formatQuotientEquation } from './operands';
 
 const CM_PER_METRE = 100;
 const TILE_WIDTHS_CM = [5, 10, 20, 50];
 
-const SETTINGS: Settings<{ noun: string; surface: string }> = [
+const SETTINGS: SettingVariants<{ noun: string; surface: string }> = [
   { noun: 'tiles', surface: 'a floor' },
   { noun: 'stones', surface: 'a courtyard' },
   { noun: 'blocks', surface: 'a forecourt' },

@@ -3,7 +3,7 @@ import type { QuestionTemplate } from '../../templates';
 import { shiftDigits } from '../decimals';
 import { buildExponentChoices } from '../exponentChoices';
 import { formatExponent, formatQuantity, formatScientific, formatValue } from '../notation';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { describeShift } from '../shifts';
 import {
   buildSmallNumberChart,
@@ -12,7 +12,7 @@ import {
   type SmallNumberParameters,
 } from './smallNumbers';
 
-const SETTINGS: Settings<(value: number) => string> = [
+const SETTINGS: SettingVariants<(value: number) => string> = [
   (value) => `A layer of ice is ${formatQuantity(value, 'm')} thick.`,
   (value) => `A crystal weighs ${formatQuantity(value, 'kg')}.`,
   (value) => `A syringe holds ${formatQuantity(value, 'L')}.`,

@@ -1,10 +1,10 @@
 import { getElement } from '../../../utils/arrays';
 import { getLeadingExponent } from '../decimals';
 import { getGroupScale, SCALE_STEP } from '../scales';
-import type { Settings } from '../settings';
+import type { SettingVariants } from '../settings';
 
 /** One entry per scale, from thousands to billions. */
-const SETTINGS_BY_SCALE: readonly Settings<(count: string) => string>[] = [
+const SETTINGS_BY_SCALE: readonly SettingVariants<(count: string) => string>[] = [
   [
     (count) => `A district has ${count} residents.`,
     (count) => `A podcast has ${count} listeners.`,

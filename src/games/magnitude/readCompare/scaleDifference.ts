@@ -7,9 +7,9 @@ import { buildDifferenceSolution, createAmount } from '../differences';
 import { formatInScale, formatProse } from '../notation';
 import { sampleDigit, sampleMantissa } from '../parameters';
 import { getScaleWord, MILLION, SCALE_STEP, THOUSAND } from '../scales';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 
-const SETTINGS: Settings<(total: string, payments: string) => string> = [
+const SETTINGS: SettingVariants<(total: string, payments: string) => string> = [
   (total, payments) => `A fund holds ${total} and pays out ${payments}.`,
   (total, payments) => `A bank has ${total} and lends ${payments}.`,
   (total, payments) => `A budget of ${total} is cut by ${payments}.`,

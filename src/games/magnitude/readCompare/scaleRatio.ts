@@ -6,9 +6,9 @@ import { formatInScale } from '../notation';
 import { sampleDigit } from '../parameters';
 import { buildQuotientSolution, computeDividend, type Quotient } from '../quotients';
 import { BILLION, MILLION } from '../scales';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 
-const SETTINGS: Settings<(large: string, small: string) => string> = [
+const SETTINGS: SettingVariants<(large: string, small: string) => string> = [
   (large, small) =>
     `A bank is worth $${large} and a shop chain $${small}. How many times as much is the bank worth?`,
   (large, small) =>

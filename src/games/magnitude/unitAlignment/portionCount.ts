@@ -5,7 +5,7 @@ import { createDecimalAnswer } from '../answers';
 import { shiftDigits } from '../decimals';
 import { formatQuantity, formatValue } from '../notation';
 import { sampleDigit } from '../parameters';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import {
   describeConversion,
   KILOGRAM_TO_GRAM,
@@ -18,24 +18,25 @@ import { createFactorMistake } from './conversions';
 const SMALL_UNITS_PER_LARGE = 1000;
 const PORTION_SIZES = [20, 25, 40, 50, 125, 200, 250];
 
-const SETTINGS: Settings<UnitPair & { noun: string; ask(portion: string, total: string): string }> =
-  [
-    {
-      ...KILOGRAM_TO_GRAM,
-      noun: 'packets',
-      ask: (portion, total) => `How many ${portion} packets can you fill from ${total} of tea?`,
-    },
-    {
-      ...LITRE_TO_MILLILITRE,
-      noun: 'bottles',
-      ask: (portion, total) => `How many ${portion} bottles can you fill from ${total} of shampoo?`,
-    },
-    {
-      ...METRE_TO_MILLIMETRE,
-      noun: 'pieces',
-      ask: (portion, total) => `How many ${portion} pieces can you cut from ${total} of wire?`,
-    },
-  ];
+const SETTINGS: SettingVariants<
+  UnitPair & { noun: string; ask(portion: string, total: string): string }
+> = [
+  {
+    ...KILOGRAM_TO_GRAM,
+    noun: 'packets',
+    ask: (portion, total) => `How many ${portion} packets can you fill from ${total} of tea?`,
+  },
+  {
+    ...LITRE_TO_MILLILITRE,
+    noun: 'bottles',
+    ask: (portion, total) => `How many ${portion} bottles can you fill from ${total} of shampoo?`,
+  },
+  {
+    ...METRE_TO_MILLIMETRE,
+    noun: 'pieces',
+    ask: (portion, total) => `How many ${portion} pieces can you cut from ${total} of wire?`,
+  },
+];
 
 export const portionCountTemplate: QuestionTemplate<
   StoryParameters & { total: number; portionSize: number }

@@ -6,14 +6,14 @@ import { shiftDigits } from '../decimals';
 import { buildDifferenceSolution, createAmount } from '../differences';
 import { sampleDigit, sampleMantissa } from '../parameters';
 import { BILLION, getScaleWord, MILLION, SCALE_STEP, THOUSAND } from '../scales';
-import type { Settings } from '../settings';
+import type { SettingVariants } from '../settings';
 import {
   buildComparisonTable,
   sampleComparison,
   type ComparisonParameters,
 } from './comparisonTables';
 
-const SETTINGS: Settings<{ subjects: readonly string[]; rowNames: readonly string[] }> = [
+const SETTINGS: SettingVariants<{ subjects: readonly string[]; rowNames: readonly string[] }> = [
   { subjects: ['Rail', 'Bus'], rowNames: ['Income', 'Wages', 'Rent'] },
   { subjects: ['Health', 'Transport'], rowNames: ['Budget', 'Salaries', 'Travel'] },
   { subjects: ['Food', 'Clothing'], rowNames: ['Sales', 'Stock', 'Fees'] },

@@ -5,7 +5,7 @@ import { getLeadingExponent, shiftDigits } from '../decimals';
 import { sampleDigit } from '../parameters';
 import { buildQuotientSolution, computeDividend, type Quotient } from '../quotients';
 import { getGroupScale, THOUSAND } from '../scales';
-import type { Settings } from '../settings';
+import type { SettingVariants } from '../settings';
 import {
   buildComparisonTable,
   sampleComparison,
@@ -19,7 +19,7 @@ interface Setting {
   ask(subject: string): string;
 }
 
-const SETTINGS: Settings<Setting> = [
+const SETTINGS: SettingVariants<Setting> = [
   {
     subjects: ['City', 'County'],
     moneyName: 'Budget',

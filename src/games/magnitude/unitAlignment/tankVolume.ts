@@ -5,13 +5,13 @@ import { createDecimalAnswer, createMistake } from '../answers';
 import { buildChart, createRow, createShiftedRow } from '../charts';
 import { shiftDigits } from '../decimals';
 import { formatQuantity, formatValue } from '../notation';
-import { sampleSetting, type Settings, type StoryParameters } from '../settings';
+import { sampleSetting, type SettingVariants, type StoryParameters } from '../settings';
 import { formatShiftEquation } from '../shifts';
 import { describeConversion, METRE_TO_CENTIMETRE } from '../units';
 
 const CUBIC_CM_PER_LITRE_EXPONENT = 3;
 const LENGTHS_IN_METRES = [1.1, 1.2, 1.5, 2, 3];
-const SUBJECTS: Settings<string> = ['tank', 'trough', 'planter'];
+const SUBJECTS: SettingVariants<string> = ['tank', 'trough', 'planter'];
 
 interface TankParameters extends StoryParameters {
   lengthMetres: number;
