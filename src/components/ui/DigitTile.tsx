@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { BORDER_WIDTH, FONT_SCALE_LIMIT, RADIUS, SPACE } from '../../constants/theme';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import { ThemedText, type ThemedTextProps } from './ThemedText';
@@ -19,7 +19,6 @@ interface DigitTileProps {
   digit: string;
   variant?: DigitTileVariant;
   textVariant?: ThemedTextProps['variant'];
-  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,7 +27,6 @@ export function DigitTile({
   digit,
   variant = 'muted',
   textVariant = 'heading',
-  maxFontSizeMultiplier = FONT_SCALE_LIMIT.default,
   style,
 }: DigitTileProps) {
   const { colors } = useTheme();
@@ -37,12 +35,7 @@ export function DigitTile({
     <View
       style={[styles.tile, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
-      <ThemedText
-        variant={textVariant}
-        color={content}
-        isTabular
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-      >
+      <ThemedText variant={textVariant} color={content} isTabular>
         {digit}
       </ThemedText>
     </View>

@@ -37,8 +37,6 @@ export interface Bar {
 export interface BarFigure extends BaseFigure {
   kind: 'bar';
   bars: readonly Bar[];
-  /** A mark across every bar at `value`, labelled under the last. */
-  marker?: { value: number; label: string };
   /** A phrase under the bars. It wraps. */
   caption?: string;
 }

@@ -21,7 +21,7 @@ interface BarLayout {
   scale: number;
   blocks: (BlockLayout & { y: number; height: number })[];
   labels: (AnchoredLabel & { y: number })[];
-  paths: { data: string; isEmphasized?: boolean; isDashed?: boolean }[];
+  paths: { data: string; isEmphasized?: boolean }[];
 }
 
 function appendLabelRows(layout: BarLayout, rows: readonly AnchoredLabel[][]) {
@@ -70,14 +70,10 @@ function appendBrackets(layout: BarLayout, bar: Bar, side: BarBracket['side']) {
   if (side === 'below') appendLabelRows(layout, labelRows);
 }
 
-function appendBlocks(layout: BarLayout, bar: Bar, height: number, marker: BarFigure['marker']) {
+function appendBlocks(layout: BarLayout, bar: Bar, height: number) {
   const y = layout.height;
   const blocks = layOutBlocks(bar.segments, layout.scale);
   layout.blocks.push(...blocks.map((block) => ({ ...block, y, height })));
-  if (marker) {
-    const data = `M${marker.value * layout.scale} ${y - SPACE.xs}v${height + 2 * SPACE.xs}`;
-    layout.paths.push({ data, isDashed: true });
-  }
   layout.height += height;
 }
 
@@ -87,18 +83,18 @@ function selectBarHeight(bars: readonly Bar[]): number {
   return bars.length <= (hasBlockLabels ? 3 : 2) ? FIGURE_SIZE.cell : FIGURE_SIZE.cellSmall;
 }
 
-function computeCanvasWidth({ bars, marker }: BarFigure, availableWidth: number): number {
+function computeCanvasWidth({ bars }: BarFigure, availableWidth: number): number {
   const texts = bars.flatMap(({ label, valueLabel, brackets = [] }) => [
     label,
     valueLabel,
     ...brackets.map((bracket) => bracket.label),
   ]);
-  const lines = [...texts, marker?.label].flatMap((text = '') => wrapLabel(text, availableWidth));
+  const lines = texts.flatMap((text = '') => wrapLabel(text, availableWidth));
   return Math.max(availableWidth, estimateMaxLabelWidth(lines));
 }
 
 export function layOutBars(figure: BarFigure, availableWidth: number): BarLayout {
-  const { bars, marker } = figure;
+  const { bars } = figure;
   const width = computeCanvasWidth(figure, availableWidth);
   const scale = width / Math.max(...bars.map(({ segments }) => computeBarLength(segments)));
   const layout: BarLayout = { width, height: 0, scale, blocks: [], labels: [], paths: [] };
@@ -107,13 +103,8 @@ export function layOutBars(figure: BarFigure, availableWidth: number): BarLayout
     if (index > 0) layout.height += SPACE.md;
     appendHeading(layout, bar);
     appendBrackets(layout, bar, 'above');
-    appendBlocks(layout, bar, selectBarHeight(bars), marker);
+    appendBlocks(layout, bar, selectBarHeight(bars));
     appendBrackets(layout, bar, 'below');
   });
-  if (marker) {
-    layout.height += SPACE.xs;
-    const label = { text: marker.label, x: Math.round(marker.value * scale) };
-    appendLabelRows(layout, arrangeLabelRows([label], width));
-  }
   return layout;
 }
