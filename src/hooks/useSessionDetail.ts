@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { FinishedSession, SessionWithItems } from '../session/records';
 import { useHistoryStore } from './useStores';
@@ -12,7 +12,8 @@ export function useSessionDetail(sessionId: string): SessionDetail {
   useEffect(() => {
     let isCurrent = true;
     void loadSessionDetail(sessionId).then((record) => {
-      if (isCurrent) setLoaded({ sessionId, detail: record ?? 'notFound' });
+      // A transition's render yields to the event loop.
+      if (isCurrent) startTransition(() => setLoaded({ sessionId, detail: record ?? 'notFound' }));
     });
     return () => {
       isCurrent = false;

@@ -17,6 +17,10 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { ItemPanel } from './ItemPanel';
 import { SessionOverview } from './SessionOverview';
 
+// A panel's figure can have over 100 native views, so both counts are below the default of 10.
+const INITIAL_PANEL_COUNT = 4;
+const PANELS_PER_BATCH = 2;
+
 interface SessionReviewProps {
   record: SessionWithItems<FinishedSession>;
   /** Scrolls past the overview, for a player who has just seen it on Results. */
@@ -44,6 +48,8 @@ export function SessionReview({ record, startsAtAnswers }: SessionReviewProps) {
     <FlatList
       ref={listRef}
       data={isMissesOnly ? items.filter((item) => !item.isCorrect) : items}
+      initialNumToRender={INITIAL_PANEL_COUNT}
+      maxToRenderPerBatch={PANELS_PER_BATCH}
       contentContainerStyle={[layoutStyles.contentColumn, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
