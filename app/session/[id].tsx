@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { DeleteSessionButton } from '../../src/components/detail/DeleteSessionButton';
 import { SessionNotFound } from '../../src/components/detail/SessionNotFound';
-import { SessionReview } from '../../src/components/detail/SessionReview';
+import { SessionDetail } from '../../src/components/detail/SessionDetail';
 import { LoadingState } from '../../src/components/ui/LoadingState';
 import { BackHeader } from '../../src/components/ui/BackHeader';
 import { GameTheme } from '../../src/components/ui/GameTheme';
@@ -21,7 +21,7 @@ export default function SessionDetailRoute() {
       {detail === 'notFound' && <SessionNotFound />}
       {isLoaded && (
         <GameTheme gameId={detail.session.gameId}>
-          <SessionReview record={detail} startsAtAnswers={section === 'answers'} />
+          <SessionDetail record={detail} startsAtAnswers={section === 'answers'} />
         </GameTheme>
       )}
     </ScreenFrame>

@@ -1,7 +1,7 @@
 import { nbackGame } from '../../src/games/nback';
 import { parseTrialDigits } from '../../src/games/nback/formatVersion1';
 import { describeLures, describeOutcomes } from '../../src/games/nback/resultText';
-import { computeMeanHitMs, reviewTrials } from '../../src/games/nback/review';
+import { computeMeanHitMs, listTrialResults } from '../../src/games/nback/trialResults';
 import { formatBestScore, formatScore } from '../../src/session/sessionText';
 import { createRange } from '../../src/utils/arrays';
 import storedEntries from '../fixtures/storageVersion1.json';
@@ -26,7 +26,7 @@ function createItems(digits, responses, stepsBack = 2) {
 
 describe('the review of a sequence', () => {
   test('gives each digit its outcome', () => {
-    const trials = reviewTrials(createItems('474719', '..M.M.'), 2);
+    const trials = listTrialResults(createItems('474719', '..M.M.'), 2);
 
     expect(trials.map(({ digit, outcome }) => [digit, outcome])).toEqual([
       ['4', undefined],
@@ -47,7 +47,7 @@ describe('the review of a sequence', () => {
   ])(
     'of %s with responses %s in %i-back has lures at %j',
     (digits, responses, stepsBack, expectedIndexes) => {
-      const trials = reviewTrials(createItems(digits, responses, stepsBack), stepsBack);
+      const trials = listTrialResults(createItems(digits, responses, stepsBack), stepsBack);
 
       expect(trials.flatMap(({ isLureSource }, index) => (isLureSource ? index : []))).toEqual(
         expectedIndexes,
@@ -56,7 +56,7 @@ describe('the review of a sequence', () => {
   );
 
   test('says how far back each lure was', () => {
-    expect(describeLures(reviewTrials(createItems('512588', '...M.M'), 2), 2)).toBe(
+    expect(describeLures(listTrialResults(createItems('512588', '...M.M'), 2), 2)).toBe(
       'A lure is the same digit, one step off: the 5 was 3 steps back and the 8 was 1 step back, not 2.',
     );
   });
@@ -107,7 +107,7 @@ describe('format 1', () => {
 
   test('items give the whole sequence', () => {
     expect(
-      reviewTrials(record.items, 2)
+      listTrialResults(record.items, 2)
         .map(({ digit }) => digit)
         .join(''),
     ).toBe('12134491937591979393');
@@ -118,7 +118,7 @@ describe('format 1', () => {
   });
 
   test('a digit that no item names is unknown', () => {
-    expect(reviewTrials(record.items.slice(0, 1), 2).map(({ digit }) => digit)).toEqual([
+    expect(listTrialResults(record.items.slice(0, 1), 2).map(({ digit }) => digit)).toEqual([
       '1',
       '?',
       '1',

@@ -1,7 +1,7 @@
-import { memo, useState, type ComponentType } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAME_METADATA, type GameId } from '../../constants/games';
+import { GAME_METADATA } from '../../constants/games';
 import { SPACE } from '../../constants/theme';
 import { findTypeLabel } from '../../games/definitions';
 import type { Item } from '../../games/item';
@@ -9,9 +9,8 @@ import { usePanelContentWidth } from '../../hooks/useContentWidth';
 import { regenerateQuestion } from '../../session/questions';
 import type { Session, SessionWithItems } from '../../session/records';
 import { formatSeconds } from '../../utils/dateFormat';
-import { AlignedDigits } from '../digitSpan/AlignedDigits';
 import { FigureView } from '../figures/FigureView';
-import { AnswerLine } from '../ui/AnswerLine';
+import { GAME_VIEWS } from '../gameViews';
 import { DataTable } from '../ui/DataTable';
 import { Explanation } from '../ui/Explanation';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -27,25 +26,6 @@ function formatItemTitle({ gameId }: Session, { index, type }: Item): string {
     .filter(Boolean)
     .join(' · ');
 }
-
-function AnswerLines({ item }: { item: Item }) {
-  return (
-    <>
-      <AnswerLine label="Your answer" answer={item.givenAnswer ?? 'No response'} variant="label" />
-      <AnswerLine
-        label="Correct answer"
-        answer={item.correctAnswer}
-        variant="label"
-        color="success"
-      />
-    </>
-  );
-}
-
-/** The games that draw the two answers, in place of `AnswerLines`. */
-const ANSWER_COMPARISONS: Partial<Record<GameId, ComponentType<{ item: Item; width: number }>>> = {
-  digitSpan: AlignedDigits,
-};
 
 interface ItemPanelProps {
   record: SessionWithItems;
@@ -64,7 +44,7 @@ export const ItemPanel = memo(function ItemPanel({ record, item, isIsolated }: I
     figure,
     steps,
   } = regenerateQuestion(record, item) ?? {};
-  const AnswerComparison = ANSWER_COMPARISONS[session.gameId] ?? AnswerLines;
+  const { AnswerComparison } = GAME_VIEWS[session.gameId];
   return (
     <>
       <StimulusSections stimuli={isIsolated ? restoreStimuli : stimuli} />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FONT, SPACE } from '../../constants/theme';
 import type { TrialOutcome } from '../../games/nback/outcomes';
-import type { ReviewedTrial } from '../../games/nback/review';
+import type { TrialResult } from '../../games/nback/trialResults';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../utils/colors';
 import { DigitTile, type DigitTileVariant } from '../ui/DigitTile';
@@ -39,7 +39,7 @@ function Caption({ text, color }: { text: string; color: ColorName }) {
 }
 
 interface TrialCellProps {
-  trial: ReviewedTrial;
+  trial: TrialResult;
   trialNumber: number;
   width: number;
 }

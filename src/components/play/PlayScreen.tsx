@@ -2,34 +2,33 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import type { GameId } from '../../constants/games';
 import { usePauseOnInterruption } from '../../hooks/usePauseOnInterruption';
 import { useSessionTimer } from '../../hooks/useSessionTimer';
 import { useDispatchEvent, useSessionState } from '../../hooks/useStores';
 import { isPaused } from '../../session/state';
-import { SpanFeedback } from '../digitSpan/SpanFeedback';
+import { GAME_VIEWS } from '../gameViews';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { EndDialog } from './EndDialog';
-import { FeedbackView } from './FeedbackView';
 import { PausedView } from './PausedView';
 import { PlayHeader } from './PlayHeader';
 import { QuestionView } from './question/QuestionView';
 import { StimulusView } from './stimulus/StimulusView';
 
-const PHASE_VIEWS = { stimulus: StimulusView, answer: QuestionView, feedback: FeedbackView };
-
-/** The games that replace one of `PHASE_VIEWS`. */
-const GAME_PHASE_VIEWS: Partial<Record<GameId, Partial<typeof PHASE_VIEWS>>> = {
-  digitSpan: { feedback: SpanFeedback },
-};
-
 function CurrentPhaseView() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const phaseKind = useSessionState((state) => state.phase.kind);
   const gameId = useSessionState(({ session }) => session.gameId);
-  if (phaseKind === 'finished') return null;
-  const PhaseView = GAME_PHASE_VIEWS[gameId]?.[phaseKind] ?? PHASE_VIEWS[phaseKind];
-  return <PhaseView />;
+  const { Feedback } = GAME_VIEWS[gameId];
+  switch (phaseKind) {
+    case 'stimulus':
+      return <StimulusView />;
+    case 'answer':
+      return <QuestionView />;
+    case 'feedback':
+      return <Feedback />;
+    case 'finished':
+      return null;
+  }
 }
 
 export function PlayScreen() {

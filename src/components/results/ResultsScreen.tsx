@@ -9,11 +9,11 @@ import { describeSessionResult } from '../../session/resultSentence';
 import { describeAskedSkills } from '../../session/skillNotes';
 import type { SessionResult } from '../../store/historyStore';
 import { getLocalDate } from '../../utils/isoDates';
+import { GAME_VIEWS } from '../gameViews';
 import { Badge } from '../ui/Badge';
 import { TrophyIcon } from '../ui/icons';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScrollBody } from '../ui/ScrollBody';
-import { ANSWER_OVERVIEWS } from './answerOverviews';
 import { AnswerStrip } from './AnswerStrip';
 import { Confetti } from './Confetti';
 import { ResultsActions } from './ResultsActions';
@@ -24,7 +24,7 @@ export function ResultsScreen({ result }: { result: SessionResult }) {
   const { session, isNewBest } = result;
   const skillStates = useSkillStates() ?? {};
   const today = getLocalDate(useToday());
-  const hasStrip = !ANSWER_OVERVIEWS[session.gameId];
+  const hasStrip = !GAME_VIEWS[session.gameId].AnswerOverview;
   const openAnswers = () => router.navigate(`/session/${session.id}?section=answers`);
   useAnnouncement(isNewBest ? 'New best' : undefined);
 

@@ -7,10 +7,10 @@ import { describeSessionCondition, listSessionLabels } from '../../session/sessi
 import { formatDuration } from '../../utils/dateFormat';
 import { formatAccuracy, formatNumber } from '../../utils/numberFormat';
 import { toSpokenScore } from '../../utils/speech';
+import { GAME_VIEWS } from '../gameViews';
 import { Badge } from '../ui/Badge';
 import { MetricPanel } from '../ui/MetricPanel';
 import { ThemedText } from '../ui/ThemedText';
-import { ANSWER_OVERVIEWS } from './answerOverviews';
 import { ScoreHeadline } from './ScoreHeadline';
 import { TypeBreakdown } from './TypeBreakdown';
 
@@ -34,7 +34,7 @@ export function SessionSummary({
   children,
 }: SessionSummaryProps) {
   const { session } = record;
-  const AnswerOverview = ANSWER_OVERVIEWS[session.gameId];
+  const { AnswerOverview } = GAME_VIEWS[session.gameId];
 
   return (
     <View style={styles.summary}>

@@ -5,10 +5,10 @@ import { SPACE } from '../../constants/theme';
 import { describeRule } from '../../games/rules';
 import type { Condition } from '../../games/types';
 import { useTheme } from '../../hooks/useTheme';
+import { GAME_VIEWS } from '../gameViews';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
 import { ThemedText } from '../ui/ThemedText';
-import { GameExample } from './GameExample';
 
 interface RulePanelProps {
   condition: Condition;
@@ -19,12 +19,13 @@ interface RulePanelProps {
 export function RulePanel({ condition, onOpenTutorial }: RulePanelProps) {
   const { isCompact } = useTheme();
   const { instructions, scoringDescription } = GAME_METADATA[condition.gameId];
+  const { Example } = GAME_VIEWS[condition.gameId];
   return (
     <Panel style={styles.panel}>
       <ThemedText role="heading" variant={isCompact ? 'button' : 'heading'}>
         {describeRule(condition)}
       </ThemedText>
-      <GameExample condition={condition} />
+      <Example condition={condition} />
       <ThemedText variant="caption" color="textSecondary">
         {`${instructions} ${scoringDescription}`}
       </ThemedText>

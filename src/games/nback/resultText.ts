@@ -1,7 +1,7 @@
 import { formatList } from '../../utils/listFormat';
 import { formatCount } from '../../utils/numberFormat';
 import type { OutcomeCounts } from './outcomes';
-import type { ReviewedTrial } from './review';
+import type { TrialResult } from './trialResults';
 
 export function formatMatchCount(count: number): string {
   return formatCount(count, 'match', 'matches');
@@ -27,7 +27,7 @@ export function describeOutcomes({
 
 /** Undefined if no false alarm had a lure behind it. */
 export function describeLures(
-  trials: readonly ReviewedTrial[],
+  trials: readonly TrialResult[],
   stepsBack: number,
 ): string | undefined {
   const clauses = trials.flatMap(({ digit, lureDistance }) =>

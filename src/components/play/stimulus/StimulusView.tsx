@@ -1,21 +1,12 @@
-import { useEffect, type ComponentType } from 'react';
+import { useEffect } from 'react';
 
-import type { GameId } from '../../../constants/games';
 import { useSpokenText } from '../../../hooks/useScreenReader';
 import { useServices, useSessionState } from '../../../hooks/useStores';
 import { isResuming, selectFrame, selectStimulus } from '../../../session/state';
-import { SpanStimulus } from '../../digitSpan/SpanStimulus';
-import { TrialStimulus } from '../../nback/TrialStimulus';
+import { GAME_VIEWS } from '../../gameViews';
 import { FrameView } from './FrameView';
 import { ResumeNotice } from './ResumeNotice';
 import { SelfPacedStimulus } from './SelfPacedStimulus';
-import { TimedStimulus, type TimedStimulusProps } from './TimedStimulus';
-
-/** The games that add a status or controls to `TimedStimulus`. */
-const TIMED_LAYOUTS: Partial<Record<GameId, ComponentType<TimedStimulusProps>>> = {
-  digitSpan: SpanStimulus,
-  nback: TrialStimulus,
-};
 
 function CurrentFrame({ isTimed }: { isTimed: boolean }) {
   const { accessibilityService } = useServices();
@@ -37,7 +28,7 @@ export function StimulusView() {
   if (!stimulus) return null;
 
   const isTimed = stimulus.frames.every((frame) => frame.durationMs !== null);
-  const StimulusLayout = isTimed ? (TIMED_LAYOUTS[gameId] ?? TimedStimulus) : SelfPacedStimulus;
+  const StimulusLayout = isTimed ? GAME_VIEWS[gameId].TimedStimulus : SelfPacedStimulus;
   return (
     <StimulusLayout stimulus={stimulus}>
       {isFrameHidden ? <ResumeNotice /> : <CurrentFrame isTimed={isTimed} />}

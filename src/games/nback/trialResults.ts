@@ -4,7 +4,7 @@ import { UNKNOWN_DIGIT } from './formatVersion1';
 import { getTrialOutcome, readTrialDigits, type TrialOutcome } from './outcomes';
 import { listLureDistances } from './sequence';
 
-export interface ReviewedTrial {
+export interface TrialResult {
   /** `UNKNOWN_DIGIT` if no item holds it. */
   digit: string;
   /** Undefined for the first N trials, which take no response. */
@@ -28,7 +28,7 @@ function listShownDigits(items: readonly Item[]): string[] {
 }
 
 /** Every trial up to the last one answered, from the stored items alone. */
-export function reviewTrials(items: readonly Item[], stepsBack: number): ReviewedTrial[] {
+export function listTrialResults(items: readonly Item[], stepsBack: number): TrialResult[] {
   const digits = listShownDigits(items);
   const trials = digits.map((digit, trialIndex) => {
     const item = items.find(({ index }) => index === trialIndex - stepsBack);

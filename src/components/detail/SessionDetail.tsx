@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/theme';
 import type { Item } from '../../games/item';
 import type { FinishedSession, SessionWithItems } from '../../session/records';
 import { formatCount } from '../../utils/numberFormat';
-import { ANSWER_OVERVIEWS } from '../results/answerOverviews';
+import { GAME_VIEWS } from '../gameViews';
 import { IconNote } from '../ui/IconNote';
 import { CheckCircleIcon, WarningCircleIcon } from '../ui/icons';
 import { BottomInset } from '../ui/BottomInset';
@@ -21,13 +21,13 @@ import { SessionOverview } from './SessionOverview';
 const INITIAL_PANEL_COUNT = 4;
 const PANELS_PER_BATCH = 2;
 
-interface SessionReviewProps {
+interface SessionDetailProps {
   record: SessionWithItems<FinishedSession>;
   /** Scrolls past the overview, for a player who has just seen it on Results. */
   startsAtAnswers: boolean;
 }
 
-export function SessionReview({ record, startsAtAnswers }: SessionReviewProps) {
+export function SessionDetail({ record, startsAtAnswers }: SessionDetailProps) {
   const { session, items } = record;
   const [isMissesOnly, setIsMissesOnly] = useState(false);
   const unreadableCount = session.answered - items.length;
@@ -37,7 +37,7 @@ export function SessionReview({ record, startsAtAnswers }: SessionReviewProps) {
     listRef.current?.scrollToOffset({ offset: layout.y + layout.height, animated: false });
   }
 
-  if (ANSWER_OVERVIEWS[session.gameId]) {
+  if (GAME_VIEWS[session.gameId].AnswerOverview) {
     return (
       <ScrollBody>
         <SessionOverview record={record} />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, SIZE, SPACE } from '../../constants/theme';
 import { describeLures } from '../../games/nback/resultText';
-import { computeMeanHitMs, reviewTrials } from '../../games/nback/review';
+import { computeMeanHitMs, listTrialResults } from '../../games/nback/trialResults';
 import { getStepsBack } from '../../games/nback/stepsBack';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTheme } from '../../hooks/useTheme';
@@ -32,9 +32,9 @@ function useCellWidth(trialCount: number): number {
 }
 
 /** Every digit of a finished N-back session, marked with its outcome. */
-export function SequenceReview({ record: { session, items } }: { record: SessionWithItems }) {
+export function SequenceOverview({ record: { session, items } }: { record: SessionWithItems }) {
   const stepsBack = getStepsBack(session.options);
-  const trials = reviewTrials(items, stepsBack);
+  const trials = listTrialResults(items, stepsBack);
   const cellWidth = useCellWidth(trials.length);
   if (trials.length === 0) {
     return <IconNote icon={WarningCircleIcon}>The sequence could not be read.</IconNote>;
