@@ -35,7 +35,8 @@ For an overall rate, add the wholes too.`,
         secondCount: 60,
         presentation: { settingIndex: 0 },
       }),
-    reasonMarkdown: `> overall rate = all the parts ÷ all the wholes × 100
+    reasonMarkdown: `> overall rate =
+> all the parts ÷ all the wholes × 100
 
 The larger group pulls the result towards its own rate, so averaging two different rates works only for groups of equal size.
 
@@ -53,7 +54,8 @@ New results are a group too. Five more wins add 5 to the wins and 5 to the games
         base: 80,
         presentation: { settingIndex: 0 },
       }),
-    reasonMarkdown: `> percentage change = change ÷ start × 100
+    reasonMarkdown: `> percentage change =
+> change ÷ start × 100
 
 The start is the 100%, because it is the thing that changed.
 

@@ -30,7 +30,8 @@ A difference is a part too. If 55% is 40 more than 45%, then 10% is 40, and the 
         base: 150,
         presentation: { settingIndex: 0 },
       }),
-    reasonMarkdown: `> original = what is left ÷ (100 − rate) × 100
+    reasonMarkdown: `> original =
+> what is left ÷ (100 − rate) × 100
 
 Adding 20% back does not work: 20% of $120 is only $24, but the discount was 20% of the larger $150.
 

@@ -27,7 +27,8 @@ A part of a part works the same way: 50% of 40% = 20%.`,
     summary: 'Simple interest repeats; compound interest grows.',
     ideaMarkdown: `**Simple** interest is always a percentage of the starting sum, so it is the same every year.
 
-> simple interest = one year’s interest × years
+> simple interest =
+> one year’s interest × years
 
 **Compound** interest is added to the sum, so the next year starts from more.`,
     buildExample: () =>

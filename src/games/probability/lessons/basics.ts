@@ -108,7 +108,7 @@ Calling it even because it either happens or does not. Two answers are even only
 - **Over, under, more than** and **fewer than** leave it out.
 - **At least** and **at most** keep it in.
 
-From 1 to 10, “over 5” is even and “at least 5” is likely. “Over 10” is impossible, and “at most 10” is certain.`,
+From 1 to 10, “over 5” is an even chance and “at least 5” is likely. “Over 10” is impossible, and “at most 10” is certain.`,
     buildExample: () =>
       thresholdBandTemplate.buildContent({
         maxNumber: 10,

@@ -16,7 +16,8 @@ export const COMBINATION_LESSONS: readonly Lesson[] = [
     summary: 'Multiply the choices at each stage.',
     ideaMarkdown: `To count the ways to make several choices, count the options for each and multiply.
 
-> ways = first choices × second choices`,
+> ways =
+> first choices × second choices`,
     buildExample: () => productRuleTemplate.buildContent({ counts: [4, 3], presentation }),
     reasonMarkdown: `Every first choice can go with every second one, so the ways fill a rectangle. A third choice repeats the whole rectangle: with 2 hats as well, there are 4 × 3 × 2 = 24 outfits.
 

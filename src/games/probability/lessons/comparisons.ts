@@ -55,7 +55,8 @@ Picking the raffle with the most winning tickets. It may have far more losing on
     summary: 'Estimate a chance from how often it has happened.',
     ideaMarkdown: `A late bus has no equally likely outcomes to count. Estimate its chance from how often it has happened.
 
-> chance ≈ times it happened ÷ all tries`,
+> chance ≈
+> times it happened ÷ all tries`,
     buildExample: () =>
       observedRateTemplate.buildContent({
         shares: [
@@ -77,7 +78,8 @@ Comparing counts from records of different lengths. The bus was late most often,
     summary: 'One side compared with the other.',
     ideaMarkdown: `A chance compares one side with the total. **Odds** compare the two sides.
 
-> odds against = ways to lose, to ways to win
+> odds against =
+> ways to lose, to ways to win
 
 Odds **in favour** are the same two numbers, the other way round.`,
     buildExample: () =>
@@ -113,7 +115,8 @@ If a miss scores too, do the same for that score, and add it. If a miss costs yo
 
 **A loss** is a prize below zero. Take a 1/4 chance to gain $12, or else lose $8. In 4 typical plays you gain $12 once and lose $8 three times. That leaves you $12 down, or $3 a play.
 
-> average = chance × gain − (1 − chance) × loss
+> average =
+> chance × gain − (1 − chance) × loss
 
 ## The usual trap
 

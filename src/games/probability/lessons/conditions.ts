@@ -9,7 +9,8 @@ export const CONDITION_LESSONS: readonly Lesson[] = [
     summary: 'Count only what is still possible.',
     ideaMarkdown: `A fact rules some outcomes out. Count only the ones that are left.
 
-> chance = wanted and left ÷ all that are left
+> chance =
+> wanted and left ÷ all that are left
 
 In a table, that means keeping one row or one column.`,
     buildExample: () =>

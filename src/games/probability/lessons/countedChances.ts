@@ -14,7 +14,8 @@ export const COUNTED_CHANCE_LESSONS: readonly Lesson[] = [
 
 > both of one kind = n × (n − 1) ÷ 2
 
-> one of each = first kind × second kind`,
+> one of each =
+> first kind × second kind`,
     buildExample: () =>
       likeliestPairTemplate.buildContent({ counts: [5, 3], presentation: { settingIndex: 0 } }),
     reasonMarkdown: `Each of 5 black socks pairs with 4 others, but that counts each pair from both ends, so halve it. Each also pairs with 3 white, and those pairs are counted only once.
@@ -31,7 +32,7 @@ Expecting two of the most common kind. Mixed pairs often win even so.`,
 
 > match = 1 − all different
 
-With more spinners than numbers, the options run out and a match is **certain**.`,
+With more picks than options, the options run out and a match is **certain**.`,
     buildExample: () =>
       matchBandTemplate.buildContent({
         pickCount: 4,
@@ -51,7 +52,8 @@ Thinking of one pair. Two of these spinners match only 1 time in 6, but four hav
     summary: 'Count the orders that fit.',
     ideaMarkdown: `When each try is an even chance, every sequence of results is equally likely. Each extra try doubles the number of sequences.
 
-> chance = orders that fit ÷ all sequences`,
+> chance =
+> orders that fit ÷ all sequences`,
     buildExample: () =>
       exactHeadsTemplate.buildContent({
         trialCount: 5,
@@ -73,7 +75,8 @@ Counting only one order, such as the heads coming first.`,
     summary: 'Add exactly two to all three.',
     ideaMarkdown: `At least 2 wins in 3 tries covers two cases: exactly two wins, and all three.
 
-> 3 × (win × win × lose) + (win × win × win)`,
+> 3 × (win × win × lose) +
+> (win × win × win)`,
     buildExample: () =>
       majorityVersusOneTemplate.buildContent({
         success: { count: 1, totalCount: 3 },
