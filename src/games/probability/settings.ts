@@ -36,7 +36,7 @@ export const DRAW_SETTINGS: readonly DrawSetting[] = [
   {
     opening: 'A hat holds',
     noun: 'ticket',
-    kinds: ['yellow', 'blue', 'green'],
+    kinds: ['gold', 'blue', 'white'],
     verb: 'draw',
     ...PUT_BACK_PHRASES,
   },

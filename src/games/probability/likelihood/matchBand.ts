@@ -91,8 +91,8 @@ export const matchBandTemplate: QuestionTemplate<{
           note: `${factor.count} free`,
         })),
         caption: isMatchGoal
-          ? 'Filled means taken. Picking one makes a match.'
-          : 'Filled means taken. Each must pick a free one.',
+          ? 'A match needs one pick of a taken (filled) option.'
+          : 'All differ only if each picks a free (empty) option.',
       },
       mistake: {
         band: isMatchGoal ? 'unlikely' : 'likely',
