@@ -34,6 +34,7 @@ export const roundProductTemplate: QuestionTemplate<{ first: number; second: num
       figure: buildShiftChart(
         digitProduct,
         exponents.map((exponent) => ({ exponent })),
+        `Start from ${digitEquation}`,
       ),
       mistake:
         digitProduct % 10 === 0
