@@ -6,7 +6,7 @@ import type { IntervalLayout, Track } from './intervalLayout';
 function IntervalTrack({ axisPath, leaderPath, isMarked, cells, labels }: Track) {
   return (
     <>
-      <FigurePath data={axisPath} />
+      {axisPath !== undefined && <FigurePath data={axisPath} />}
       {leaderPath !== undefined && <FigurePath data={leaderPath} isEmphasized={isMarked} />}
       {cells.map((cell, index) => (
         <FigureCell key={index} {...cell} />

@@ -1,4 +1,5 @@
 import { computeTimelineLayout } from '../../../../src/components/figures/timeline/timelineLayout';
+import { computeSum, countMatches } from '../../../../src/utils/arrays';
 import { formatTime, WEEKDAY_NAMES } from '../../../../src/utils/dateFormat';
 import { PLANS } from '../planSample';
 import {
@@ -137,6 +138,34 @@ test('every figure fits the width of a panel', () => {
   const isTooWide = ({ figure }) => computeTimelineLayout(figure, PANEL_WIDTH).width > PANEL_WIDTH;
 
   expect(STEPS.find(isTooWide)?.figure).toBeUndefined();
+});
+
+test('a bar has one block for each hour that it starts', () => {
+  const hasWrongBlockCount = ({ figure }) =>
+    computeTimelineLayout(figure, PANEL_WIDTH).intervalLayout.tracks.some(
+      ({ cells }, index) =>
+        cells.length !== Math.max(1, Math.ceil(measureInterval(figure.intervals[index]) / 60)),
+    );
+
+  expect(STEPS.find(hasWrongBlockCount)?.figure).toBeUndefined();
+});
+
+test('no figure needs more than 150 native views', () => {
+  const HEADING_AND_ARROW_VIEW_COUNT = 5;
+  const countRowViews = ({ day, priority, note, previousText }) =>
+    (previousText ? 6 : 3) + 2 * countMatches([day, priority, note], Boolean);
+  const countTrackViews = ({ cells, labels }) =>
+    2 + cells.length + 2 * (labels.length + countMatches(cells, ({ label }) => label));
+  const countViews = ({ figure }) => {
+    const { rowLayout, intervalLayout } = computeTimelineLayout(figure, PANEL_WIDTH);
+    return computeSum([
+      HEADING_AND_ARROW_VIEW_COUNT,
+      ...rowLayout.rows.map(countRowViews),
+      ...intervalLayout.tracks.map(countTrackViews),
+    ]);
+  };
+
+  expect(STEPS.find((step) => countViews(step) > 150)?.figure).toBeUndefined();
 });
 
 test('each change has one arrow', () => {
