@@ -25,22 +25,36 @@ describe('while writes fail', () => {
     await answerQuestions(2);
   });
 
-  test('"Could not save" is shown, announced once, and play goes on', () => {
+  test('"Could not save" is shown', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Could not save');
+  });
+
+  test('"Could not save" is announced once', () => {
     expect(listAnnouncements().filter((text) => text === 'Could not save')).toHaveLength(1);
+  });
+
+  test('play continues', () => {
     expect(screen.getByText('3/10')).toBeOnTheScreen();
   });
 
-  test.each([
+  describe.each([
     ['the next answer', () => answerQuestions(1), 3],
     ['Try again', () => pressButton('Try again'), 2],
-  ])('%s saves every answer once writes work', async (_trigger, triggerWrite, answered) => {
-    storage.stopRejecting();
-    await triggerWrite();
-    expect(screen.queryByText('Could not save')).toBeNull();
+  ])('once writes work, %s', (_trigger, triggerWrite, answerCount) => {
+    beforeEach(async () => {
+      storage.stopRejecting();
+      await triggerWrite();
+    });
 
-    await relaunchApp();
-    expect(screen.getByText(`${answered} answered`, { exact: false })).toBeOnTheScreen();
+    test('removes the notice', () => {
+      expect(screen.queryByText('Could not save')).toBeNull();
+    });
+
+    test('saves every answer', async () => {
+      await relaunchApp();
+
+      expect(screen.getByText(`${answerCount} answered`, { exact: false })).toBeOnTheScreen();
+    });
   });
 
   test('leaving the app saves a finished session once writes work', async () => {
@@ -113,17 +127,28 @@ describe('unreadable records', () => {
       expect(screen.getByText('1/20')).toBeOnTheScreen();
     },
   );
+});
 
-  test('rejected reads show the empty states, and a game still plays', async () => {
+describe('while reads fail', () => {
+  async function launchWithFailingReads(initialUrl) {
     const storage = rejectCalls(await createHistoryStorage([{}]), (call) => !isWrite(call));
-    await launchApp({ storage, initialUrl: '/history' });
-    expect(screen.getByText('Play a session to see history')).toBeOnTheScreen();
+    await launchApp({ storage, initialUrl });
+  }
 
-    await pressButton('Back');
-    expect(screen.getByText('No scores yet')).toBeOnTheScreen();
+  test.each([
+    ['/', 'No scores yet'],
+    ['/history', 'Play a session to see history'],
+  ])('%s shows its empty state', async (initialUrl, expectedText) => {
+    await launchWithFailingReads(initialUrl);
 
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a game still plays', async () => {
+    await launchWithFailingReads('/');
     await startGame('percentage');
     await submitAnswer();
+
     expect(screen.getByText('Correct')).toBeOnTheScreen();
   });
 });
@@ -182,16 +207,24 @@ describe('the root error boundary', () => {
     await returnHome();
   });
 
-  test('keeps the answers of the session in play, and lets another start', async () => {
-    await launchWithHistory([{ score: 9 }]);
-    await startGame('percentage');
-    await answerQuestions(1);
-    injectRenderError(mistakes, 'describeMistake');
-    await submitAnswer();
+  describe('after an error in play', () => {
+    beforeEach(async () => {
+      await launchWithHistory([{ score: 9 }]);
+      await startGame('percentage');
+      await answerQuestions(1);
+      injectRenderError(mistakes, 'describeMistake');
+      await submitAnswer();
+      await returnHome();
+    });
 
-    await returnHome();
-    expect(readStoredValue('item:played-1:0')).toHaveLength(2);
-    await startGame('nback');
-    expect(screen.getByText('1/20')).toBeOnTheScreen();
+    test('keeps the answers of the session', () => {
+      expect(readStoredValue('item:played-1:0')).toHaveLength(2);
+    });
+
+    test('lets another session start', async () => {
+      await startGame('nback');
+
+      expect(screen.getByText('1/20')).toBeOnTheScreen();
+    });
   });
 });

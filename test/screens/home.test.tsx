@@ -202,3 +202,12 @@ test("a high-score row opens its condition's trend", async () => {
   expect(screen).toHavePathname('/history');
   expect(screen).toHaveSearchParams({ condition: createSessionFixture({ level: 2 }).conditionKey });
 });
+
+test('the last played date changes when the app returns on the next day', async () => {
+  await launchWithHistory([{ endedAt: new Date().toISOString() }]);
+  expect(screen.getByRole('button', { name: /^Percentage,.*Today$/ })).toBeOnTheScreen();
+
+  jest.setSystemTime(Date.now() + 20 * HOUR_MS);
+  await setAppState('active');
+  expect(screen.getByRole('button', { name: /^Percentage,.*Yesterday$/ })).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { GAME_IDS } from '../../src/constants/games';
+import { GAME_IDS, GAME_METADATA } from '../../src/constants/games';
 import { describeRule } from '../../src/games/rules';
 import { getDefaultCondition } from '../../src/session/condition';
 import { launchApp, pressButton, pressControl } from '../support/app';
@@ -37,6 +37,24 @@ test.each([
 
   expect(screen.getByText(distanceText, { exact: false })).toBeOnTheScreen();
   expect(screen.getByLabelText(`Example: ${digits}.`, { exact: false })).toBeOnTheScreen();
+});
+
+describe.each(GAME_IDS)('the first Setup of %s', (gameId) => {
+  const { instructions, levelDescriptions, scoringDescription } = GAME_METADATA[gameId];
+
+  beforeEach(() => launchApp({ initialUrl: `/setup/${gameId}` }));
+
+  test('explains play, the score and Level 1', () => {
+    for (const text of [instructions, scoringDescription, levelDescriptions[1]]) {
+      expect(screen.getByText(text, { exact: false })).toBeOnTheScreen();
+    }
+  });
+
+  test('describes the selected level', async () => {
+    await pressControl('radio', 'Level: 4');
+
+    expect(screen.getByText(levelDescriptions[4])).toBeOnTheScreen();
+  });
 });
 
 test('a returning player starts in two taps', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { advanceClock } from '../support/app';
 import { fireKeyEvent, touchControl, waitForTapGuard } from '../support/device';
 import { getSessionState } from '../support/player';
 import { launchGame } from '../support/scenarios';
@@ -22,6 +23,17 @@ test('a key touched before the previous key is released is typed after it', () =
   fireKeyEvent('9', 'up');
 
   expect(screen.getByLabelText('Your answer: 49')).toBeOnTheScreen();
+});
+
+test('seven digits tapped 60 ms apart arrive in order', async () => {
+  for (const digit of '4471190') {
+    fireKeyEvent(digit, 'down');
+    await advanceClock(30);
+    fireKeyEvent(digit, 'up');
+    await advanceClock(30);
+  }
+
+  expect(screen.getByLabelText(/^Your answer:/)).toHaveTextContent('4,471,190');
 });
 
 test('Submit accepts a touch that begins while the last digit is still down', () => {

@@ -6,6 +6,7 @@ import {
   setSystemPreferences,
   SMALL_WINDOW_WITH_LARGE_TEXT,
 } from '../support/device';
+import { isInsideScrollView } from '../support/elements';
 import { launchGame, launchWithHistory } from '../support/scenarios';
 
 test('End and Pause keep their labels at 200% text', async () => {
@@ -14,6 +15,14 @@ test('End and Pause keep their labels at 200% text', async () => {
 
   expect(screen.getByText('End')).toBeOnTheScreen();
   expect(screen.getByText('Pause')).toBeOnTheScreen();
+});
+
+test('at 320×568 with 200% text, every key and Submit can be scrolled to', async () => {
+  setSystemPreferences({ window: SMALL_WINDOW_WITH_LARGE_TEXT });
+  await launchGame('percentage');
+  const keys = screen.getAllByRole('button', { name: /^(\d|Backspace|Submit)$/ });
+
+  expect(keys.filter(isInsideScrollView)).toHaveLength(12);
 });
 
 async function listIconWidths(initialUrl, fontScale) {

@@ -9,13 +9,7 @@ import { blockCalls, copyEntries, isKeyListing } from '../storage/harness';
 import { advanceClock, getAppContext, launchApp, pressButton, relaunchApp } from '../support/app';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { answerQuestions, submitAnswer } from '../support/player';
-import {
-  launchGame,
-  launchWithHistory,
-  listStackRoutes,
-  listStoredKeys,
-  readStoredValue,
-} from '../support/scenarios';
+import { launchGame, listStackRoutes, listStoredKeys, readStoredValue } from '../support/scenarios';
 
 describe('after a force-quit on the last feedback', () => {
   beforeEach(async () => {
@@ -111,14 +105,6 @@ describe('with data from a newer Sixwit', () => {
       expect(readStoredValue('formatVersion')).toBe(1);
     },
   );
-});
-
-test("Home shows a game's best although its most-played condition has none", async () => {
-  const endedEarly = { gameId: 'magnitude', level: 4, answered: 1, score: 1, isFullSet: false };
-
-  await launchWithHistory([{ gameId: 'magnitude', level: 2, score: 8 }, endedEarly, endedEarly]);
-
-  expect(screen.getByText('8/10')).toBeOnTheScreen();
 });
 
 test('a screen that shows skills renders before they are computed from format 1 data', async () => {

@@ -69,21 +69,27 @@ describe('a link during play', () => {
     await answerQuestions(1);
   });
 
-  test.each(['/', '/settings', '/setup/nback', '/setup/chess', '/no/such/route', '/results'])(
-    'to %s pauses behind one dialog, and the session can go on',
-    async (path) => {
-      await openLink(path);
-      expect(getSessionState().session.status).toBe('paused');
-      expect(listHostElements('Modal')).toHaveLength(1);
+  describe.each(['/', '/settings', '/setup/nback', '/setup/chess', '/no/such/route', '/results'])(
+    'to %s',
+    (path) => {
+      beforeEach(() => openLink(path));
 
-      await pressButton('Resume');
-      expect(listHostElements('Modal')).toHaveLength(0);
-      await answerQuestions(1);
-      await endSession();
-      expect(screen.getByLabelText('Answered: 2')).toBeOnTheScreen();
+      test('pauses behind one dialog', () => {
+        expect(getSessionState().session.status).toBe('paused');
+        expect(listHostElements('Modal')).toHaveLength(1);
+      });
 
-      await pressButton('Home');
-      expectOnlyHome();
+      test('lets the session resume and end normally', async () => {
+        await pressButton('Resume');
+        expect(listHostElements('Modal')).toHaveLength(0);
+
+        await answerQuestions(1);
+        await endSession();
+        expect(screen.getByLabelText('Answered: 2')).toBeOnTheScreen();
+
+        await pressButton('Home');
+        expectOnlyHome();
+      });
     },
   );
 
@@ -110,14 +116,22 @@ describe('a link during play', () => {
     expect(listStackRoutes().filter((name) => name === 'play')).toHaveLength(1);
   });
 
-  test('to Settings leads back Home after Discard, where a game can start', async () => {
-    await openLink('/settings');
-    await pressButton('Discard');
-    await pressButton('Back');
-    expectOnlyHome();
+  describe('to Settings, followed by Discard and Back,', () => {
+    beforeEach(async () => {
+      await openLink('/settings');
+      await pressButton('Discard');
+      await pressButton('Back');
+    });
 
-    await startGame('magnitude');
-    expect(screen.getByText(getSessionState().question.prompt)).toBeOnTheScreen();
+    test('leads to one Home', () => {
+      expectOnlyHome();
+    });
+
+    test('lets a game start', async () => {
+      await startGame('magnitude');
+
+      expect(screen.getByText(getSessionState().question.prompt)).toBeOnTheScreen();
+    });
   });
 
   test('replaces the End confirmation with the resume prompt', async () => {

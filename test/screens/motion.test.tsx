@@ -31,21 +31,33 @@ describe.each([
     await configureMotion();
   });
 
-  test('in the stack, the sheet, the feedback and dialogs', async () => {
-    await startGame('percentage', { switches: ['Calculator'] });
+  test('in the stack', async () => {
+    await startGame('percentage');
+
     const { stackAnimation } = listHostElements('RNSScreen').at(-1).props;
     expect(stackAnimation).toBe(isAnimated ? 'default' : 'none');
+  });
 
+  test('in a sheet', async () => {
+    await startGame('percentage', { switches: ['Calculator'] });
     await pressButton('Calculator');
+
     const sheet = screen.UNSAFE_getByProps({ enablePanDownToClose: true });
     expect(sheet.props.overrideReduceMotion).toBe(ReduceMotion[isAnimated ? 'Never' : 'Always']);
+  });
 
-    await pressButton('Close');
+  test('in the feedback', async () => {
+    await startGame('percentage');
     await submitAnswer();
+
     const enteringViews = screen.UNSAFE_root.findAll(({ props }) => Boolean(props.entering));
     expect(enteringViews.length > 0).toBe(isAnimated);
+  });
 
+  test('in a dialog', async () => {
+    await startGame('percentage');
     await pressButton('End');
+
     expect(listHostElements('Modal')[0]).toHaveProp('animationType', isAnimated ? 'fade' : 'none');
   });
 

@@ -3,12 +3,7 @@ import { Share } from 'react-native';
 
 import { toSpokenMath } from '../../src/utils/speech';
 import { advanceClock, launchApp, pressButton, relaunchApp } from '../support/app';
-import {
-  listHostElements,
-  openNotificationShade,
-  setAppState,
-  triggerSystemBack,
-} from '../support/device';
+import { listHostElements, triggerSystemBack } from '../support/device';
 import {
   answerQuestions,
   endSession,
@@ -77,20 +72,6 @@ describe('feedback', () => {
 
     expect(screen.queryByText(getSessionState().question.mistake.message)).toBeNull();
   });
-});
-
-test.each([
-  ['a call', () => setAppState('inactive')],
-  ['leaving the app', () => setAppState('background')],
-  ['the notification shade', openNotificationShade],
-])('%s pauses, and nothing resumes by itself', async (_cause, interruptPlay) => {
-  await launchGame('nback');
-  await interruptPlay();
-  await setAppState('active');
-  await advanceClock(60_000);
-
-  expect(screen.getByText('Paused')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Trial 1 of 20')).toBeOnTheScreen();
 });
 
 describe('ending', () => {

@@ -1,4 +1,5 @@
 import { screen, within } from 'expo-router/testing-library';
+import { Share } from 'react-native';
 
 import { CheckCircleIcon } from '../../src/components/ui/icons';
 import { ThemedIcon } from '../../src/components/ui/ThemedIcon';
@@ -32,6 +33,34 @@ test('a gain in time is stated after a relaunch, without loading the sessions', 
 
   expect(screen.getByText('6.0 s faster per question than before.')).toBeOnTheScreen();
   expect(getAppContext().stores.historyStore.getState().sessions).toBeNull();
+});
+
+describe('2 right of 3, ended early,', () => {
+  function expectSummary() {
+    expect(screen.getByLabelText('Score: 2 out of 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Accuracy: 67%')).toBeOnTheScreen();
+  }
+
+  beforeEach(async () => {
+    await launchGame('percentage');
+    await answerQuestions(2);
+    await answerQuestions(1, { isCorrect: false });
+    await endSession();
+  });
+
+  test('reads the same on Results, in History and in Session detail', async () => {
+    expectSummary();
+
+    for (const name of ['Home', 'History', /2 out of 3, 67%/]) await pressButton(name);
+    expectSummary();
+  });
+
+  test('is shared with its label', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    await pressButton('Share');
+
+    expect(shareSpy).toHaveBeenCalledWith({ message: 'Percentage L1 · 2/3 (67%) · Ended early' });
+  });
 });
 
 describe('the strip', () => {

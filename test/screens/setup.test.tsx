@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
 import { launchApp, pressButton, pressControl } from '../support/app';
-import { setAppState } from '../support/device';
 import { getSessionState } from '../support/player';
 import { launchGame, launchWithHistory } from '../support/scenarios';
 
@@ -12,26 +11,6 @@ function listCheckedChoices() {
   const radios = screen.getAllByRole('radio', { checked: true });
   return radios.map(({ props }) => props.accessibilityLabel);
 }
-
-describe('Home', () => {
-  test('shows the best of the most-played condition', async () => {
-    await launchWithHistory([{ score: 6 }, { score: 5 }, { level: 2, score: 10 }]);
-
-    expect(
-      screen.getByLabelText('High score: Percentage, L1 · 10 questions, 6 out of 10'),
-    ).toBeOnTheScreen();
-  });
-
-  test('updates the last played date when the app returns on the next day', async () => {
-    jest.useFakeTimers({ now: new Date('2027-03-10T12:00') });
-    await launchWithHistory([{ endedAt: new Date().toISOString() }]);
-    expect(screen.getByRole('button', { name: /^Percentage,.*Today$/ })).toBeOnTheScreen();
-
-    jest.setSystemTime(new Date('2027-03-11T08:00'));
-    await setAppState('active');
-    expect(screen.getByRole('button', { name: /^Percentage,.*Yesterday$/ })).toBeOnTheScreen();
-  });
-});
 
 describe('the condition', () => {
   test('is what Start plays', async () => {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { DivideIcon, PlusIcon } from '../../src/components/ui/icons';
 import { findLesson } from '../../src/games/guides';
 import { formatNumber } from '../../src/utils/numberFormat';
 import { pressButton } from '../support/app';
@@ -65,6 +66,15 @@ describe('the calculator sheet', () => {
     await typeCharacters(keys);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Divided by', DivideIcon],
+    ['Plus', PlusIcon],
+  ])('%s has its own icon of at least 20 pt', (name, icon) => {
+    const key = screen.getByRole('button', { name });
+
+    expect(within(key).UNSAFE_getByType(icon).props.size).toBeGreaterThanOrEqual(20);
   });
 
   test('keeps its value while closed, until the next question', async () => {

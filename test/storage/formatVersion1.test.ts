@@ -1,4 +1,4 @@
-// The fixture stands for data on players' phones. Never regenerate it; migrate it on read.
+// The fixture represents data on players' phones. Never regenerate it; migrate it on read.
 import { DEFAULT_SETTINGS } from '../../src/constants/settings';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import storedEntries from '../fixtures/storageVersion1.json';
