@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/settings';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
+import { createRecordStorage } from '../../src/services/storage/recordStorage';
 import storedEntries from '../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
@@ -74,6 +75,17 @@ describe('data of a newer format', () => {
     const stores = await launchRecordStores(storage);
 
     expect(stores.saveStatusStore.getState().hasNewerFormat).toBe(true);
+    expect(copyEntries(storage)).toEqual(NEWER_ENTRIES);
+  });
+
+  test.each([
+    ['a write', (recordStorage) => recordStorage.writeRecord('settings', DEFAULT_SETTINGS)],
+    ['a removal', (recordStorage) => recordStorage.removeKeys(['settings'])],
+  ])('rejects %s', async (_operation, changeRecord) => {
+    const storage = createMemoryStorage(NEWER_ENTRIES);
+    const recordStorage = createRecordStorage(storage, { logError: jest.fn() });
+
+    await expect(changeRecord(recordStorage)).rejects.toThrow('found 99');
     expect(copyEntries(storage)).toEqual(NEWER_ENTRIES);
   });
 

@@ -193,6 +193,21 @@ describe('place-value charts', () => {
 describe('powers-of-ten lines', () => {
   const figures = listFigures('powerLine');
 
+  test.each([
+    ['larger', '×10', ({ start, end }) => end.value > start.value],
+    ['smaller', '÷10', ({ start, end }) => end.value < start.value],
+  ])('each step towards a %s value is labelled %s', (_direction, expectedLabel, isMatch) => {
+    const figure = figures.find(isMatch);
+    const stepCount = Math.round(Math.abs(Math.log10(figure.end.value / figure.start.value)));
+    const texts = computePowerLineLayout(figure, PANEL_WIDTH).labels.map(
+      ({ children }) => children,
+    );
+
+    expect(texts.filter((text) => /^[×÷]/.test(text))).toEqual(
+      Array(stepCount).fill(expectedLabel),
+    );
+  });
+
   test('each point is labelled with its value', () => {
     const points = figures.flatMap(({ start, end }) => [start, end]);
 
