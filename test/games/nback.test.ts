@@ -134,7 +134,7 @@ describe('responses', () => {
     waitUntilAnswerable();
   });
 
-  test('the first response in a trial stands', () => {
+  test('only the first response in a trial counts', () => {
     submitChoice('Match');
     submitChoice('No match', 600);
 

@@ -87,7 +87,7 @@ describe('the list', () => {
     }
   });
 
-  test('marks only the holder of the best', async () => {
+  test('marks only the session that set the best', async () => {
     await openHistory([{ score: 9 }, { score: 5 }]);
 
     expect(screen.getByRole('button', { name: 'Best' })).toHaveAccessibleName(

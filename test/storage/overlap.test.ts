@@ -91,7 +91,7 @@ function listSessionIds({ finishedRecords }) {
 }
 
 /** Maps each session's id to its status, its answer count and the ids of its items. */
-function describeSessions({ finishedRecords, activeRecord }) {
+function serializeSessions({ finishedRecords, activeRecord }) {
   return Object.fromEntries(
     finishedRecords
       .concat(activeRecord ?? [])
@@ -116,8 +116,8 @@ function listBestIds({ finishedRecords }) {
 
 /** After a kill, each session and the settings are as in one of the oracles since the last save. */
 function expectRecoveredRecords(records, oracles) {
-  const descriptions = oracles.map(describeSessions);
-  const loadedSessions = describeSessions(records);
+  const descriptions = oracles.map(serializeSessions);
+  const loadedSessions = serializeSessions(records);
   for (const id of Object.keys(Object.assign({}, loadedSessions, ...descriptions))) {
     expect(descriptions.map((sessions) => sessions[id])).toContain(loadedSessions[id]);
   }

@@ -3,8 +3,9 @@ import { LEVELS } from '../../src/constants/games';
 import { findMistakeMessage, gradeAnswer } from '../../src/games/grading';
 import { getSymbolKeys } from '../../src/games/keypadLayout';
 import { getDefaultOptions } from '../../src/games/options';
-import { computeSum, countMatches } from '../../src/utils/arrays';
+import { countMatches } from '../../src/utils/arrays';
 import { getCorrectInput, getIncorrectInput } from './answers';
+import { computeAdvantage } from './questionSample';
 
 const SEED = 7;
 const MAX_GUESSING_ADVANTAGE = 0.15;
@@ -15,27 +16,24 @@ function isTypeable({ answer }) {
   return [...getCorrectInput(answer)].every((character) => keys.includes(character));
 }
 
-/** The mean gain over random guessing of a strategy that guesses where `selectChoice` has none. */
-function computeAdvantage(answers, selectChoice) {
-  const gains = answers.map(({ choices, value }) => {
-    const choice = selectChoice(choices);
-    return choice === undefined ? 0 : Number(choice === value) - 1 / choices.length;
-  });
-  return computeSum(gains) / answers.length;
-}
-
 /** Lists each "always this index" and "always this label" strategy that beats the limit. */
 function listWinningStrategies(questions, type) {
-  const answers = questions
-    .filter((question) => question.type === type && question.answer.kind === 'choice')
-    .map((question) => question.answer);
-  const labels = new Set(answers.flatMap((answer) => answer.choices));
+  const choiceQuestions = questions.filter(
+    (question) => question.type === type && question.answer.kind === 'choice',
+  );
+  const labels = new Set(choiceQuestions.flatMap(({ answer }) => answer.choices));
   const strategies = [
-    ...[0, 1, 2, 3, 4, -1].map((index) => [`index ${index}`, (choices) => choices.at(index)]),
-    ...[...labels].map((label) => [label, (choices) => choices.find((choice) => choice === label)]),
+    ...[0, 1, 2, 3, 4, -1].map((index) => [
+      `index ${index}`,
+      ({ answer }) => answer.choices.at(index),
+    ]),
+    ...[...labels].map((label) => [label, () => label]),
   ];
   return strategies
-    .filter(([, selectChoice]) => computeAdvantage(answers, selectChoice) > MAX_GUESSING_ADVANTAGE)
+    .filter(
+      ([, selectChoice]) =>
+        computeAdvantage(choiceQuestions, selectChoice) > MAX_GUESSING_ADVANTAGE,
+    )
     .map(([name]) => `${type}: ${name}`);
 }
 

@@ -1,6 +1,7 @@
 import { generateQuestionSeries } from '../../scripts/questionSeries';
 import { LEVELS } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
+import { computeSum } from '../../src/utils/arrays';
 
 const SEED = 90210;
 const QUESTIONS_PER_LEVEL = 3000;
@@ -32,6 +33,16 @@ export function getTemplateSample(gameId, templateId, options = {}) {
 /** The fraction of `elements` that satisfy `isMatch`. */
 export function computeMatchRatio(elements, isMatch) {
   return elements.filter(isMatch).length / elements.length;
+}
+
+/** The accuracy of `selectChoice` minus that of guessing. It guesses where it selects no choice. */
+export function computeAdvantage(questions, selectChoice) {
+  const gains = questions.map((question) => {
+    const { choices, value } = question.answer;
+    const choice = selectChoice(question);
+    return choices.includes(choice) ? Number(choice === value) - 1 / choices.length : 0;
+  });
+  return computeSum(gains) / questions.length;
 }
 
 export function maskNumbers(text) {

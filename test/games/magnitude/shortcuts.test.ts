@@ -1,6 +1,6 @@
 import { createRandomSource } from '../../../src/games/random';
 import { computeSum, createRange } from '../../../src/utils/arrays';
-import { computeMatchRatio } from '../../support/questionSample';
+import { computeAdvantage } from '../../support/questionSample';
 import {
   parseBareNumbers,
   parseClaim,
@@ -28,15 +28,6 @@ function sampleContents(templateId, level) {
   return createRange(1, SAMPLE_SIZE).map(() =>
     template.buildContent(template.sampleParameters(context)),
   );
-}
-
-/** The accuracy of `selectChoice`, minus that of guessing. */
-function computeAdvantage(contents, selectChoice) {
-  const accuracy = computeMatchRatio(
-    contents,
-    (content) => selectChoice(content) === content.answer.value,
-  );
-  return accuracy - 1 / contents[0].answer.choices.length;
 }
 
 function createMaximumStrategy(scoreChoice) {

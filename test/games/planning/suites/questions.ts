@@ -1,4 +1,4 @@
-import { computeSum, countMatches } from '../../../../src/utils/arrays';
+import { computeAdvantage } from '../../../support/questionSample';
 import { PLANS } from '../planSample';
 import { getWeekday, listNamedEvents, PROMPT_SOLVERS, solveStep } from '../promptSolvers';
 import { replayEachTemplate, sortByKey, TEMPLATES } from '../sessionReplay';
@@ -30,17 +30,6 @@ function solveIgnoringMiddleEvent(step) {
     step.prompt.includes(getWeekday(event)),
   );
   return solveStep({ ...step, currentEvents: [first, last] });
-}
-
-/** The score of `selectChoice` above guessing. It guesses where it selects no choice. */
-function computeAdvantage(steps, selectChoice) {
-  const decidedSteps = steps.filter((step) => step.answer.choices.includes(selectChoice(step)));
-  const chanceCount = computeSum(decidedSteps.map(({ answer }) => 1 / answer.choices.length));
-  const correctCount = countMatches(
-    decidedSteps,
-    (step) => selectChoice(step) === step.answer.value,
-  );
-  return (correctCount - chanceCount) / steps.length;
 }
 
 const SHORTCUTS = {
