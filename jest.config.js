@@ -8,6 +8,20 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Jest's sandbox resolves each global through a slow interceptor; an injected one is a local variable.
+const INJECTED_GLOBALS = [
+  'Array',
+  'BigInt',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+];
+
 /** Tests that render (`*.test.tsx`) run once per phone platform. */
 function createPlatformProject(platform) {
   return {
@@ -23,6 +37,7 @@ function createPlatformProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }
@@ -30,8 +45,14 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold transform cache, the first route test takes about 20 s.
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
-    { displayName: 'logic', testEnvironment: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      sandboxInjectedGlobals: INJECTED_GLOBALS,
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

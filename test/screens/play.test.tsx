@@ -180,7 +180,8 @@ describe('Results', () => {
 
 describe('after a force-quit', () => {
   beforeEach(async () => {
-    await launchGame('percentage');
+    await launchApp();
+    await startGame('percentage');
     await answerQuestions(1);
   });
 

@@ -30,11 +30,16 @@ export function getSessionState() {
   return getAppContext().stores.sessionStore.getState().sessionState;
 }
 
-/** From Home. `choices` are radio names, such as `Level: 2`; `switches` are toggled. */
-export async function openSetup(gameId, { choices = [], switches = [] } = {}) {
-  await pressButton(new RegExp(`^${GAME_METADATA[gameId].name},`));
+/** On Setup. `choices` are radio names, such as `Level: 2`; `switches` are toggled. */
+export async function selectOptions({ choices = [], switches = [] }) {
   for (const name of choices) await pressControl('radio', name);
   for (const name of switches) await pressControl('switch', name);
+}
+
+/** From Home. */
+export async function openSetup(gameId, setup = {}) {
+  await pressButton(new RegExp(`^${GAME_METADATA[gameId].name},`));
+  await selectOptions(setup);
 }
 
 export async function startGame(gameId, setup = {}) {

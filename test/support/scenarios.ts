@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { generateQuestionSeries } from '../../scripts/questionSeries';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import { advanceClock, getAppContext, launchApp, pressButton } from './app';
-import { startGame } from './player';
+import { selectOptions } from './player';
 import {
   createItemFixtures,
   createSessionFixture,
@@ -35,10 +35,11 @@ export async function launchWithHistory(overridesList, launchOptions = {}) {
   return services;
 }
 
-/** Launches a fresh install and starts the game from its Setup. */
+/** Launches a fresh install on the game's Setup, with Home below it, and starts the game. */
 export async function launchGame(gameId, { choices, switches, ...launchOptions } = {}) {
-  const services = await launchApp(launchOptions);
-  await startGame(gameId, { choices, switches });
+  const services = await launchApp({ initialUrl: `/setup/${gameId}`, ...launchOptions });
+  await selectOptions({ choices, switches });
+  await pressButton('Start');
   return services;
 }
 

@@ -16,6 +16,12 @@ jest.mock('expo-haptics', () => ({
 // The test renderer has no native views, and the sheet warns if its scroll view has no handle.
 jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
+// React's development build captures a stack for every element, and Jest raises its depth to 100.
+Error.stackTraceLimit = 10;
+
+// The preset wraps this in a mock, which would record each of the React scheduler's calls.
+performance.now = Date.now;
+
 // Any console error or warning fails its test. A test that expects one clears the spy.
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
