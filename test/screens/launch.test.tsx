@@ -8,13 +8,13 @@ import storedEntries from '../fixtures/storageVersion1.json';
 import { blockCalls, copyEntries, isKeyListing } from '../storage/harness';
 import { advanceClock, getAppContext, launchApp, pressButton, relaunchApp } from '../support/app';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { answerQuestions, submitAnswer } from '../support/player';
+import { answerQuestions, dispatchAnswers, submitAnswer } from '../support/player';
 import { launchGame, listStackRoutes, listStoredKeys, readStoredValue } from '../support/scenarios';
 
 describe('after a force-quit on the last feedback', () => {
   beforeEach(async () => {
     await launchGame('magnitude');
-    await answerQuestions(9);
+    await dispatchAnswers(9);
     await submitAnswer();
   });
 

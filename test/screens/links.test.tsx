@@ -2,7 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp, pressButton } from '../support/app';
 import { listHostElements, openLink } from '../support/device';
-import { answerQuestions, endSession, getSessionState, startGame } from '../support/player';
+import {
+  answerQuestions,
+  dispatchAnswers,
+  endSession,
+  getSessionState,
+  startGame,
+} from '../support/player';
 import { launchGame, listStackRoutes } from '../support/scenarios';
 
 const HOME_LINKS = [
@@ -45,7 +51,7 @@ test.each(['/setup/nback', '/settings', '/history'])('Back from %s leads Home', 
 describe.each(['/play', '/results'])('%s after a session', (path) => {
   beforeEach(async () => {
     await launchGame('percentage');
-    await answerQuestions(1);
+    await dispatchAnswers(1);
     await endSession();
   });
 
@@ -66,7 +72,7 @@ describe.each(['/play', '/results'])('%s after a session', (path) => {
 describe('a link during play', () => {
   beforeEach(async () => {
     await launchGame('percentage');
-    await answerQuestions(1);
+    await dispatchAnswers(1);
   });
 
   describe.each(['/', '/settings', '/setup/nback', '/setup/chess', '/no/such/route', '/results'])(

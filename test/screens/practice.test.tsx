@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl, relaunchApp } from '../support/app';
-import { answerQuestions, endSession, getSessionState } from '../support/player';
+import { answerQuestions, dispatchAnswers, endSession, getSessionState } from '../support/player';
 import { deleteFromHistory, launchGame } from '../support/scenarios';
 
 /** Ends early, so the source session sets no best. Stops on Results. */
@@ -64,7 +64,8 @@ describe('Practise misses', () => {
 
   test('asks 20 questions for 21 misses', async () => {
     await launchGame('percentage', { choices: ['Questions: Unlimited'] });
-    await playSourceSession({ missCount: 21 });
+    await dispatchAnswers(21, { isCorrect: false });
+    await endSession();
 
     await pressButton('Practise misses (20)');
 
@@ -75,7 +76,9 @@ describe('Practise misses', () => {
 describe('a practice session of two questions', () => {
   beforeEach(async () => {
     await launchGame('percentage');
-    await playSourceSession({ correctCount: 1, missCount: 2 });
+    await dispatchAnswers(1);
+    await dispatchAnswers(2, { isCorrect: false });
+    await endSession();
     await pressButton('Practise misses (2)');
   });
 

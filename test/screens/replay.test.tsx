@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { GAME_IDS } from '../../src/constants/games';
 import { GAME_DEFINITIONS } from '../../src/games/definitions';
 import { pressButton, pressControl, relaunchApp } from '../support/app';
-import { answerQuestions, endSession, getSessionState } from '../support/player';
+import { answerQuestions, dispatchAnswers, endSession, getSessionState } from '../support/player';
 import { launchGame, launchWithHistory } from '../support/scenarios';
 
 const CURRENT_VERSION = GAME_DEFINITIONS.percentage.generatorVersion;
@@ -66,7 +66,7 @@ describe('a replay', () => {
   });
 
   test('with a higher score leaves the best unchanged', async () => {
-    await answerQuestions(10);
+    await dispatchAnswers(10);
 
     await pressButton('Home');
 

@@ -6,9 +6,9 @@ import { ThemedIcon } from '../../src/components/ui/ThemedIcon';
 import { advanceClock, getAppContext, pressButton, relaunchApp } from '../support/app';
 import {
   answerQuestions,
+  dispatchAnswers,
   endSession,
   getSessionState,
-  playToResults,
   startGame,
 } from '../support/player';
 import { launchGame, launchWithHistory, listStackRoutes } from '../support/scenarios';
@@ -25,11 +25,11 @@ function listMarks() {
 test('a gain in time is stated after a relaunch, without loading the sessions', async () => {
   await launchGame('percentage');
   await advanceClock(60_000);
-  await answerQuestions(10);
+  await dispatchAnswers(10);
   await relaunchApp();
 
   await startGame('percentage');
-  await answerQuestions(10);
+  await dispatchAnswers(10);
 
   expect(screen.getByText('6.0 s faster per question than before.')).toBeOnTheScreen();
   expect(getAppContext().stores.historyStore.getState().sessions).toBeNull();
@@ -43,7 +43,7 @@ describe('2 right of 3, ended early,', () => {
 
   beforeEach(async () => {
     await launchGame('percentage');
-    await answerQuestions(2);
+    await dispatchAnswers(2);
     await answerQuestions(1, { isCorrect: false });
     await endSession();
   });
@@ -77,7 +77,7 @@ describe('the strip', () => {
   test('shows the last 20 answers of a longer session', async () => {
     await launchGame('percentage', { choices: ['Questions: Unlimited'] });
     await answerQuestions(1, { isCorrect: false });
-    await answerQuestions(20);
+    await dispatchAnswers(20);
 
     await endSession();
 
@@ -99,7 +99,8 @@ describe('after a second high result', () => {
   beforeEach(async () => {
     await launchWithHistory([{ score: 10, options: { calculator: true } }]);
     await startGame('percentage');
-    await playToResults({ correctCount: 9 });
+    await dispatchAnswers(9);
+    await answerQuestions(1, { isCorrect: false });
   });
 
   test.each([

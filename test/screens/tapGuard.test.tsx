@@ -4,6 +4,7 @@ import { advanceClock, launchApp, pressButton, pressControl, relaunchApp } from 
 import { fireTouchEvent, touchControl, waitForTapGuard } from '../support/device';
 import {
   answerQuestions,
+  dispatchAnswers,
   endSession,
   getSessionState,
   openSetup,
@@ -95,7 +96,7 @@ describe('the second tap of a double tap', () => {
 
   test('on the last Next stays on Results', async () => {
     await launchGame('percentage');
-    await answerQuestions(9);
+    await dispatchAnswers(9);
     await submitAnswer();
     await touchInSuccession('Next', 'Home');
 

@@ -6,7 +6,7 @@ import {
   selectTimerDeadlineMs,
 } from '../../src/session/state';
 import { createAppStores } from '../../src/store/appStores';
-import { getCorrectInput, getIncorrectInput } from '../support/answers';
+import { listAnswerEvents } from '../support/answers';
 import { createIdService } from '../support/idService';
 import { createMemoryStorage } from '../support/memoryStorage';
 
@@ -86,12 +86,8 @@ export function typeCharacters(text) {
 /** Sends the answer's events at once, whatever the phase. */
 export function dispatchAnswer(isCorrect) {
   const { answer } = getSessionState().question;
-  const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
-  if (answer.kind === 'choice') {
-    dispatchEvent('submitChoice', { choice: input });
-  } else {
-    typeCharacters(input);
-    dispatchEvent('submit');
+  for (const { type, ...fields } of listAnswerEvents(answer, isCorrect)) {
+    dispatchEvent(type, fields);
   }
 }
 

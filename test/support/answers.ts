@@ -16,3 +16,11 @@ export function getIncorrectInput(answer) {
       return answer.value === '1' ? '2' : '1';
   }
 }
+
+/** The session events that enter and submit an answer. */
+export function listAnswerEvents(answer, isCorrect) {
+  const input = isCorrect ? getCorrectInput(answer) : getIncorrectInput(answer);
+  if (answer.kind === 'choice') return [{ type: 'submitChoice', choice: input }];
+  const keyEvents = [...input].map((character) => ({ type: 'typeCharacter', character }));
+  return [...keyEvents, { type: 'submit' }];
+}

@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { GAME_METADATA } from '../../src/constants/games';
 import { selectStimulus, selectTimerDeadlineMs } from '../../src/session/state';
 import { toSpokenMath } from '../../src/utils/speech';
-import { getCorrectInput, getIncorrectInput } from './answers';
+import { getCorrectInput, getIncorrectInput, listAnswerEvents } from './answers';
 import { advanceClock, getAppContext, pressButton, pressControl } from './app';
 
 const RESPONSE_MS = 300;
@@ -25,7 +25,7 @@ const KEY_NAMES = {
   '^': 'To the power of',
 };
 
-/** For reading the right answer and the next deadline. All input goes through the screen. */
+/** For reading the right answer and the next deadline. */
 export function getSessionState() {
   return getAppContext().stores.sessionStore.getState().sessionState;
 }
@@ -94,6 +94,24 @@ export async function answerQuestions(count, { isCorrect = true } = {}) {
     await submitAnswer({ isCorrect });
     await advanceQuestion();
   }
+}
+
+/**
+ * `answerQuestions` for set-up, in a game without stimuli: it sends the same events at the same
+ * times straight to the store, so the screen renders once.
+ */
+export async function dispatchAnswers(count, { isCorrect = true } = {}) {
+  const { dispatchEvent } = getAppContext().stores.sessionStore.getState();
+  act(() => {
+    for (let index = 0; index < count; index++) {
+      const { answer } = getSessionState().question;
+      jest.advanceTimersByTime(RESPONSE_MS);
+      for (const event of listAnswerEvents(answer, isCorrect)) dispatchEvent(event);
+      jest.advanceTimersByTime(RESPONSE_MS);
+      dispatchEvent({ type: 'next' });
+    }
+  });
+  await advanceClock();
 }
 
 /** Answers `correctCount` questions correctly, then misses until the session ends. */
