@@ -43,9 +43,11 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  // With a cold transform cache, the first route test takes about 20 s.
+  // With a cold transform cache, the first route test takes about a minute.
   testTimeout: 120_000,
   testSequencer: '<rootDir>/test/support/sequencer.js',
+  // Route tests grow a worker's heap to 2 GB. Freeing that can outlast Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
