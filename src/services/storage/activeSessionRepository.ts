@@ -58,8 +58,8 @@ export function createActiveSessionRepository(storage: RecordStorage, queue: Wri
 
   /** Removes `activeSession` if it holds that session: now, or once it has been read. */
   async function deactivateSession(sessionId: string): Promise<void> {
-    endedSessionIds.add(sessionId);
-    if (stored?.sessionId === sessionId) await removeActiveKey();
+    if (stored === undefined) endedSessionIds.add(sessionId);
+    else if (stored?.sessionId === sessionId) await removeActiveKey();
   }
 
   async function writeActiveRecord(record: SessionWithItems): Promise<void> {
