@@ -26,7 +26,7 @@ export function Prompt({ takesFocus = false, isAnswered, isTableHidden }: Prompt
   const textRef = useInitialFocus<Text>(takesFocus);
   const { isCompact } = useTheme();
   const { prompt, table } = useSessionState(({ question }) => question);
-  const isLong = prompt.length > LONG_PROMPT_LENGTH;
+  const isLong = prompt.length > LONG_PROMPT_LENGTH || prompt.includes('\n');
 
   return (
     <View style={[styles.prompt, !isAnswered && !table && styles.spaced]}>
