@@ -20,10 +20,14 @@ test('resume, pause and end early', async ({ player }) => {
   await player.captureScreen('results-ended-early', 'Ended early');
 });
 
-test('save failure', async ({ page, player }) => {
-  await player.resumeSession(unfinishedSession);
-  await rejectStorageWrites(page);
-  await player.answerCorrectly(unfinishedSession.question);
-  await player.pressButton('Next');
-  await player.captureScreen('could-not-save', 'Could not save');
+test.describe('with a full disk', () => {
+  test.use({ expectedError: /\[Sixwit\].*QuotaExceededError/ });
+
+  test('save failure', async ({ page, player }) => {
+    await player.resumeSession(unfinishedSession);
+    await rejectStorageWrites(page);
+    await player.answerCorrectly(unfinishedSession.question);
+    await player.pressButton('Next');
+    await player.captureScreen('could-not-save', 'Could not save');
+  });
 });

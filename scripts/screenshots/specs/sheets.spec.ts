@@ -20,7 +20,7 @@ test('combination guide and calculation support', ALL_SIZES, async ({ player }) 
   await player.resumeSession(state);
   await player.captureScreen('combination-question', state.question.prompt);
   await player.pressButton('Guide');
-  await player.captureScreen('combination-guide', /nCr/);
+  await player.captureScreen('combination-guide', 'Worked example');
   await player.pressButton('Close');
   await player.pressButton('Calculation support');
   await player.captureScreen('combination-support', 'Tap to enter your answer');
