@@ -1,12 +1,15 @@
 import type { GameId } from '../constants/games';
-import { formatCount } from '../utils/numberFormat';
 import { DEFAULT_STEPS_BACK } from './nback/constants';
 import type { Condition, GameOptions } from './types';
 
+function describeNbackRule({ stepsBack = DEFAULT_STEPS_BACK }: GameOptions): string {
+  const position = stepsBack === 1 ? 'just before it' : `${stepsBack} steps earlier`;
+  return `Tap Match when a digit is the same as the one ${position}.`;
+}
+
 const RULE_BUILDERS: Record<GameId, (options: GameOptions) => string> = {
   digitSpan: () => 'Watch the digits, then enter them in the same order.',
-  nback: ({ stepsBack = DEFAULT_STEPS_BACK }) =>
-    `Tap Match when a digit is the same as the one ${formatCount(stepsBack, 'step')} earlier.`,
+  nback: describeNbackRule,
   percentage: () => 'Work out each problem, then type the answer.',
   planning: () => 'Memorise a plan, then answer questions as it changes.',
   probability: () => 'Work out the chances, then type or choose the answer.',

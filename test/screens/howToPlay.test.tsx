@@ -28,7 +28,7 @@ describe.each(GAME_IDS)('the rule of %s', (gameId) => {
 });
 
 test.each([
-  [1, '1 step earlier', '3 7 7 4'],
+  [1, 'just before it', '3 7 7 4'],
   [2, '2 steps earlier', '3 7 1 7 4'],
   [3, '3 steps earlier', '3 7 1 9 7 4'],
 ])('the %i-back rule says "%s", with the example %s', async (stepsBack, distanceText, digits) => {

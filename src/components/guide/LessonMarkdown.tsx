@@ -20,7 +20,7 @@ const MARKDOWN_PARSER = MarkdownIt({ typographer: false });
 const TEXT_PROPS_BY_BLOCK: Record<string, ThemedTextProps> = {
   heading2: { role: 'heading', variant: 'button' },
   heading3: { role: 'heading', variant: 'overline', color: 'textSecondary' },
-  blockquote: { variant: 'heading', isCentered: true },
+  blockquote: { variant: 'button', isCentered: true },
 };
 
 function extractText(node: ASTNode): string {

@@ -86,7 +86,7 @@ export function DataTable({ table }: { table: PromptTable }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACE.xs },
+  row: { paddingVertical: SPACE.xs / 2 },
   divider: { borderTopWidth: BORDER_WIDTH.hairline },
   rowHeading: { flex: 4 },
   value: { flex: 3, textAlign: 'right' },
