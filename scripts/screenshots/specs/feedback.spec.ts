@@ -44,12 +44,13 @@ for (const gameId of ['percentage', 'probability', 'magnitude'] as const) {
   }
 }
 
-test('feedback steps and lesson sheet', async ({ player }) => {
+test('feedback steps and lesson sheet', async ({ page, player }) => {
   const state = createRequestedSession(
     createPracticeRequest(createCondition('percentage', 4), ['priceBeforeDiscount']),
   );
   await player.resumeSession(state);
   await player.answerIncorrectly(state.question);
+  await expect(page.getByLabel(/^Correct answer:/)).toBeInViewport({ ratio: 0.99 });
   await player.pressButton('Show steps');
   await player.captureScreen('feedback-steps', 'Hide steps');
   await player.pressButton('Lesson');

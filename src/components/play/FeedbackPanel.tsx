@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import type { Item } from '../../games/item';
+import { useTheme } from '../../hooks/useTheme';
 import { AnswerLine } from '../ui/AnswerLine';
 import { layoutStyles } from '../ui/layoutStyles';
 import { MathText } from '../ui/MathText';
@@ -18,6 +19,9 @@ interface FeedbackPanelProps {
 
 export function FeedbackPanel({ item, mistakeMessage, children }: FeedbackPanelProps) {
   const { isCorrect, givenAnswer, correctAnswer } = item;
+  const { isLargeText } = useTheme();
+  // At large text it follows the correct answer, which it would otherwise push out of view.
+  const mistakeLine = mistakeMessage !== undefined && <MathText>{mistakeMessage}</MathText>;
 
   return (
     <RowPanel isDense>
@@ -30,9 +34,10 @@ export function FeedbackPanel({ item, mistakeMessage, children }: FeedbackPanelP
             </MathText>
           )}
         </View>
-        {mistakeMessage !== undefined && <MathText>{mistakeMessage}</MathText>}
+        {!isLargeText && mistakeLine}
       </View>
       <AnswerLine label="Correct answer" answer={correctAnswer} variant="heading" color="success" />
+      {isLargeText && mistakeLine}
       {children}
     </RowPanel>
   );
