@@ -1,9 +1,10 @@
 import type { GameId } from '../constants/games';
-import { DEFAULT_STEPS_BACK } from './nback/constants';
+import { formatStepsEarlier, getStepsBack } from './nback/stepsBack';
 import type { Condition, GameOptions } from './types';
 
-function describeNbackRule({ stepsBack = DEFAULT_STEPS_BACK }: GameOptions): string {
-  const position = stepsBack === 1 ? 'just before it' : `${stepsBack} steps earlier`;
+function describeNbackRule(options: GameOptions): string {
+  const stepsBack = getStepsBack(options);
+  const position = stepsBack === 1 ? 'just before it' : formatStepsEarlier(stepsBack);
   return `Tap Match when a digit is the same as the one ${position}.`;
 }
 
