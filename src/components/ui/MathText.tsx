@@ -5,6 +5,8 @@ import { ThemedText, type ThemedTextProps } from './ThemedText';
 
 // The spaces around an operator, except before a parenthesis.
 const OPERATOR_SPACING_PATTERN = / ([×÷+−]) (?!\()/g;
+// The space before a result.
+const RESULT_SPACING_PATTERN = /([=≈]) /g;
 // The spaces within a duration such as `2 h 30 min`.
 const DURATION_SPACING_PATTERN = / (?=h\b|min\b|\d+ min\b)/g;
 
@@ -16,6 +18,7 @@ export function MathText({ children, ...textProps }: ThemedTextProps & { childre
     ? children
     : children
         .replace(OPERATOR_SPACING_PATTERN, `${NO_BREAK_SPACE}$1${NO_BREAK_SPACE}`)
+        .replace(RESULT_SPACING_PATTERN, `$1${NO_BREAK_SPACE}`)
         .replace(DURATION_SPACING_PATTERN, NO_BREAK_SPACE);
   return (
     <ThemedText aria-label={toSpokenMath(children)} {...textProps}>
