@@ -74,7 +74,9 @@ test.describe('A double tap', ALL_SIZES, () => {
   }
 
   test('on the N-back card selects no level', async ({ page, player }) => {
-    await player.launchApp();
+    // Until the game has been played, its rule is at that point.
+    const playedSession = answerQuestions(createSession(createCondition('nback', 1)), 1);
+    await player.launchApp({ finishedSessions: [playedSession] });
     await doubleTapOverlap(
       player,
       locateControl(page, 'button', /^N-back,/),
